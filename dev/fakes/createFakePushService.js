@@ -1,0 +1,35 @@
+/**
+ * An in-memory `PushService`. It records its calls, and `fire` emits an event as a phone would.
+ */
+export function createFakePushService() {
+  const listeners = new Set();
+  const service = {
+    isPermissionGranted: true,
+    registrations: [],
+    displayedNotifications: [],
+
+    async register() {
+      const token = service.isPermissionGranted ? 'fake-push-token' : null;
+      service.registrations.push({ token });
+      return token;
+    },
+
+    onReceive(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async display(notification) {
+      service.displayedNotifications.push(notification);
+    },
+
+    async dismissAll() {
+      service.displayedNotifications = [];
+    },
+
+    fire({ notificationId, isPressed = false }) {
+      listeners.forEach((listener) => listener({ notificationId, isPressed }));
+    },
+  };
+  return service;
+}
