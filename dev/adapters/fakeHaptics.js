@@ -1,0 +1,3 @@
+export const fakeHaptics = {
+  playLightImpact: async () => {},
+};

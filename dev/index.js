@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '../frontend/app/createApp';
+
+// Each list is required on its own platform only: device modules throw when a browser evaluates them.
+const adapters =
+  Platform.OS === 'web'
+    ? require('./adapters/fakeAdapters').fakeAdapters
+    : require('../frontend/adapters/deviceAdapters').deviceAdapters;
+
+// Browser tests set `fanlightApiUrl` before the page loads, so that one export serves any API port.
+const apiUrl = globalThis.fanlightApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+
+registerRootComponent(createApp({ adapters, apiUrl }));
