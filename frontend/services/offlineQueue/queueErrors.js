@@ -1,0 +1,25 @@
+/** A failure on the phone itself. Like an API error, it has a `code` that maps to user text. */
+export class QueueError extends Error {
+  constructor(code, message, options) {
+    super(message, options);
+    this.name = 'QueueError';
+    this.code = code;
+  }
+}
+
+const MAX_SERVER_ERROR_COUNT = 5;
+const INTERNAL_SERVER_ERROR = 500;
+// 401: the entry waits for its owner to sign in again.
+const TRANSIENT_STATUSES = new Set([401, 408, 429, 502, 503, 504]);
+
+/** Return whether the request that failed with `error` may succeed later, unchanged. */
+export function isTransientError(error, failureCount) {
+  if (error instanceof QueueError) {
+    return false;
+  }
+  if (error.status === INTERNAL_SERVER_ERROR) {
+    return failureCount < MAX_SERVER_ERROR_COUNT;
+  }
+  const hasResponse = Boolean(error.status);
+  return !hasResponse || TRANSIENT_STATUSES.has(error.status) || error.code === 'membershipChanged';
+}

@@ -1,0 +1,31 @@
+/**
+ * An upload reference, `{ upload: { file, id, fileId } }`, stands in a request body wherever the id
+ * of a file that is still on the phone belongs. The queue sets `id`, the upload's idempotency key,
+ * when it copies `file`, and `fileId` when the server has stored it.
+ */
+export function createUploadReference(file) {
+  return { upload: { file } };
+}
+
+/** Return a deep copy of `value` with each upload reference replaced by `replace(upload)`. */
+export function replaceUploads(value, replace) {
+  if (Array.isArray(value)) {
+    return value.map((element) => replaceUploads(element, replace));
+  }
+  if (value === null || typeof value !== 'object') {
+    return value;
+  }
+  if (value.upload) {
+    return replace(value.upload);
+  }
+  return Object.fromEntries(
+    Object.entries(value).map(([name, child]) => [name, replaceUploads(child, replace)]),
+  );
+}
+
+/** Return the `upload` of every upload reference in `value`, in document order. */
+export function listUploads(value) {
+  const uploads = [];
+  replaceUploads(value, (upload) => uploads.push(upload));
+  return uploads;
+}
