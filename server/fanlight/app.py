@@ -1,0 +1,90 @@
+"""The application factory."""
+
+import importlib
+import pkgutil
+from dataclasses import dataclass, field
+from pathlib import Path
+from types import ModuleType
+
+from flask import Flask
+from flask_migrate import Migrate
+
+from fanlight.accounts.sessions import login_manager
+from fanlight.core.access import enforce_access_policy
+from fanlight.core.api import Api, TransactionalFlask
+from fanlight.core.celery_app import create_celery_app
+from fanlight.core.clock import Clock, SystemClock
+from fanlight.core.config import Config
+from fanlight.core.database import build_database_url, db
+from fanlight.core.error_handlers import register_error_handlers
+from fanlight.core.idempotency import replay_idempotent_request
+from fanlight.core.mail import mail
+from fanlight.core.realtime import init_realtime
+
+PACKAGE_DIRECTORY = Path(__file__).parent
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+@dataclass(frozen=True, kw_only=True)
+class Adapters:
+    """The dependencies that an entry point hands in."""
+
+    clock: Clock = field(default_factory=SystemClock)
+
+
+def create_app(config: Config, adapters: Adapters) -> Flask:
+    app = TransactionalFlask(__name__, static_folder=None, template_folder="core/templates")
+    app.config.update(build_flask_settings(config))
+    app.json.sort_keys = False  # type: ignore[attr-defined]
+    app.extensions.update(config=config, clock=adapters.clock)
+
+    feature_modules = import_feature_modules()
+    db.init_app(app)
+    Migrate(app, db, directory=str(PACKAGE_DIRECTORY.parent / "migrations"))
+    login_manager.init_app(app, add_context_processor=False)
+    mail.init_app(app)
+    init_realtime(app, config)
+    app.extensions["celery"] = create_celery_app(app, config)
+
+    api = Api(app)
+    api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
+    for module in feature_modules:
+        if module.__name__.endswith("routes"):
+            api.register_blueprint(module.blueprint)
+
+    register_error_handlers(app)
+    app.before_request(enforce_access_policy)
+    app.before_request(replay_idempotent_request)
+    return app
+
+
+def import_feature_modules() -> list[ModuleType]:
+    """Import every module of every feature package, which registers its models, jobs and policies."""
+    modules = pkgutil.walk_packages([str(PACKAGE_DIRECTORY)], prefix="fanlight.")
+    return [importlib.import_module(module.name) for module in modules if module.name.count(".") > 1]
+
+
+def build_flask_settings(config: Config) -> dict[str, object]:
+    return {
+        "SECRET_KEY": config.secret_key,
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "SESSION_PROTECTION": None,
+        "SQLALCHEMY_DATABASE_URI": build_database_url(config.database_url),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            # Parameters hold personal data, which must stay out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        },
+        "MAIL_SERVER": config.mail_server,
+        "MAIL_PORT": config.mail_port,
+        "MAIL_USE_TLS": config.mail_security == "starttls",
+        "MAIL_USE_SSL": config.mail_security == "tls",
+        "MAIL_USERNAME": config.mail_username,
+        "MAIL_PASSWORD": config.mail_password,
+        "MAIL_DEFAULT_SENDER": config.mail_default_sender,
+        "API_TITLE": "Fanlight API",
+        "API_VERSION": "0.1.0",
+        "OPENAPI_VERSION": "3.1.0",
+        "API_SPEC_OPTIONS": {"security": [{"sessionToken": []}]},
+    }

@@ -1,0 +1,64 @@
+"""The Celery application, on Redis if it is configured and otherwise on PostgreSQL."""
+
+from typing import Any
+from uuid import UUID
+
+from celery import Celery
+from flask import Flask
+from kombu.transport.sqlalchemy import Transport
+
+from fanlight.core.config import Config
+from fanlight.core.database import build_database_url
+from fanlight.core.jobs import RUN_JOB_TASK_NAME, run_job
+from fanlight.core.periodic import PERIODIC_TASKS, run_periodic_task
+
+RUN_PERIODIC_TASK_NAME = "run_periodic_task"
+
+
+class PostgresTransport(Transport):  # type: ignore[misc]
+    # The transport passes its options to `create_engine`, which rejects `polling_interval`.
+    polling_interval = 0.05
+
+
+def build_broker_settings(config: Config) -> dict[str, Any]:
+    if config.redis_url:
+        return {"broker_url": config.redis_url}
+    return {
+        "broker_url": build_database_url(config.database_url, "sqla+postgresql+psycopg"),
+        "broker_transport": f"{__name__}:PostgresTransport",
+        "broker_transport_options": {"pool_pre_ping": True},
+        # This transport has no event loop, so a worker at its prefetch limit stalls for seconds.
+        "worker_prefetch_multiplier": 0,
+    }
+
+
+def create_celery_app(app: Flask, config: Config) -> Celery:
+    celery_app = Celery("fanlight", set_as_current=False)
+    celery_app.conf.update(
+        **build_broker_settings(config),
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_soft_time_limit=900,
+        worker_enable_remote_control=False,
+        beat_schedule={
+            name: {
+                "task": RUN_PERIODIC_TASK_NAME,
+                "args": [name],
+                "schedule": task.interval,
+                "options": {"expires": task.interval.total_seconds()},
+            }
+            for name, task in PERIODIC_TASKS.items()
+        },
+    )
+
+    @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
+    def run_job_in_context(job_id: str) -> None:
+        with app.app_context():
+            run_job(UUID(job_id))
+
+    @celery_app.task(name=RUN_PERIODIC_TASK_NAME, shared=False)
+    def run_periodic_task_in_context(name: str) -> None:
+        with app.app_context():
+            run_periodic_task(name)
+
+    return celery_app

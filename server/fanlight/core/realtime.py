@@ -1,0 +1,53 @@
+"""Socket.IO events. They go to per-user rooms after the commit, and carry ids only."""
+
+from collections.abc import Iterable, Mapping
+from functools import partial
+from uuid import UUID
+
+from flask import Flask
+from flask_socketio import SocketIO
+from gevent.monkey import is_module_patched
+from socketio import RedisManager
+
+from fanlight.core.config import Config
+from fanlight.core.database import build_database_url, call_after_commit
+from fanlight.core.postgres_pubsub import PostgresManager
+
+# PostgreSQL limits a notification to 8,000 bytes, and each message lists its rooms.
+ROOMS_PER_MESSAGE = 100
+
+socketio = SocketIO()
+
+
+def init_realtime(app: Flask, config: Config) -> None:
+    client_manager = (
+        RedisManager(config.redis_url)
+        if config.redis_url
+        else PostgresManager(build_database_url(config.database_url, "postgresql"))
+    )
+    socketio.init_app(
+        app,
+        client_manager=client_manager,
+        async_mode="gevent" if is_module_patched("socket") else "threading",
+        transports=["websocket"],
+        # A socket is authenticated by its token and never by a cookie, so its origin is irrelevant.
+        cors_allowed_origins="*",
+    )
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def emit_after_commit(user_ids: Iterable[UUID], event: str, ids: Mapping[str, UUID]) -> None:
+    payload = {name: str(value) for name, value in ids.items()}
+    rooms = [get_user_room(user_id) for user_id in set(user_ids)]
+    for index in range(0, len(rooms), ROOMS_PER_MESSAGE):
+        batch = rooms[index : index + ROOMS_PER_MESSAGE]
+        call_after_commit(partial(socketio.emit, event, payload, to=batch))
+
+
+def disconnect_after_commit(user_id: UUID) -> None:
+    """Stop all events to the user's sockets until each has reconnected with a valid token."""
+    emit_after_commit([user_id], "access.changed", {})
+    call_after_commit(partial(socketio.close_room, get_user_room(user_id)))

@@ -1,0 +1,88 @@
+"""Authorized reads and status changes of single records."""
+
+from collections.abc import Collection, Mapping, Sequence
+from enum import StrEnum
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.sql.base import ExecutableOption
+
+from fanlight.core.database import Record, db
+from fanlight.core.errors import ConflictError, ForbiddenError, NotFoundError
+
+RecordT = TypeVar("RecordT", bound=Record)
+StatusT = TypeVar("StatusT", bound=StrEnum)
+
+
+class RecordType(StrEnum):
+    """What an audit event or a file attachment refers to."""
+
+    AGENCY = "agency"
+    AGREEMENT = "agreement"
+    DOCUMENT = "document"
+    EVIDENCE_PACK = "evidencePack"
+    EXPORT = "export"
+    IMPORT = "import"
+    INSPECTION = "inspection"
+    MAINTENANCE_REQUEST = "maintenanceRequest"
+    MESSAGE = "message"
+    ORDER = "order"
+    PROPERTY = "property"
+    REFERENCE = "reference"
+    RENT_NOTICE = "rentNotice"
+    TENANCY = "tenancy"
+
+
+def get_visible_record(
+    model: type[RecordT],
+    record_id: UUID,
+    visibility_filter: ColumnElement[bool],
+    *,
+    lock: bool = False,
+    options: Sequence[ExecutableOption] = (),
+) -> RecordT:
+    """Return the record, or raise 404 if it does not exist and 403 if the filter excludes it.
+
+    With `lock`, the row is locked until commit and read after any concurrent change.
+    """
+    statement = select(model, visibility_filter.label("is_visible")).where(model.id == record_id)
+    if lock:
+        statement = statement.with_for_update(of=model, key_share=True)
+    statement = statement.options(*options).execution_options(populate_existing=True)
+    row = db.session.execute(statement).unique().one_or_none()
+    if row is None:
+        raise NotFoundError("notFound", f"{model.__name__} {record_id} does not exist")
+    if not row.is_visible:
+        raise ForbiddenError("forbidden", f"{model.__name__} {record_id} is not visible to the caller")
+    record: RecordT = row[0]
+    return record
+
+
+def is_record_visible(
+    model: type[Record], record_id: UUID, visibility_filter: ColumnElement[bool]
+) -> bool:
+    statement = select(model.id).where(model.id == record_id, visibility_filter)
+    return db.session.scalar(statement) is not None
+
+
+def add_record(record: RecordT) -> RecordT:
+    """Insert `record`, so that its id and defaults are set."""
+    db.session.add(record)
+    db.session.flush()
+    return record
+
+
+def update_record(record: Record, changes: Mapping[str, Any]) -> None:
+    for name, value in changes.items():
+        setattr(record, name, value)
+    db.session.flush()
+
+
+def check_transition(
+    transitions: Mapping[StatusT, Collection[StatusT]], current_status: StatusT, new_status: StatusT
+) -> None:
+    """Raise 409 unless `transitions` lists `new_status` for `current_status`."""
+    if new_status not in transitions.get(current_status, ()):
+        message = f"Status cannot change from {current_status} to {new_status}"
+        raise ConflictError("invalidTransition", message, {"status": current_status})

@@ -1,0 +1,51 @@
+"""The queries from which a manager's one task list is assembled."""
+
+from collections.abc import Callable, Sequence
+from datetime import date
+from enum import IntEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, SQLColumnExpression, literal, select
+
+from fanlight.core.access import Actor
+
+TaskQuery = Callable[[Actor, date], Sequence[Select[Any]]]
+
+TASK_QUERIES: list[TaskQuery] = []
+
+
+class TaskPriority(IntEnum):
+    EMERGENCY = 0
+    OVERDUE = 1
+    DUE_SOON = 2
+    WAITING = 3
+    SUGGESTION = 4
+
+
+def register_task_query(query: TaskQuery) -> TaskQuery:
+    """Register `query(actor, today)`, which returns `select_tasks` statements for that manager."""
+    TASK_QUERIES.append(query)
+    return query
+
+
+def select_tasks(
+    kind: str,
+    priority: TaskPriority,
+    *,
+    ref_id: SQLColumnExpression[UUID],
+    property_id: SQLColumnExpression[Any],
+    due_date: SQLColumnExpression[Any],
+) -> Select[Any]:
+    """Select one task per row. The caller adds the conditions, with its visibility filter.
+
+    `ref_id` is the record whose screen resolves the task. `due_date` must not be null: it orders
+    the tasks of one priority, so an index on it keeps the first page fast.
+    """
+    return select(
+        literal(kind).label("kind"),
+        literal(int(priority)).label("priority"),
+        ref_id.label("ref_id"),
+        property_id.label("property_id"),
+        due_date.label("due_date"),
+    )

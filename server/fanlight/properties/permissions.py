@@ -1,0 +1,31 @@
+"""A property is managed by its landlord and by the staff of its agency."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, false, select
+
+from fanlight.core.access import Actor, Role
+from fanlight.core.records import get_visible_record
+from fanlight.properties.models import Property
+
+
+def build_property_filter(actor: Actor) -> ColumnElement[bool]:
+    """Return the condition on `Property` that `actor` manages it."""
+    if actor.is_agent:
+        return Property.agency_id == actor.agency_id
+    if actor.role == Role.LANDLORD:
+        return Property.landlord_id.in_(actor.contact_ids)
+    return false()
+
+
+def build_manager_filter(actor: Actor, property_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Return the condition that `actor` manages the property in the column `property_id`."""
+    if not actor.is_manager:
+        return false()
+    managed_property = select(Property.id).where(Property.id == property_id, build_property_filter(actor))
+    return managed_property.correlate_except(Property).exists()
+
+
+def get_managed_property(actor: Actor, property_id: UUID, *, lock: bool = False) -> Property:
+    return get_visible_record(Property, property_id, build_property_filter(actor), lock=lock)
