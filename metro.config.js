@@ -1,5 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildPdfViewerPage } = require('./scripts/buildPdfViewerPage');
+
+buildPdfViewerPage();
+
 const config = getDefaultConfig(__dirname);
 
 // The Python environment holds thousands of files that Metro would otherwise crawl and watch.

@@ -1,10 +1,18 @@
 import { fakeHaptics } from './fakeHaptics';
+import { fakeLocalFiles } from './fakeLocalFiles';
 import { fakeNetwork } from './fakeNetwork';
+import { FakePdfView } from './FakePdfView';
+import { fakePickers } from './fakePickers';
 import { fakeSecureStorage } from './fakeSecureStorage';
+import { fakeSharing } from './fakeSharing';
 
 /** Stand-ins for `frontend/adapters/deviceAdapters.js`, used by the browser preview and by Jest. */
 export const fakeAdapters = {
   haptics: fakeHaptics,
+  localFiles: fakeLocalFiles,
   network: fakeNetwork,
+  PdfView: FakePdfView,
+  pickers: fakePickers,
   secureStorage: fakeSecureStorage,
+  sharing: fakeSharing,
 };

@@ -1,10 +1,18 @@
 import { haptics } from './haptics';
+import { localFiles } from './localFiles';
 import { network } from './network';
+import { PdfView } from './PdfView';
+import { pickers } from './pickers';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 /** The phone's implementations. `dev/adapters/fakeAdapters.js` has a stand-in under each key. */
 export const deviceAdapters = {
   haptics,
+  localFiles,
   network,
+  PdfView,
+  pickers,
   secureStorage,
+  sharing,
 };
