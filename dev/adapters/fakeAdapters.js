@@ -1,3 +1,4 @@
+import { FakeDatePicker } from './FakeDatePicker';
 import { fakeHaptics } from './fakeHaptics';
 import { fakeLocalFiles } from './fakeLocalFiles';
 import { fakeNetwork } from './fakeNetwork';
@@ -8,6 +9,7 @@ import { fakeSharing } from './fakeSharing';
 
 /** Stand-ins for `frontend/adapters/deviceAdapters.js`, used by the browser preview and by Jest. */
 export const fakeAdapters = {
+  DatePicker: FakeDatePicker,
   haptics: fakeHaptics,
   localFiles: fakeLocalFiles,
   network: fakeNetwork,

@@ -1,3 +1,4 @@
+import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
 import { localFiles } from './localFiles';
 import { network } from './network';
@@ -8,6 +9,7 @@ import { sharing } from './sharing';
 
 /** The phone's implementations. `dev/adapters/fakeAdapters.js` has a stand-in under each key. */
 export const deviceAdapters = {
+  DatePicker,
   haptics,
   localFiles,
   network,

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+
+import { Button, Screen } from '../ui';
+import FormErrorBanner from './FormErrorBanner';
+import useUnsavedChangesGuard from './useUnsavedChangesGuard';
+
+/**
+ * A Screen for `form` (from `useZodForm`) with a pinned submit button, the error banner and the
+ * unsaved-changes guard. Once `onSubmit(values)` resolves it calls `onSuccess(result)`, or goes back.
+ */
+export default function FormScreen({
+  form,
+  submitLabel,
+  isSubmitDisabled,
+  onSubmit,
+  onSuccess,
+  notice,
+  ...screenProps
+}) {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+
+  const submitForm = form.createSubmitHandler(async (values) => {
+    const result = await onSubmit(values);
+    allowLeaving();
+    if (onSuccess) onSuccess(result);
+    else navigation.goBack();
+  });
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          {notice}
+          <FormErrorBanner control={form.control} />
+          <Button title={submitLabel} isDisabled={isSubmitDisabled} onPress={submitForm} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/theme';
+import AppText from './AppText';
+import Badge from './Badge';
+import Icon from './Icon';
+import IconBox from './IconBox';
+import Row from './Row';
+import Touchable from './Touchable';
+
+/** `action` is a control at the end of the row, outside its pressable area. */
+export default function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  caption,
+  badge,
+  value,
+  trailing,
+  action,
+  isDestructive,
+  onPress,
+  style,
+  children,
+  ...touchableProps
+}) {
+  const Container = onPress ? Touchable : View;
+  const showsChevron = Boolean(onPress) && trailing === undefined && !action;
+
+  return (
+    <Row style={style}>
+      <Container onPress={onPress} style={styles.row} {...touchableProps}>
+        {icon ? <IconBox icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
+        <View style={styles.text}>
+          <AppText variant="row" tone={isDestructive ? 'danger' : undefined} numberOfLines={3}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && <AppText numberOfLines={3}>{subtitle}</AppText>}
+          {Boolean(badge || caption) && (
+            <Row wrap style={badge && styles.badgeRow}>
+              {badge && <Badge {...badge} />}
+              {Boolean(caption) && (
+                <AppText variant="caption" color="textMuted">
+                  {caption}
+                </AppText>
+              )}
+            </Row>
+          )}
+          {children}
+        </View>
+        {Boolean(value) && (
+          <AppText variant="bodyStrong" align="right" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+        {trailing}
+        {showsChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+      </Container>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  badgeRow: { marginTop: spacing.xs, rowGap: spacing.xs },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { useNetwork } from '../../contexts/NetworkContext';
+import { spacing, tones } from '../../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+
+export default function OfflineBar() {
+  const { isOnline } = useNetwork();
+  if (isOnline) return null;
+
+  return (
+    <Row role="status" aria-live="polite" justify="center" style={styles.bar}>
+      <Icon name="cloud-offline-outline" size={14} tone="warning" />
+      <AppText variant="captionStrong" tone="warning">
+        You’re offline. Showing saved information.
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.gutter, paddingVertical: 6, backgroundColor: tones.warning.tint },
+});

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '../../styles/theme';
+import OfflineBar from './OfflineBar';
+import ScreenHeader from './ScreenHeader';
+import ScrollContent from './ScrollContent';
+import { useBottomInset } from './useBottomInset';
+
+/**
+ * The frame of every screen. `toolbar` is fixed below the header and `footer` above the keyboard or
+ * the bottom inset. With `isScrollable` false, `children` fill the screen and scroll themselves.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  header,
+  toolbar,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const footerView = Boolean(footer) && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <OfflineBar />
+      {header ?? <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={actions} />}
+      {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
+      {isScrollable ? (
+        <>
+          <ScrollContent
+            onRefresh={onRefresh}
+            footerHeight={footer ? footerHeight : 0}
+            contentStyle={contentStyle}
+          >
+            {children}
+          </ScrollContent>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>
+          <View style={[styles.body, contentStyle]}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { spacing } from '../../styles/theme';
+import { useBottomInset } from './useBottomInset';
+import useRefreshControl from './useRefreshControl';
+
+/** A scrolling column with the page gutter. `footerHeight` is that of any actions pinned below it. */
+export default function ScrollContent({ onRefresh, footerHeight = 0, contentStyle, children }) {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = spacing.xl + (footerHeight ? 0 : bottomInset);
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + spacing.xxl}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+});

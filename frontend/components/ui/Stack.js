@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import { spacing } from '../../styles/theme';
+
+/** A column. `gap` is a key of `spacing`, or "none". */
+export default function Stack({ gap = 'md', align, flex, style, ...viewProps }) {
+  return <View style={[{ gap: spacing[gap], alignItems: align, flex }, style]} {...viewProps} />;
+}

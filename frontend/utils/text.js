@@ -1,0 +1,21 @@
+/** "1 tenant", "2 tenants", "10,000 properties". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Ann", "Ann and Bo", "Ann, Bo and Cy". */
+export function formatList(items) {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Joins the truthy `parts` with a middle dot: "Flat · 2 bedrooms". */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the capitalised first letters of the first and last words of `name`. */
+export function getInitials(name) {
+  const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return (letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')).toUpperCase();
+}
