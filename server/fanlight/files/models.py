@@ -1,3 +1,4 @@
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -5,6 +6,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fanlight.core.database import Base, Record
 from fanlight.core.records import RecordType
+
+PDF_MIME = "application/pdf"
+JPEG_MIME = "image/jpeg"
+PNG_MIME = "image/png"
+
+
+class ImageSize(StrEnum):
+    FULL = "full"
+    PREVIEW = "preview"
+    THUMBNAIL = "thumbnail"
 
 
 class File(Record):
@@ -16,6 +27,12 @@ class File(Record):
     mime: Mapped[str]
     size_bytes: Mapped[int]
     sha256: Mapped[str]
+    # False while storage holds an image as it was uploaded, possibly with its location data.
+    is_normalized: Mapped[bool] = mapped_column(default=True)
+
+    @property
+    def is_image(self) -> bool:
+        return self.mime.startswith("image/")
 
 
 class FileAttachment(Base):

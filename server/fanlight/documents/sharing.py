@@ -1,0 +1,108 @@
+"""Shares with tenancies, and the record of when tenants received and opened them."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from fanlight.core.access import Actor, Role
+from fanlight.core.audit import record_event
+from fanlight.core.database import db
+from fanlight.core.records import RecordType
+from fanlight.documents.models import CATEGORY_LABELS, Document, DocumentOpening, DocumentShare
+from fanlight.notifications.models import NotificationCategory
+from fanlight.notifications.services import NotificationContent, notify_members
+from fanlight.tenancies.permissions import build_tenant_filter
+from fanlight.tenancies.recipients import get_tenant_membership_ids
+
+
+def record_document_event(
+    actor: Actor | None,
+    document: Document,
+    event_type: str,
+    action_text: str,
+    tenancy_id: UUID | None = None,
+) -> None:
+    """Append an event whose summary names the category, since a title is erasable free text."""
+    record_event(
+        actor,
+        RecordType.DOCUMENT,
+        document.id,
+        event_type,
+        f"{CATEGORY_LABELS[document.category]} {action_text}",
+        property_id=document.property_id,
+        tenancy_id=tenancy_id,
+        is_internal=tenancy_id is None,
+    )
+
+
+def notify_of_document(actor: Actor | None, document: Document, membership_ids: list[UUID]) -> None:
+    content = NotificationContent(
+        category=NotificationCategory.DOCUMENTS,
+        kind="documentShared",
+        ref_id=document.id,
+        title=f"{CATEGORY_LABELS[document.category]} shared with you",
+        body="Open it to read it or to keep a copy.",
+        path=f"/documents/{document.id}",
+        property_id=document.property_id,
+    )
+    notify_members(membership_ids, content, actor)
+
+
+def share_document(
+    actor: Actor | None,
+    document: Document,
+    tenancy_ids: Collection[UUID],
+    *,
+    should_notify: bool = True,
+) -> None:
+    """Add a share with each of `tenancy_ids` that lacks one. The caller authorizes the ids."""
+    for tenancy_id in tenancy_ids:
+        statement = insert(DocumentShare).values(document_id=document.id, tenancy_id=tenancy_id)
+        if db.session.scalar(statement.on_conflict_do_nothing().returning(DocumentShare.shared_at)):
+            record_document_event(
+                actor, document, "document.shared", "shared with the tenants", tenancy_id
+            )
+            if should_notify:
+                notify_of_document(actor, document, get_tenant_membership_ids(tenancy_id))
+    if tenancy_ids:
+        document.visible_to = sorted({*document.visible_to, Role.TENANT})
+
+
+def unshare_document(
+    actor: Actor | None, document: Document, retained_tenancy_ids: Collection[UUID] = ()
+) -> None:
+    """Remove every share except those with `retained_tenancy_ids`."""
+    statement = (
+        delete(DocumentShare)
+        .filter_by(document_id=document.id)
+        .where(DocumentShare.tenancy_id.not_in(retained_tenancy_ids))
+        .returning(DocumentShare.tenancy_id)
+    )
+    for tenancy_id in db.session.scalars(statement).all():
+        record_document_event(
+            actor, document, "document.unshared", "no longer shared with the tenants", tenancy_id
+        )
+    if not retained_tenancy_ids:
+        document.visible_to = sorted(set(document.visible_to) - {Role.TENANT})
+
+
+def record_first_opening(actor: Actor, file_id: UUID) -> None:
+    """Record, once per tenant and share, that `actor` downloaded a shared document's file."""
+    if actor.role != Role.TENANT:
+        return
+    shares = (
+        select(Document, DocumentShare.tenancy_id)
+        .join(DocumentShare)
+        .where(Document.file_id == file_id, build_tenant_filter(actor, DocumentShare.tenancy_id))
+    )
+    for document, tenancy_id in db.session.execute(shares).all():
+        statement = (
+            insert(DocumentOpening)
+            .values(document_id=document.id, tenancy_id=tenancy_id, user_id=actor.user_id)
+            .on_conflict_do_nothing()
+            .returning(DocumentOpening.opened_at)
+        )
+        if db.session.scalar(statement):
+            record_document_event(actor, document, "document.opened", "opened", tenancy_id)

@@ -1,0 +1,52 @@
+"""Decoding of uploaded images, and their conversion to upright JPEG or PNG without metadata."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from fanlight.files.models import JPEG_MIME, PNG_MIME, ImageSize
+
+register_heif_opener()
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+MAX_SIDE_LENGTHS = {ImageSize.FULL: 16_384, ImageSize.PREVIEW: 1000, ImageSize.THUMBNAIL: 400}
+JPEG_QUALITIES = {ImageSize.FULL: 90, ImageSize.PREVIEW: 75, ImageSize.THUMBNAIL: 75}
+
+
+def open_image(content: bytes) -> Image.Image:
+    """Read the header of `content`. Pixels are decoded on first use."""
+    return Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+
+
+def get_served_mime(image: Image.Image) -> str:
+    return PNG_MIME if image.format == "PNG" or image.has_transparency_data else JPEG_MIME
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode.startswith("I;16"):
+        # Pillow clips 16-bit samples to 255 instead of scaling them.
+        image = image.convert("I").point(lambda sample: sample / 257)
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    return image if image.mode == mode else image.convert(mode)
+
+
+def convert_image(content: bytes, size: ImageSize) -> bytes:
+    """Return `content` upright, within `size`, and with no metadata but its colour profile."""
+    source = open_image(content)
+    mime = get_served_mime(source)
+    icc_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+    max_dimensions = (MAX_SIDE_LENGTHS[size], MAX_SIDE_LENGTHS[size])
+    # A JPEG is then decoded at the smallest scale that still covers `max_dimensions`.
+    source.draft(None, max_dimensions)
+    ImageOps.exif_transpose(source, in_place=True)
+    image = convert_to_rgb(source)
+    image.thumbnail(max_dimensions)
+    image.info = {}
+
+    output = BytesIO()
+    if mime == PNG_MIME:
+        image.save(output, "PNG", icc_profile=icc_profile)
+    else:
+        image.save(output, "JPEG", icc_profile=icc_profile, quality=JPEG_QUALITIES[size])
+    return output.getvalue()

@@ -1,0 +1,49 @@
+"""Which tenancies a record of a property is shared with."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from fanlight.core.database import db
+from fanlight.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from fanlight.tenancies.models import Tenancy, TenancyStatus
+
+CLOSED_STATUSES = (TenancyStatus.ENDED, TenancyStatus.CANCELLED)
+
+
+def get_property_tenancy(property_id: UUID, tenancy_id: UUID) -> Tenancy:
+    """Return the tenancy named in a request body, or raise 403 if it is not of this property."""
+    tenancy = db.session.get(Tenancy, tenancy_id)
+    if tenancy is None or tenancy.property_id != property_id:
+        message = f"Tenancy {tenancy_id} is not a tenancy of property {property_id}"
+        raise ForbiddenError("forbidden", message, {"field": "tenancyId"})
+    return tenancy
+
+
+def resolve_shared_tenancy_ids(
+    property_id: UUID, tenancy_id: UUID | None, *, is_shared_with_all_tenancies: bool
+) -> list[UUID]:
+    """Return `tenancy_id`, or every active tenancy, or by default the only active one.
+
+    Store the result: a share with the whole house must never reach a later tenancy.
+    """
+    details = {"field": "tenancyId"}
+    if tenancy_id is not None:
+        tenancy = get_property_tenancy(property_id, tenancy_id)
+        if is_shared_with_all_tenancies:
+            message = "`tenancyId` and `isSharedWithAllTenancies` exclude each other"
+            raise InvalidInputError("invalidInput", message, details)
+        if tenancy.status in CLOSED_STATUSES:
+            message = f"Tenancy {tenancy_id} is {tenancy.status}, so nothing new is shared with it"
+            raise ConflictError("sharedTenancyClosed", message, details)
+        return [tenancy_id]
+
+    statement = select(Tenancy.id).filter_by(property_id=property_id, status=TenancyStatus.ACTIVE)
+    active_ids = list(db.session.scalars(statement))
+    if not active_ids:
+        message = f"Property {property_id} has no active tenancy to share with"
+        raise InvalidInputError("noTenancyToShareWith", message, details)
+    if len(active_ids) > 1 and not is_shared_with_all_tenancies:
+        message = "With several active tenancies, send `tenancyId` or `isSharedWithAllTenancies`"
+        raise InvalidInputError("sharedTenancyAmbiguous", message, details)
+    return active_ids
