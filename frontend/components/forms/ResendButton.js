@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../ui';
+import { sizes } from '../../styles/theme';
+import { AppText, Badge, Button, Row } from '../ui';
 
 const RESEND_DELAY_SECONDS = 30;
 
-/** A link that is disabled for a countdown after mounting and after each `onResend`. */
+/** A link that gives way to a countdown after mounting and after each `onResend`. */
 export default function ResendButton({ onResend }) {
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
   const isWaiting = remainingSeconds > 0;
@@ -20,13 +22,16 @@ export default function ResendButton({ onResend }) {
     setRemainingSeconds(RESEND_DELAY_SECONDS);
   }
 
+  if (!isWaiting) return <Button variant="link" isCompact title="Send a new code" onPress={resendCode} />;
+
   return (
-    <Button
-      variant="link"
-      isCompact
-      title={isWaiting ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
-      isDisabled={isWaiting}
-      onPress={resendCode}
-    />
+    <Row justify="center" style={styles.countdown}>
+      <AppText>Nothing yet? Send a new code in</AppText>
+      <Badge icon="time-outline" tone="success" label={`0:${String(remainingSeconds).padStart(2, '0')}`} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget },
+});

@@ -3,19 +3,27 @@ import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../services/errorMessages';
 
+/** Whether `value` belongs to one field, as opposed to a group of fields or to none. */
+function isLeafValue(value) {
+  return value === null || !['object', 'undefined'].includes(typeof value);
+}
+
 /**
  * A react-hook-form form validated by `schema`, with `createSubmitHandler(submitValues)` for a button's
- * `onPress`. An API error thrown by `submitValues` is shown beside the field that its `details.field`
- * names, or else in the form's `FormErrorBanner`.
+ * `onPress`. An API error thrown by `submitValues` is shown beside the field that its `details`
+ * name, or else in the form's `FormErrorBanner`.
  */
 export default function useZodForm(schema, defaultValues) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   function showApiError(error) {
-    const fieldName = error.details.field;
-    const isFormField = Boolean(fieldName) && form.getValues(fieldName) !== undefined;
+    const { field, fields = {} } = error.details;
+    const fieldNames = (field ? [field] : Object.keys(fields)).filter((name) =>
+      isLeafValue(form.getValues(name)),
+    );
     const message = getErrorMessage(error);
-    form.setError(isFormField ? fieldName : 'root.server', { message }, { shouldFocus: true });
+    if (fieldNames.length === 0) form.setError('root.server', { message });
+    fieldNames.forEach((name) => form.setError(name, { message }, { shouldFocus: true }));
   }
 
   function createSubmitHandler(submitValues) {
