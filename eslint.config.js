@@ -40,11 +40,11 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
-      'import/order': ['error', { 'newlines-between': 'ignore' }],
     },
   },
   {
     files: ['frontend/**'],
+    ignores: ['frontend/adapters/pdfViewerPage/page.js'],
     rules: {
       'no-restricted-globals': ['error', 'document', 'localStorage', 'location', 'navigator', 'window'],
     },
@@ -67,8 +67,12 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.config.js', '**/metro.config.js', 'dev/scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.config.js', '**/metro.config.js', 'scripts/**', 'dev/scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
   // Playwright names its fixture callback `use` and requires a destructuring pattern as the first parameter.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
-  { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['tests/**', '**/__tests__/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { 'import/no-restricted-paths': 'off', 'no-restricted-imports': 'off' },
+  },
 ]);

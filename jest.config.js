@@ -12,8 +12,8 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/tests', '<rootDir>/frontend'],
-    testMatch: ['<rootDir>/tests/**/*.test.js'],
+    roots: ['<rootDir>/frontend', '<rootDir>/dev', '<rootDir>/tests'],
+    testMatch: ['**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],

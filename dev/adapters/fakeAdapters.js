@@ -7,7 +7,7 @@ import { fakePickers } from './fakePickers';
 import { fakeSecureStorage } from './fakeSecureStorage';
 import { fakeSharing } from './fakeSharing';
 
-/** Stand-ins for `frontend/adapters/deviceAdapters.js`, used by the browser preview and by Jest. */
+/** Stand-ins for `frontend/adapters/deviceAdapters.js` in the browser preview. */
 export const fakeAdapters = {
   DatePicker: FakeDatePicker,
   haptics: fakeHaptics,

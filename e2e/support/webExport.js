@@ -12,7 +12,7 @@ const { DEV_DIRECTORY, EXPO_PATH, ROOT_DIRECTORY } = require('../../dev/scripts/
 
 const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const HASH_PATH = path.join(EXPORT_DIRECTORY, 'source-hash.txt');
-const IGNORED_SOURCE_PATTERN = /^dev\/(dist|scripts|node_modules|\.expo)\/|\.d\.ts$/;
+const IGNORED_SOURCE_PATTERN = /^dev\/(dist|scripts|node_modules|\.expo)\/|__tests__|\.d\.ts$/;
 
 function calculateSourceHash() {
   const listFiles = (directory) =>

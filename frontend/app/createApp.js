@@ -1,25 +1,29 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 
-import { AdaptersProvider } from '../contexts/AdaptersContext';
-import { NetworkProvider } from '../contexts/NetworkContext';
 import { configureApiClient } from '../services/apiClient';
+import { fontAssets } from '../styles/fonts';
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './RootNavigator';
 
-export function createApp({ adapters, apiUrl, children }) {
+/** Return the root component. `adapters` holds everything that differs between a phone and a stand-in. */
+export function createApp({ adapters, apiUrl }) {
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL is not set. Set it to the address of the API before bundling.');
+  }
   configureApiClient({ apiUrl });
+  SplashScreen.preventAutoHideAsync();
 
   return function App() {
+    const [areFontsLoaded, fontError] = useFonts(fontAssets);
+    if (!areFontsLoaded && !fontError) return null;
+
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <AdaptersProvider adapters={adapters}>
-              <NetworkProvider>{children}</NetworkProvider>
-            </AdaptersProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <AppProviders adapters={adapters}>
+        <StatusBar style="light" />
+        <RootNavigator />
+      </AppProviders>
     );
   };
 }

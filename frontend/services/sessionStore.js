@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { setApiSession } from './apiClient';
-import { fetchCurrentUser, revokeSession } from './auth';
+import { fetchCurrentUser, revokeSession } from './authService';
 import { removePersistedQueries } from './queryPersistence';
 
 const TOKEN_KEY = 'sessionToken';
