@@ -34,7 +34,15 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'frontend/assets', '**/*.d.ts', 'test-results', 'coverage']),
+  globalIgnores([
+    'server',
+    '**/dist',
+    '**/.expo',
+    'frontend/assets',
+    '**/*.d.ts',
+    'test-results',
+    'coverage',
+  ]),
   expoConfig,
   {
     rules: {
@@ -67,7 +75,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.config.js', '**/metro.config.js', 'scripts/**', 'dev/scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.config.js', '**/metro.config.js', 'scripts/**', 'dev/scripts/**', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
   // Playwright names its fixture callback `use` and requires a destructuring pattern as the first parameter.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createApp } from '../frontend/app/createApp';
+import { SignInTools } from './signIn/SignInTools';
 
 // Each list is required on its own platform only: device modules throw when a browser evaluates them.
 const adapters =
@@ -12,4 +13,4 @@ const adapters =
 // Browser tests set `fanlightApiUrl` before the page loads, so that one export serves any API port.
 const apiUrl = globalThis.fanlightApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
-registerRootComponent(createApp({ adapters, apiUrl }));
+registerRootComponent(createApp({ adapters: { ...adapters, SignInTools }, apiUrl }));

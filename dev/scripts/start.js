@@ -4,7 +4,13 @@ const os = require('node:os');
 const { parseArgs } = require('node:util');
 
 const { DEV_DIRECTORY, EXPO_PATH, readSettings } = require('./environment');
-const { checkServerPrerequisites, findFreePort, spawnServer, stopProcess, waitForUrl } = require('./processes');
+const {
+  checkServerPrerequisites,
+  findFreePort,
+  spawnServer,
+  stopProcess,
+  waitForUrl,
+} = require('./processes');
 
 const DEFAULT_METRO_PORT = 8081;
 

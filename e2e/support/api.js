@@ -69,7 +69,8 @@ async function readNextMailMatch(email, pattern, action) {
   return (await findMailMatches(email, pattern))[0][1];
 }
 
-export const readSignInCode = (email, action) => readNextMailMatch(email, /(?:^|\s)(\d{6})(?:\s|\.|$)/, action);
+export const readSignInCode = (email, action) =>
+  readNextMailMatch(email, /(?:^|\s)(\d{6})(?:\s|\.|$)/, action);
 
 export const readInviteToken = (email, action) => readNextMailMatch(email, /\/invites\/([\w-]+)/, action);
 

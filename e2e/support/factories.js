@@ -29,7 +29,8 @@ export function inviteMember(inviter, { name = 'Sam Okafor', email = createEmail
 export async function createProperty(manager, { address1 = '12 Albion Street', ...details } = {}) {
   const { id } = await manager.post('/properties', { address1, town: 'Leeds', postcode: 'LS1 4AP' });
   const needsOwner = manager.user.role !== 'landlord' && !details.landlordId;
-  const owner = needsOwner && (await manager.post('/contacts', { name: 'Olive Grant', address: LANDLORD_ADDRESS }));
+  const owner =
+    needsOwner && (await manager.post('/contacts', { name: 'Olive Grant', address: LANDLORD_ADDRESS }));
   await manager.patch(`/properties/${id}`, {
     type: 'house',
     bedrooms: 3,

@@ -16,7 +16,9 @@ const IGNORED_SOURCE_PATTERN = /^dev\/(dist|scripts|node_modules|\.expo)\/|__tes
 
 function calculateSourceHash() {
   const listFiles = (directory) =>
-    fs.readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true }).map((name) => `${directory}/${name}`);
+    fs
+      .readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
+      .map((name) => `${directory}/${name}`);
   const hash = createHash('sha256');
   for (const name of ['package-lock.json', ...listFiles('frontend'), ...listFiles('dev')].sort()) {
     const filePath = path.join(ROOT_DIRECTORY, name);

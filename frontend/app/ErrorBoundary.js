@@ -25,7 +25,7 @@ export class ErrorBoundary extends Component {
           tone="danger"
           title="Something went wrong"
           message="Anything that you had saved or sent is safe."
-          action={{ label: 'Start again', onPress: () => this.setState({ hasFailed: false }) }}
+          action={{ title: 'Start again', onPress: () => this.setState({ hasFailed: false }) }}
         />
       </Screen>
     );

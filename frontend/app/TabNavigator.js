@@ -14,7 +14,12 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS_BY_ROLE[user.role].map(({ name, icon, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{ title: name, tabBarIconName: icon }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: name, tabBarIconName: icon }}
+        />
       ))}
     </Tabs.Navigator>
   );

@@ -44,7 +44,12 @@ function createApiError({ response, code, message }) {
   if (!response) {
     return new ApiError({ status: null, code: code === 'ETIMEDOUT' ? 'timeout' : 'networkError', message });
   }
-  return new ApiError({ code: 'unexpectedResponse', message, ...response.data?.error, status: response.status });
+  return new ApiError({
+    code: 'unexpectedResponse',
+    message,
+    ...response.data?.error,
+    status: response.status,
+  });
 }
 
 async function sendRequest(config) {

@@ -1,0 +1,11 @@
+import { getLinkPath } from '../links';
+
+test.each([
+  ['fanlight://invites/abc', 'invites/abc'],
+  ['fanlight:///invites/abc', 'invites/abc'],
+  ['https://app.example.test/invites/abc', 'invites/abc'],
+  ['http://localhost:8081/properties?status=draft', 'properties?status=draft'],
+  ['https://app.example.test', ''],
+])('the path of %s is "%s"', (url, expectedPath) => {
+  expect(getLinkPath(url)).toBe(expectedPath);
+});

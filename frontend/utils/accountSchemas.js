@@ -1,0 +1,3 @@
+import { createRequiredTextSchema } from './fieldSchemas';
+
+export const agencyNameSchema = createRequiredTextSchema('Enter the agency’s name.', 120);
