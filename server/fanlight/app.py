@@ -11,7 +11,7 @@ from flask_migrate import Migrate
 
 from fanlight.accounts.sessions import login_manager
 from fanlight.core.access import enforce_access_policy
-from fanlight.core.api import Api, TransactionalFlask
+from fanlight.core.api import Api, finish_transaction
 from fanlight.core.celery_app import create_celery_app
 from fanlight.core.clock import Clock, SystemClock
 from fanlight.core.config import Config
@@ -33,7 +33,7 @@ class Adapters:
 
 
 def create_app(config: Config, adapters: Adapters) -> Flask:
-    app = TransactionalFlask(__name__, static_folder=None, template_folder="core/templates")
+    app = Flask(__name__, static_folder=None, template_folder="core/templates")
     app.config.update(build_flask_settings(config))
     app.json.sort_keys = False  # type: ignore[attr-defined]
     app.extensions.update(config=config, clock=adapters.clock)
@@ -55,13 +55,16 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     register_error_handlers(app)
     app.before_request(enforce_access_policy)
     app.before_request(replay_idempotent_request)
+    app.after_request(finish_transaction)
     return app
 
 
 def import_feature_modules() -> list[ModuleType]:
     """Import every module of every feature package, which registers its models, jobs and policies."""
     modules = pkgutil.walk_packages([str(PACKAGE_DIRECTORY)], prefix="fanlight.")
-    return [importlib.import_module(module.name) for module in modules if module.name.count(".") > 1]
+    return [
+        importlib.import_module(module.name) for module in modules if module.name.count(".") > 1
+    ]
 
 
 def build_flask_settings(config: Config) -> dict[str, object]:

@@ -86,7 +86,9 @@ class Contact(Record):
 class Membership(Record):
     __tablename__ = "memberships"
     __table_args__ = (
-        Index(None, "user_id", "agency_id", unique=True, postgresql_where=text("removed_at IS NULL")),
+        Index(
+            None, "user_id", "agency_id", unique=True, postgresql_where=text("removed_at IS NULL")
+        ),
         Index(
             None,
             "user_id",

@@ -9,7 +9,7 @@ from uuid import UUID
 from flask import current_app, request
 from flask_login import UserMixin, current_user
 
-from fanlight.core.errors import ForbiddenError, UnauthorizedError
+from fanlight.core.errors import ConflictError, ForbiddenError, UnauthorizedError
 
 View = TypeVar("View", bound=Callable[..., Any])
 
@@ -87,14 +87,25 @@ def enforce_access_policy() -> None:
     if not policy.requires_session:
         return
     actor = get_actor()
+    check_expected_membership(actor)
     if policy.roles:
         require_role(actor, *policy.roles)
+
+
+def check_expected_membership(actor: Actor) -> None:
+    """Refuse a request that was queued under another membership than the session's active one."""
+    expected_id = request.headers.get("Expected-Membership-Id")
+    if expected_id is not None and expected_id != str(actor.membership_id):
+        message = f"Expected-Membership-Id differs from the active membership {actor.membership_id}"
+        raise ConflictError("membershipChanged", message)
 
 
 def get_actor() -> Actor:
     actor = current_user._get_current_object()
     if not isinstance(actor, Actor):
-        raise UnauthorizedError("unauthorized", "The Authorization header has no valid session token")
+        raise UnauthorizedError(
+            "unauthorized", "The Authorization header has no valid session token"
+        )
     return actor
 
 

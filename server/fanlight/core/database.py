@@ -50,7 +50,7 @@ class Record(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_now, sort_order=-1)
 
 
-db = SQLAlchemy(model_class=Base, disable_autonaming=True, session_options={"expire_on_commit": False})
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
 def build_database_url(database_url: str, scheme: str = "postgresql+psycopg") -> str:

@@ -5,7 +5,8 @@ from typing import Any
 
 from flask import Flask, g, request
 from psycopg.errors import DeadlockDetected
-from sqlalchemy.exc import InterfaceError, OperationalError, TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from fanlight.core.errors import ApiError
@@ -44,7 +45,9 @@ def handle_http_error(error: HTTPException) -> ErrorReply:
         limit = request.max_content_length
         message = f"The request body exceeds the limit of {limit} bytes"
         return build_error_reply(413, "bodyTooLarge", message, {"limitBytes": limit})
-    return build_error_reply(status_code, HTTP_ERROR_CODES.get(status_code, "httpError"), error.name)
+    return build_error_reply(
+        status_code, HTTP_ERROR_CODES.get(status_code, "httpError"), error.name
+    )
 
 
 def build_invalid_input_reply(error: HTTPException) -> ErrorReply:

@@ -46,7 +46,9 @@ def purge_consumed_messages() -> None:
 def purge_finished_work() -> None:
     now = get_now()
     db.session.execute(
-        delete(Job).where(Job.status != JobStatus.PENDING, Job.due_at < now - FINISHED_JOB_RETENTION)
+        delete(Job).where(
+            Job.status != JobStatus.PENDING, Job.due_at < now - FINISHED_JOB_RETENTION
+        )
     )
     db.session.execute(
         delete(IdempotentReply).where(IdempotentReply.created_at < now - IDEMPOTENT_REPLY_RETENTION)

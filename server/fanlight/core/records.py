@@ -54,7 +54,9 @@ def get_visible_record(
     if row is None:
         raise NotFoundError("notFound", f"{model.__name__} {record_id} does not exist")
     if not row.is_visible:
-        raise ForbiddenError("forbidden", f"{model.__name__} {record_id} is not visible to the caller")
+        raise ForbiddenError(
+            "forbidden", f"{model.__name__} {record_id} is not visible to the caller"
+        )
     record: RecordT = row[0]
     return record
 

@@ -115,6 +115,10 @@ class AddressSchema(ApiSchema):
     postcode = Postcode(required=True)
 
 
+class EmptySchema(ApiSchema):
+    """An object without fields."""
+
+
 class RecordSchema(ApiSchema):
     id = fields.UUID(required=True)
     created_at = fields.DateTime(required=True)

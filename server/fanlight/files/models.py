@@ -41,6 +41,8 @@ class FileAttachment(Base):
     __tablename__ = "file_attachments"
     __table_args__ = (Index(None, "record_id"),)
 
-    file_id: Mapped[UUID] = mapped_column(ForeignKey("files.id", ondelete="CASCADE"), primary_key=True)
+    file_id: Mapped[UUID] = mapped_column(
+        ForeignKey("files.id", ondelete="CASCADE"), primary_key=True
+    )
     record_type: Mapped[RecordType] = mapped_column(primary_key=True)
     record_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -35,7 +35,9 @@ def notify_members(
 ) -> None:
     """Notify each membership, except that through which `actor` caused the notification."""
     recipient_ids = set(membership_ids) - {actor.membership_id if actor else None}
-    for membership in db.session.scalars(select(Membership).where(Membership.id.in_(recipient_ids))):
+    for membership in db.session.scalars(
+        select(Membership).where(Membership.id.in_(recipient_ids))
+    ):
         notification = add_record(
             Notification(
                 user_id=membership.user_id,

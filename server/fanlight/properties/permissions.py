@@ -19,11 +19,15 @@ def build_property_filter(actor: Actor) -> ColumnElement[bool]:
     return false()
 
 
-def build_manager_filter(actor: Actor, property_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+def build_manager_filter(
+    actor: Actor, property_id: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
     """Return the condition that `actor` manages the property in the column `property_id`."""
     if not actor.is_manager:
         return false()
-    managed_property = select(Property.id).where(Property.id == property_id, build_property_filter(actor))
+    managed_property = select(Property.id).where(
+        Property.id == property_id, build_property_filter(actor)
+    )
     return managed_property.correlate_except(Property).exists()
 
 

@@ -10,7 +10,9 @@ from fanlight.properties.models import Property
 
 def get_manager_membership_ids(property_id: UUID) -> list[UUID]:
     """Return the current memberships of the property's landlord and of its agency's staff."""
-    memberships = select(Membership.id).where(Membership.removed_at.is_(None), Property.id == property_id)
+    memberships = select(Membership.id).where(
+        Membership.removed_at.is_(None), Property.id == property_id
+    )
     staff = memberships.join(Property, Property.agency_id == Membership.agency_id)
     landlord = (
         memberships.join(Contact, Contact.user_id == Membership.user_id)

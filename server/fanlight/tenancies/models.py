@@ -27,7 +27,9 @@ class TenancyTenant(Base):
     __tablename__ = "tenancy_tenants"
 
     tenancy_id: Mapped[UUID] = mapped_column(ForeignKey("tenancies.id"), primary_key=True)
-    contact_id: Mapped[UUID] = mapped_column(ForeignKey("contacts.id"), primary_key=True, index=True)
+    contact_id: Mapped[UUID] = mapped_column(
+        ForeignKey("contacts.id"), primary_key=True, index=True
+    )
     position: Mapped[int]
 
 

@@ -16,7 +16,9 @@ def build_tenant_filter(actor: Actor, tenancy_id: SQLColumnExpression[Any]) -> C
     """Return the condition that `actor` is or was a tenant of the tenancy in column `tenancy_id`."""
     if actor.role != Role.TENANT:
         return false()
-    own_tenancy_ids = select(TenancyTenant.tenancy_id).where(TenancyTenant.contact_id.in_(actor.contact_ids))
+    own_tenancy_ids = select(TenancyTenant.tenancy_id).where(
+        TenancyTenant.contact_id.in_(actor.contact_ids)
+    )
     return tenancy_id.in_(own_tenancy_ids.correlate(None))
 
 
@@ -29,4 +31,6 @@ def build_tenancy_filter(actor: Actor) -> ColumnElement[bool]:
 def get_visible_tenancy(actor: Actor, tenancy_id: UUID, *, lock: bool = False) -> Tenancy:
     """Return the tenancy with its `property` and `tenants` loaded."""
     options = [joinedload(Tenancy.property), joinedload(Tenancy.tenants)]
-    return get_visible_record(Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options)
+    return get_visible_record(
+        Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options
+    )

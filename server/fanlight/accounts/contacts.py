@@ -1,0 +1,21 @@
+from typing import Any
+
+from fanlight.accounts.models import Contact, ContactKind
+from fanlight.core.access import Actor
+from fanlight.core.errors import ConflictError
+from fanlight.core.records import add_record, update_record
+
+
+def create_contact(actor: Actor, kind: ContactKind, **values: Any) -> Contact:
+    """Create a contact that belongs to the actor's agency, or to the actor if they are a landlord."""
+    owner_user_id = None if actor.is_agent else actor.user_id
+    return add_record(
+        Contact(kind=kind, agency_id=actor.agency_id, owner_user_id=owner_user_id, **values)
+    )
+
+
+def update_contact(contact: Contact, changes: dict[str, Any]) -> None:
+    if contact.user_id is not None and changes.get("email", contact.email) != contact.email:
+        message = f"`email` of contact {contact.id} is the address of an account"
+        raise ConflictError("contactAlreadyJoined", message, {"field": "email"})
+    update_record(contact, changes)

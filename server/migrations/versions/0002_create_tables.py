@@ -1,0 +1,735 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "audit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_user_id", sa.Uuid(), nullable=True),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "agency",
+                "agreement",
+                "document",
+                "evidencePack",
+                "export",
+                "import",
+                "inspection",
+                "maintenanceRequest",
+                "message",
+                "order",
+                "property",
+                "reference",
+                "rentNotice",
+                "tenancy",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=True),
+        sa.Column("is_internal", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(
+        op.f("ix_audit_events_property_id_created_at"),
+        "audit_events",
+        ["property_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_record_id_created_at"),
+        "audit_events",
+        ["record_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_tenancy_id_created_at"),
+        "audit_events",
+        ["tenancy_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "arguments", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "completed", "failed", name="jobstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(
+        op.f("ix_jobs_due_at"),
+        "jobs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("ip_address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_created_at"),
+        "sign_in_codes",
+        ["email", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_ip_address_created_at"),
+        "sign_in_codes",
+        ["ip_address", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("coverage_areas", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("registration_number", sa.Text(), nullable=True),
+        sa.Column("approved", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("is_normalized", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_files_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(op.f("ix_files_owner_id"), "files", ["owner_id"], unique=False)
+    op.create_table(
+        "idempotent_replies",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("endpoint", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotent_replies_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotent_replies")),
+    )
+    op.create_index(
+        op.f("ix_idempotent_replies_created_at"), "idempotent_replies", ["created_at"], unique=False
+    )
+    op.create_table(
+        "agencies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("out_of_hours_phone", sa.Text(), nullable=True),
+        sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("report_footer", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_agencies_created_by")),
+        sa.ForeignKeyConstraint(
+            ["logo_file_id"], ["files.id"], name=op.f("fk_agencies_logo_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
+    )
+    op.create_table(
+        "file_attachments",
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "agency",
+                "agreement",
+                "document",
+                "evidencePack",
+                "export",
+                "import",
+                "inspection",
+                "maintenanceRequest",
+                "message",
+                "order",
+                "property",
+                "reference",
+                "rentNotice",
+                "tenancy",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["files.id"], name=op.f("fk_file_attachments_file_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "file_id", "record_type", "record_id", name=op.f("pk_file_attachments")
+        ),
+    )
+    op.create_index(
+        op.f("ix_file_attachments_record_id"), "file_attachments", ["record_id"], unique=False
+    )
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "agent", "landlord", "tenant", name="contactkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(agency_id, owner_user_id) = 1", name=op.f("ck_contacts_one_owner")
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_contacts_agency_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_contacts_owner_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contacts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+    )
+    op.create_index(
+        op.f("ix_contacts_agency_id_kind_name_id"),
+        "contacts",
+        ["agency_id", "kind", "name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_contacts_owner_user_id"), "contacts", ["owner_user_id"], unique=False)
+    op.create_index(op.f("ix_contacts_user_id"), "contacts", ["user_id"], unique=False)
+    op.create_table(
+        "supplier_approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("landlord_user_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(agency_id, landlord_user_id) = 1",
+            name=op.f("ck_supplier_approvals_one_approver"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_supplier_approvals_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["landlord_user_id"], ["users.id"], name=op.f("fk_supplier_approvals_landlord_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_supplier_approvals_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_supplier_approvals")),
+    )
+    op.create_index(
+        op.f("ix_supplier_approvals_agency_id_supplier_id"),
+        "supplier_approvals",
+        ["agency_id", "supplier_id"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_supplier_approvals_landlord_user_id_supplier_id"),
+        "supplier_approvals",
+        ["landlord_user_id", "supplier_id"],
+        unique=True,
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "agentAdmin",
+                "agentStaff",
+                "landlord",
+                "tenant",
+                "supplier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("last_activated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_memberships_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_memberships_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_memberships_supplier_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_agency_id"), "memberships", ["agency_id"], unique=False)
+    op.create_index(
+        op.f("ix_memberships_supplier_id"), "memberships", ["supplier_id"], unique=False
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_memberships_user_id_agency_id"),
+        "memberships",
+        ["user_id", "agency_id"],
+        unique=True,
+        postgresql_where=sa.text("removed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_memberships_user_id_role"),
+        "memberships",
+        ["user_id", "role"],
+        unique=True,
+        postgresql_where=sa.text("removed_at IS NULL AND agency_id IS NULL"),
+    )
+    op.create_table(
+        "properties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("landlord_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "active", "archived", name="propertystatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("wizard_step", sa.Integer(), nullable=False),
+        sa.Column("address1", sa.Text(), nullable=False),
+        sa.Column("address2", sa.Text(), nullable=True),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column(
+            "nation",
+            sa.Enum(
+                "england",
+                "wales",
+                "scotland",
+                "northernIreland",
+                name="nation",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "house",
+                "flat",
+                "bungalow",
+                "maisonette",
+                "studio",
+                name="propertytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("bedrooms", sa.Integer(), nullable=True),
+        sa.Column("is_hmo", sa.Boolean(), nullable=False),
+        sa.Column("has_gas", sa.Boolean(), nullable=False),
+        sa.Column("gas_safety_expiry", sa.Date(), nullable=True),
+        sa.Column("epc_expiry", sa.Date(), nullable=True),
+        sa.Column("eicr_expiry", sa.Date(), nullable=True),
+        sa.Column("cover_file_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "status = 'draft' OR landlord_id IS NOT NULL", name=op.f("ck_properties_has_landlord")
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_properties_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cover_file_id"], ["files.id"], name=op.f("fk_properties_cover_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["landlord_id"], ["contacts.id"], name=op.f("fk_properties_landlord_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_properties")),
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_created_at_id"),
+        "properties",
+        ["agency_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_landlord_id_created_at_id"),
+        "properties",
+        ["landlord_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_auth_sessions_membership_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "agreement",
+                "notice",
+                "gasSafety",
+                "epc",
+                "eicr",
+                "deposit",
+                "inventory",
+                "inspection",
+                "licence",
+                "insurance",
+                "invoice",
+                "other",
+                name="documentcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("visible_to", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=True),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("is_sharing_locked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_documents_agency_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_documents_file_id")),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_documents_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by"], ["users.id"], name=op.f("fk_documents_uploaded_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_file_id"), "documents", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_documents_property_id_created_at_id"),
+        "documents",
+        ["property_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_documents_uploaded_by"), "documents", ["uploaded_by"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "account",
+                "agreements",
+                "compliance",
+                "documents",
+                "inspections",
+                "maintenance",
+                "messages",
+                "orders",
+                "referencing",
+                "rentNotices",
+                "tenancies",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_user_id"], ["users.id"], name=op.f("fk_notifications_actor_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_notifications_membership_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tenancies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "awaitingSignature",
+                "active",
+                "ended",
+                "cancelled",
+                name="tenancystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("room_name", sa.Text(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("period_start_date", sa.Date(), nullable=False),
+        sa.Column("rent_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "rent_period",
+            sa.Enum("weekly", "monthly", name="rentperiod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("deposit_pence", sa.Integer(), nullable=False),
+        sa.Column("is_already_signed", sa.Boolean(), nullable=False),
+        sa.Column("allows_email_service", sa.Boolean(), nullable=False),
+        sa.Column("first_rent_increase_date", sa.Date(), nullable=True),
+        sa.Column("last_rent_increase_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_tenancies_property_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tenancies")),
+    )
+    op.create_index(op.f("ix_tenancies_property_id"), "tenancies", ["property_id"], unique=False)
+    op.create_table(
+        "document_openings",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_openings_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"],
+            ["tenancies.id"],
+            name=op.f("fk_document_openings_tenancy_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_document_openings_user_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "document_id", "tenancy_id", "user_id", name=op.f("pk_document_openings")
+        ),
+    )
+    op.create_table(
+        "document_shares",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("shared_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_document_shares_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"],
+            ["tenancies.id"],
+            name=op.f("fk_document_shares_tenancy_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "tenancy_id", name=op.f("pk_document_shares")),
+    )
+    op.create_index(
+        op.f("ix_document_shares_tenancy_id"), "document_shares", ["tenancy_id"], unique=False
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "agentAdmin",
+                "agentStaff",
+                "landlord",
+                "tenant",
+                "supplier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "expired",
+                "revoked",
+                name="invitestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("property_address", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_invites_agency_id")),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_invites_contact_id")
+        ),
+        sa.ForeignKeyConstraint(["invited_by"], ["users.id"], name=op.f("fk_invites_invited_by")),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_invites_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invites_token_hash")),
+    )
+    op.create_index(op.f("ix_invites_agency_id"), "invites", ["agency_id"], unique=False)
+    op.create_index(op.f("ix_invites_contact_id"), "invites", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_invites_invited_by"), "invites", ["invited_by"], unique=False)
+    op.create_index(op.f("ix_invites_tenancy_id"), "invites", ["tenancy_id"], unique=False)
+    op.create_table(
+        "tenancy_tenants",
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_tenancy_tenants_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_tenancy_tenants_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("tenancy_id", "contact_id", name=op.f("pk_tenancy_tenants")),
+    )
+    op.create_index(
+        op.f("ix_tenancy_tenants_contact_id"), "tenancy_tenants", ["contact_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("tenancy_tenants")
+    op.drop_table("invites")
+    op.drop_table("document_shares")
+    op.drop_table("document_openings")
+    op.drop_table("tenancies")
+    op.drop_table("notifications")
+    op.drop_table("documents")
+    op.drop_table("auth_sessions")
+    op.drop_table("properties")
+    op.drop_table("memberships")
+    op.drop_table("supplier_approvals")
+    op.drop_table("contacts")
+    op.drop_table("file_attachments")
+    op.drop_table("agencies")
+    op.drop_table("idempotent_replies")
+    op.drop_table("files")
+    op.drop_table("users")
+    op.drop_table("suppliers")
+    op.drop_table("sign_in_codes")
+    op.drop_table("jobs")
+    op.drop_table("audit_events")
