@@ -1,0 +1,7 @@
+const MEGABYTE = 1024 * 1024;
+
+// The server enforces these. The app checks them too, to refuse a file before it is queued or sent.
+export const MAX_IMAGE_BYTES = 10 * MEGABYTE;
+export const MAX_PDF_BYTES = 20 * MEGABYTE;
+
+export const PDF_MIME = 'application/pdf';
