@@ -8,7 +8,7 @@ const AuthContext = createContext(null);
 
 /** Renders nothing until the stored session has been read. */
 export function AuthProvider({ children }) {
-  const { secureStorage } = useAdapters();
+  const { localFiles, secureStorage } = useAdapters();
   const [store] = useState(() => createSessionStore(secureStorage));
   const { isRestoring, user, wasSessionRevoked } = useSyncExternalStore(store.subscribe, store.getState);
 
@@ -19,6 +19,11 @@ export function AuthProvider({ children }) {
     });
     return () => subscription.remove();
   }, [store]);
+
+  const isSignedOut = !isRestoring && user === null;
+  useEffect(() => {
+    if (isSignedOut) localFiles.clearCache();
+  }, [isSignedOut, localFiles]);
 
   const auth = {
     user,
