@@ -15,7 +15,7 @@ from fanlight.core.periodic import PERIODIC_TASKS, run_periodic_task
 RUN_PERIODIC_TASK_NAME = "run_periodic_task"
 
 
-class PostgresTransport(Transport):  # type: ignore[misc]
+class PostgresTransport(Transport):
     # The transport passes its options to `create_engine`, which rejects `polling_interval`.
     polling_interval = 0.05
 

@@ -5,11 +5,13 @@ from typing import Any, TypedDict
 
 from flask import request
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import Select, SQLColumnExpression, Text, cast, literal, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, Text, cast, literal, tuple_
 
 from fanlight.core.config import get_config
 from fanlight.core.database import db
 from fanlight.core.errors import InvalidInputError
+
+SortKey = Sequence[SQLColumnExpression[Any]]
 
 
 class Page(TypedDict):
@@ -20,7 +22,7 @@ class Page(TypedDict):
 def fetch_page(
     statement: Select[Any],
     query: Mapping[str, Any],
-    sort_key: Sequence[SQLColumnExpression[Any]],
+    sort_key: SortKey,
     *,
     is_descending: bool = True,
 ) -> Page:
@@ -30,32 +32,43 @@ def fetch_page(
     entity if `statement` selects exactly one, and otherwise the row.
     """
     has_single_entity = len(statement.column_descriptions) == 1
-    key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
-    key_types = [column.type for column in key_columns]
-    # The salt makes a cursor invalid for any other list or sort key.
-    serializer = URLSafeSerializer(get_config().secret_key, salt=f"{request.endpoint}{key_types}")
-
-    if "cursor" in query:
-        values = zip(load_cursor(serializer, query["cursor"]), key_types, strict=True)
-        boundary = tuple_(*(cast(literal(value, Text), key_type) for value, key_type in values))
-        key = tuple_(*sort_key)
-        statement = statement.where(key < boundary if is_descending else key > boundary)
+    key_columns: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+    ]
+    statement = limit_to_page(statement, query, sort_key, is_descending=is_descending)
+    rows = db.session.execute(statement.add_columns(*key_columns)).all()
 
     limit = query["limit"]
-    ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
-    statement = statement.add_columns(*key_columns).order_by(*ordering).limit(limit + 1)
-    rows = db.session.execute(statement).all()
-
     next_cursor = None
     if len(rows) > limit:
-        next_cursor = serializer.dumps([str(value) for value in rows[limit - 1][-len(sort_key) :]])
+        last_key = [str(value) for value in rows[limit - 1][-len(sort_key) :]]
+        next_cursor = build_cursor_serializer(sort_key).dumps(last_key)
     items = [row[0] if has_single_entity else row for row in rows[:limit]]
     return {"items": items, "next_cursor": next_cursor}
 
 
-def load_cursor(serializer: URLSafeSerializer, cursor: str) -> list[str]:
+def limit_to_page(
+    statement: Select[Any], query: Mapping[str, Any], sort_key: SortKey, *, is_descending: bool
+) -> Select[Any]:
+    """Restrict `statement` to one page and one more row, which shows that a next page exists."""
+    if "cursor" in query:
+        key = tuple_(*sort_key)
+        values = zip(load_cursor(query["cursor"], sort_key), key.type.types, strict=True)
+        boundary = tuple_(*(cast(literal(value, Text), key_type) for value, key_type in values))
+        statement = statement.where(key < boundary if is_descending else key > boundary)
+    ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
+    return statement.order_by(*ordering).limit(query["limit"] + 1)
+
+
+def build_cursor_serializer(sort_key: SortKey) -> URLSafeSerializer:
+    """The salt makes a cursor invalid for any other list, or for a sort key of other types."""
+    key_types = [key_type.python_type.__name__ for key_type in tuple_(*sort_key).type.types]
+    return URLSafeSerializer(get_config().secret_key, salt=f"{request.endpoint}{key_types}")
+
+
+def load_cursor(cursor: str, sort_key: SortKey) -> list[str]:
     try:
-        values: list[str] = serializer.loads(cursor)
+        values: list[str] = build_cursor_serializer(sort_key).loads(cursor)
     except BadData as error:
         message = "`cursor` was not issued by this list"
         raise InvalidInputError("invalidCursor", message, {"field": "cursor"}) from error

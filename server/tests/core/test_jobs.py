@@ -1,0 +1,102 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import func, select, update
+
+from fanlight.core.database import commit_transaction, db, rollback_transaction
+from fanlight.core.jobs import JOB_DEFINITIONS, Job, JobDefinition, enqueue_job, lease_job, run_job
+from tests.support.client import run_jobs
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.call_count = 0
+        self.failure_count = 0
+        self.error = None
+
+    def handle_job(self, _record_id, **_arguments):
+        self.call_count += 1
+        if self.error:
+            raise self.error
+
+    def handle_failure(self, _record_id):
+        self.failure_count += 1
+
+
+@pytest.fixture
+def handler(app, monkeypatch):
+    handler = RecordingHandler()
+    monkeypatch.setitem(
+        JOB_DEFINITIONS, "test", JobDefinition(handler.handle_job, handler.handle_failure)
+    )
+    return handler
+
+
+def create_job(**options):
+    enqueue_job("test", uuid4(), **options)
+    commit_transaction()
+    return db.session.scalar(select(Job.id))
+
+
+def test_job_delivered_twice_runs_once(handler):
+    job_id = create_job()
+    run_job(job_id)
+    run_job(job_id)
+
+    assert handler.call_count == 1
+
+
+def test_rollback_discards_the_job(handler):
+    enqueue_job("test", uuid4())
+    rollback_transaction()
+    run_jobs()
+
+    assert handler.call_count == 0
+
+
+def test_delayed_job_does_not_run_early(handler):
+    run_job(create_job(delay=timedelta(hours=1)))
+
+    assert handler.call_count == 0
+
+
+def test_failed_attempt_is_retried_later(handler, clock):
+    handler.error = ConnectionError()
+    run_job(create_job())
+    clock.advance(minutes=1)
+    run_jobs()
+
+    assert (handler.call_count, handler.failure_count) == (2, 0)
+
+
+def test_failure_handler_runs_once_after_the_retry_deadline(handler, clock):
+    handler.error = ConnectionError()
+    run_job(create_job())
+    for _ in range(2):
+        clock.advance(hours=24)
+        run_jobs()
+
+    assert handler.failure_count == 1
+
+
+def test_leased_job_is_not_run_by_another_worker(handler):
+    job_id = create_job()
+    lease_job(job_id)
+    run_job(job_id)
+
+    assert handler.call_count == 0
+
+
+def test_job_of_a_killed_worker_runs_when_its_lease_expires(handler):
+    lease_job(create_job())
+    db.session.execute(update(Job).values(lease_expires_at=func.now() - timedelta(seconds=1)))
+    run_jobs()
+
+    assert handler.call_count == 1
+
+
+def test_completed_job_keeps_no_arguments(handler):
+    run_job(create_job(arguments={"name": "Sam"}))
+
+    assert db.session.scalar(select(Job.arguments)) == {}
