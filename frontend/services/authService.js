@@ -1,13 +1,13 @@
 import { api } from './apiClient';
 
-/** @typedef {import('./schema').components['schemas']['CurrentUser']} CurrentUser */
+/** @typedef {import('./schema').components['schemas']['User']} User */
 
 export const requestSignInCode = (email) => api.post('/auth/request-code', { email });
 
-/** @returns {Promise<{token: string, user: CurrentUser}>} */
+/** @returns {Promise<{token: string, user: User}>} */
 export const verifySignInCode = (body) => api.post('/auth/verify', body);
 
 export const revokeSession = () => api.post('/auth/sign-out');
 
-/** @returns {Promise<CurrentUser>} */
+/** @returns {Promise<User>} */
 export const fetchCurrentUser = () => api.get('/me');
