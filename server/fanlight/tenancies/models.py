@@ -1,8 +1,9 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanlight.accounts.models import Contact
@@ -23,6 +24,18 @@ class TenancyStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+class EndReason(StrEnum):
+    TENANT_NOTICE = "tenantNotice"
+    MUTUAL_AGREEMENT = "mutualAgreement"
+    POSSESSION = "possession"
+    SHARER_REPLACED = "sharerReplaced"
+    OTHER = "other"
+
+
+# A room is a one-point range and the whole home an unbounded one, which overlaps every room.
+ROOM_RANGE = "int8range(hashtext(lower(room_name)), hashtext(lower(room_name)), '[]')"
+
+
 class TenancyTenant(Base):
     __tablename__ = "tenancy_tenants"
 
@@ -35,6 +48,21 @@ class TenancyTenant(Base):
 
 class Tenancy(Record):
     __tablename__ = "tenancies"
+    __table_args__ = (
+        CheckConstraint("end_date >= start_date", name="ends_after_start"),
+        # A successor overlaps its predecessor until signing sets the predecessor's end date.
+        ExcludeConstraint(
+            ("property_id", "="),
+            (text(ROOM_RANGE), "&&"),
+            (text("daterange(start_date, end_date, '[]')"), "&&"),
+            where="status <> 'cancelled' AND (predecessor_id IS NULL OR signed_at IS NOT NULL)",
+            name="ex_tenancies_no_overlap",
+        ),
+        Index(None, "start_date", "id"),
+        Index(None, "status", "start_date"),
+        Index(None, "status", "end_date"),
+        Index(None, "notice_end_date", postgresql_where=text("notice_end_date IS NOT NULL")),
+    )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"), index=True)
     status: Mapped[TenancyStatus] = mapped_column(default=TenancyStatus.DRAFT)
@@ -51,6 +79,17 @@ class Tenancy(Record):
     allows_email_service: Mapped[bool] = mapped_column(default=False)
     first_rent_increase_date: Mapped[date | None]
     last_rent_increase_date: Mapped[date | None]
+    # When the last signer signed, or when an already signed tenancy was recorded. A signed
+    # tenancy keeps the status awaitingSignature until its start date.
+    signed_at: Mapped[datetime | None]
+    # The uploaded copy of the agreement of an already signed tenancy.
+    agreement_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))
+    # The tenancy that this one replaces after a change of sharer.
+    predecessor_id: Mapped[UUID | None] = mapped_column(ForeignKey("tenancies.id"), index=True)
+    end_reason: Mapped[EndReason | None]
+    # When a tenant gave notice, and the last day that the notice names.
+    notice_given_at: Mapped[datetime | None]
+    notice_end_date: Mapped[date | None]
 
     property: Mapped[Property] = relationship(lazy="raise")
     tenants: Mapped[list[Contact]] = relationship(

@@ -3,13 +3,19 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, false, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, select, true
 from sqlalchemy.orm import joinedload
 
 from fanlight.core.access import Actor, Role
-from fanlight.core.records import get_visible_record
+from fanlight.accounts.models import Contact
+from fanlight.core.audit import AuditEvent
+from fanlight.core.errors import ForbiddenError
+from fanlight.core.records import RecordType, get_visible_record
 from fanlight.properties.permissions import build_manager_filter
 from fanlight.tenancies.models import Tenancy, TenancyTenant
+
+# Other records, such as a document or an inspection, may belong to a tenancy without being shared.
+TENANT_HISTORY_RECORD_TYPES = (RecordType.TENANCY, RecordType.AGREEMENT, RecordType.RENT_NOTICE)
 
 
 def build_tenant_filter(actor: Actor, tenancy_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
@@ -31,6 +37,19 @@ def build_tenancy_filter(actor: Actor) -> ColumnElement[bool]:
 def get_visible_tenancy(actor: Actor, tenancy_id: UUID, *, lock: bool = False) -> Tenancy:
     """Return the tenancy with its `property` and `tenants` loaded."""
     options = [joinedload(Tenancy.property), joinedload(Tenancy.tenants)]
-    return get_visible_record(
-        Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options
-    )
+    return get_visible_record(Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options)
+
+
+def get_tenant_contact(tenancy: Tenancy, contact_id: UUID) -> Contact:
+    """Return the tenant `contact_id` of a visible tenancy, or raise 403."""
+    for contact in tenancy.tenants:
+        if contact.id == contact_id:
+            return contact
+    raise ForbiddenError("forbidden", f"Contact {contact_id} is not a tenant of {tenancy.id}")
+
+
+def build_history_filter(actor: Actor) -> ColumnElement[bool]:
+    """Return the condition that `actor` may see an `AuditEvent` of a visible tenancy."""
+    if actor.is_manager:
+        return true()
+    return and_(AuditEvent.record_type.in_(TENANT_HISTORY_RECORD_TYPES), ~AuditEvent.is_internal)

@@ -1,0 +1,84 @@
+"""The contacts who are the tenants of a tenancy."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from sqlalchemy import delete
+
+from fanlight.accounts.contacts import create_contact
+from fanlight.accounts.models import Contact, ContactKind
+from fanlight.core.access import Actor
+from fanlight.core.database import db
+from fanlight.core.records import update_record
+from fanlight.tenancies.models import Tenancy, TenancyTenant
+from fanlight.tenancies.rules import find_email_violations
+from fanlight.tenancies.services.events import record_tenancy_event
+from fanlight.tenancies.services.invites import resend_tenant_invite, revoke_tenant_invites
+from fanlight.tenancies.services.validation import raise_first_violation
+
+
+def create_tenant_contact(actor: Actor, values: Mapping[str, Any]) -> Contact:
+    return create_contact(actor, ContactKind.TENANT, **values)
+
+
+def set_tenants(tenancy: Tenancy, contacts: Sequence[Contact]) -> None:
+    emails = [contact.email for contact in contacts]
+    raise_first_violation(find_email_violations(emails, is_already_signed=tenancy.is_already_signed))
+    db.session.execute(delete(TenancyTenant).filter_by(tenancy_id=tenancy.id))
+    db.session.add_all(
+        TenancyTenant(tenancy_id=tenancy.id, contact_id=contact.id, position=position)
+        for position, contact in enumerate(contacts)
+    )
+    db.session.flush()
+    db.session.refresh(tenancy, ["tenants"])
+
+
+def replace_tenants(tenancy: Tenancy, actor: Actor, tenants: Sequence[Mapping[str, Any]]) -> None:
+    """Make `tenants` the tenants. A known email keeps its contact, invite and account."""
+    raise_first_violation(
+        find_email_violations([values.get("email") for values in tenants], is_already_signed=False)
+    )
+    unmatched_contacts = {contact.email: contact for contact in tenancy.tenants}
+    contacts = []
+    for values in tenants:
+        contact = unmatched_contacts.pop(values["email"], None)
+        if contact is None:
+            contact = create_tenant_contact(actor, values)
+        else:
+            update_record(contact, values)
+        contacts.append(contact)
+    revoke_tenant_invites(tenancy, list(unmatched_contacts.values()))
+    set_tenants(tenancy, contacts)
+
+
+def correct_tenant(
+    tenancy: Tenancy, actor: Actor, contact: Contact, values: Mapping[str, Any]
+) -> None:
+    """Correct a tenant's details.
+
+    A changed email unlinks the account, which may be a stranger's, and moves any invite to the
+    new address.
+    """
+    changes = {name: value for name, value in values.items() if getattr(contact, name) != value}
+    if not changes:
+        return
+    if "email" in changes:
+        _move_to_email(tenancy, actor, contact, changes["email"])
+    if "name" in changes:
+        contact.erased_at = None
+    update_record(contact, changes)
+    summary = f"A tenant's details were corrected: {', '.join(sorted(changes))}"
+    record_tenancy_event(tenancy, actor, "tenantCorrected", summary)
+
+
+def _move_to_email(tenancy: Tenancy, actor: Actor, contact: Contact, email: str | None) -> None:
+    # Revoking waits for a concurrent acceptance, whose link the refresh then reads.
+    revoked_count = revoke_tenant_invites(tenancy, [contact])
+    db.session.refresh(contact)
+    was_invited = revoked_count > 0 or contact.user_id is not None
+    update_record(contact, {"email": email, "user_id": None})
+    emails = [tenant.email for tenant in tenancy.tenants]
+    is_signed = tenancy.is_already_signed or tenancy.signed_at is not None
+    raise_first_violation(find_email_violations(emails, is_already_signed=is_signed))
+    if was_invited and email is not None:
+        resend_tenant_invite(tenancy, contact, actor)
