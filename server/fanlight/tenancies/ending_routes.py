@@ -73,7 +73,9 @@ def create_successor(body: dict[str, Any], tenancy_id: UUID) -> JsonObject:
         predecessor,
         actor,
         start_date=body["start_date"],
-        leaving_tenants=[get_tenant_contact(predecessor, item) for item in body["leaving_tenant_ids"]],
+        leaving_tenants=[
+            get_tenant_contact(predecessor, item) for item in body["leaving_tenant_ids"]
+        ],
         new_tenants=body["new_tenants"],
         deposit_pence=body.get("deposit_pence", predecessor.deposit_pence),
     )

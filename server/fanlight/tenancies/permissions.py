@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, select, true
 from sqlalchemy.orm import joinedload
 
-from fanlight.core.access import Actor, Role
 from fanlight.accounts.models import Contact
+from fanlight.core.access import Actor, Role
 from fanlight.core.audit import AuditEvent
 from fanlight.core.errors import ForbiddenError
 from fanlight.core.records import RecordType, get_visible_record
@@ -19,7 +19,7 @@ TENANT_HISTORY_RECORD_TYPES = (RecordType.TENANCY, RecordType.AGREEMENT, RecordT
 
 
 def build_tenant_filter(actor: Actor, tenancy_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Return the condition that `actor` is or was a tenant of the tenancy in column `tenancy_id`."""
+    """Return the condition that `actor` is or was a tenant of the tenancy in `tenancy_id`."""
     if actor.role != Role.TENANT:
         return false()
     own_tenancy_ids = select(TenancyTenant.tenancy_id).where(
@@ -37,7 +37,9 @@ def build_tenancy_filter(actor: Actor) -> ColumnElement[bool]:
 def get_visible_tenancy(actor: Actor, tenancy_id: UUID, *, lock: bool = False) -> Tenancy:
     """Return the tenancy with its `property` and `tenants` loaded."""
     options = [joinedload(Tenancy.property), joinedload(Tenancy.tenants)]
-    return get_visible_record(Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options)
+    return get_visible_record(
+        Tenancy, tenancy_id, build_tenancy_filter(actor), lock=lock, options=options
+    )
 
 
 def get_tenant_contact(tenancy: Tenancy, contact_id: UUID) -> Contact:

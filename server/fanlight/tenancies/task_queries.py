@@ -25,9 +25,9 @@ def select_tenancy_tasks(actor: Actor, today: date) -> list[Select[Any]]:
         select_visible("tenancyDraft", TaskPriority.WAITING, Tenancy.start_date).where(
             Tenancy.status == TenancyStatus.DRAFT
         ),
-        select_visible("tenantNoticeToRecord", TaskPriority.DUE_SOON, Tenancy.notice_end_date).where(
-            is_active, Tenancy.notice_end_date.is_not(None), Tenancy.end_date.is_(None)
-        ),
+        select_visible(
+            "tenantNoticeToRecord", TaskPriority.DUE_SOON, Tenancy.notice_end_date
+        ).where(is_active, Tenancy.notice_end_date.is_not(None), Tenancy.end_date.is_(None)),
         select_visible("tenancyEnding", TaskPriority.DUE_SOON, Tenancy.end_date).where(
             is_active,
             Tenancy.end_date <= today + MOVE_OUT_LEAD_TIME,

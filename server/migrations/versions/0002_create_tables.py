@@ -585,12 +585,70 @@ def upgrade() -> None:
         sa.Column("allows_email_service", sa.Boolean(), nullable=False),
         sa.Column("first_rent_increase_date", sa.Date(), nullable=True),
         sa.Column("last_rent_increase_date", sa.Date(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("agreement_file_id", sa.Uuid(), nullable=True),
+        sa.Column("predecessor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "tenantNotice",
+                "mutualAgreement",
+                "possession",
+                "sharerReplaced",
+                "other",
+                name="endreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("notice_given_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notice_end_date", sa.Date(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("property_id"), "="),
+            (
+                sa.text("int8range(hashtext(lower(room_name)), hashtext(lower(room_name)), '[]')"),
+                "&&",
+            ),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            where=sa.text(
+                "status <> 'cancelled' AND (predecessor_id IS NULL OR signed_at IS NOT NULL)"
+            ),
+            using="gist",
+            name="ex_tenancies_no_overlap",
+        ),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_tenancies_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["agreement_file_id"], ["files.id"], name=op.f("fk_tenancies_agreement_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["predecessor_id"], ["tenancies.id"], name=op.f("fk_tenancies_predecessor_id")
+        ),
         sa.ForeignKeyConstraint(
             ["property_id"], ["properties.id"], name=op.f("fk_tenancies_property_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tenancies")),
     )
+    op.create_index(
+        op.f("ix_tenancies_notice_end_date"),
+        "tenancies",
+        ["notice_end_date"],
+        unique=False,
+        postgresql_where=sa.text("notice_end_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tenancies_predecessor_id"), "tenancies", ["predecessor_id"], unique=False
+    )
     op.create_index(op.f("ix_tenancies_property_id"), "tenancies", ["property_id"], unique=False)
+    op.create_index(
+        op.f("ix_tenancies_start_date_id"), "tenancies", ["start_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tenancies_status_end_date"), "tenancies", ["status", "end_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tenancies_status_start_date"), "tenancies", ["status", "start_date"], unique=False
+    )
     op.create_table(
         "document_openings",
         sa.Column("document_id", sa.Uuid(), nullable=False),

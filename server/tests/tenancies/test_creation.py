@@ -7,8 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from fanlight.properties.models import Nation, PropertyStatus
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_landlord
-from tests.factories.files import create_file
-from tests.factories.tenancies import build_tenancy_body, create_tenancy
+from tests.factories.tenancies import build_tenancy_body, create_tenancy, upload_pdf
 from tests.support.client import get_error, get_item_ids, run_concurrently
 
 SAM = {"name": "Sam Reed", "email": "sam@example.test"}
@@ -84,7 +83,7 @@ def test_first_increase_alone_is_also_the_last(post_tenancy):
 
 
 def test_signed_agreement_pdf_becomes_document(post_tenancy, landlord, landlord_client, home):
-    file_id = str(create_file(landlord).id)
+    file_id = upload_pdf(landlord)
 
     post_tenancy(isAlreadySigned=True, agreementFileId=file_id)
 
@@ -93,7 +92,7 @@ def test_signed_agreement_pdf_becomes_document(post_tenancy, landlord, landlord_
 
 
 def test_foreign_agreement_file_is_refused_and_creates_nothing(post_tenancy, landlord_client):
-    file_id = str(create_file(create_landlord()).id)
+    file_id = upload_pdf(create_landlord())
 
     response = post_tenancy(isAlreadySigned=True, agreementFileId=file_id)
 

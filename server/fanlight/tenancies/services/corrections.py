@@ -21,7 +21,7 @@ LABELS_AND_FORMATTERS: dict[str, tuple[str, Callable[[Any], str]]] = {
     "rent_period": ("Rent period", str),
     "start_date": ("Start date", format_date),
     "period_start_date": ("First rent day", format_date),
-    "allows_email_service": ("Notices by email", {True: "allowed", False: "not allowed"}.__getitem__),
+    "allows_email_service": ("Notices by email", lambda is_allowed: "yes" if is_allowed else "no"),
 }
 
 
@@ -38,6 +38,8 @@ def correct_terms(tenancy: Tenancy, actor: Actor, terms: Mapping[str, Any]) -> N
     for name in apply_terms(tenancy, terms):
         label, format_value = LABELS_AND_FORMATTERS[name]
         previous_text = format_value(previous_values[name])
-        summary = f"{label} corrected from {previous_text} to {format_value(getattr(tenancy, name))}"
+        summary = (
+            f"{label} corrected from {previous_text} to {format_value(getattr(tenancy, name))}"
+        )
         event_type = "rentCorrected" if name == "rent_pence" else "tenancyCorrected"
         announce_tenancy_event(tenancy, actor, event_type, f"{label} corrected", summary)

@@ -42,7 +42,9 @@ def give_notice(tenancy: Tenancy, actor: Actor, end_date: date) -> None:
     if is_assured(tenancy):
         update_record(tenancy, {"end_date": end_date, "end_reason": EndReason.TENANT_NOTICE})
     summary = f"Notice given to end the tenancy on {format_date(end_date)}"
-    announce_tenancy_event(tenancy, actor, "tenantNoticeGiven", "A tenant has given notice", summary)
+    announce_tenancy_event(
+        tenancy, actor, "tenantNoticeGiven", "A tenant has given notice", summary
+    )
 
 
 def record_end(tenancy: Tenancy, actor: Actor, end_date: date, reason: EndReason | None) -> None:

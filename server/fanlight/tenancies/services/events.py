@@ -1,6 +1,5 @@
 """Audit events and notifications about a tenancy."""
 
-
 from fanlight.core.access import Actor
 from fanlight.core.audit import record_event
 from fanlight.core.records import RecordType

@@ -67,7 +67,9 @@ def create_successor(
     successor = _add_tenancy(predecessor.property, terms)
     new_contacts = [create_tenant_contact(actor, values) for values in new_tenants]
     set_tenants(successor, [*staying_tenants, *new_contacts])
-    summary = f"Draft created for a change of sharer, carrying over {format_pence(deposit_pence)} of deposit"
+    summary = (
+        f"Change of sharer drafted, with {format_pence(deposit_pence)} of deposit carried over"
+    )
     record_tenancy_event(successor, actor, "tenancyCreated", summary)
     return successor
 

@@ -23,7 +23,9 @@ def create_tenant_contact(actor: Actor, values: Mapping[str, Any]) -> Contact:
 
 def set_tenants(tenancy: Tenancy, contacts: Sequence[Contact]) -> None:
     emails = [contact.email for contact in contacts]
-    raise_first_violation(find_email_violations(emails, is_already_signed=tenancy.is_already_signed))
+    raise_first_violation(
+        find_email_violations(emails, is_already_signed=tenancy.is_already_signed)
+    )
     db.session.execute(delete(TenancyTenant).filter_by(tenancy_id=tenancy.id))
     db.session.add_all(
         TenancyTenant(tenancy_id=tenancy.id, contact_id=contact.id, position=position)

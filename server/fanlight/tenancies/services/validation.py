@@ -9,7 +9,13 @@ from fanlight.core.database import db
 from fanlight.core.errors import ConflictError, InvalidInputError
 from fanlight.properties.models import Nation, Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus
-from fanlight.tenancies.rules import Occupancy, Terms, TermsViolation, find_terms_violations, is_overlapping
+from fanlight.tenancies.rules import (
+    Occupancy,
+    Terms,
+    TermsViolation,
+    find_terms_violations,
+    is_overlapping,
+)
 
 
 def check_terms(tenancy: Tenancy, nation: Nation) -> None:

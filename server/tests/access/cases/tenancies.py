@@ -2,8 +2,7 @@ from datetime import date
 
 from fanlight.tenancies.models import TenancyStatus
 from tests.access.scenario import AccessCase, register_case
-from tests.factories.files import create_file
-from tests.factories.tenancies import build_tenancy_body, create_tenancy
+from tests.factories.tenancies import build_tenancy_body, create_tenancy, upload_pdf
 
 
 def create_room_let(scenario, **values):
@@ -73,7 +72,7 @@ def build_terms_correction(scenario):
 @register_case("POST /tenancies/{tenancy_id}/agreement-file")
 def build_agreement_file(scenario):
     tenancy = create_room_let(scenario, is_already_signed=True)
-    body = {"fileId": str(create_file(scenario.admin).id)}
+    body = {"fileId": upload_pdf(scenario.admin)}
     return build_action_case(scenario, "agreement-file", body, tenancy)
 
 
