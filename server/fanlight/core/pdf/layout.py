@@ -27,7 +27,7 @@ _PAGE_NUMBER_WIDTH = 76
 _CONTENT_RIGHT = theme.PAGE_MARGIN + theme.CONTENT_WIDTH
 
 # Registered fonts are process-wide, and ReportLab's font subsetting is not thread-safe.
-_render_lock = Lock()
+RENDER_LOCK = Lock()
 
 
 @dataclass(frozen=True)
@@ -119,7 +119,7 @@ def render_pdf(
 ) -> bytes:
     """Return an A4 PDF of `blocks`. A block can be rendered once; equal input gives equal bytes."""
     output = BytesIO()
-    with _render_lock:
+    with RENDER_LOCK:
         document = BaseDocTemplate(
             output,
             pagesize=(theme.PAGE_WIDTH, theme.PAGE_HEIGHT),
