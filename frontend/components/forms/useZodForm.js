@@ -1,30 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { getErrorMessage } from '../../services/errorMessages';
-
-/** Whether `value` belongs to one field, as opposed to a group of fields or to none. */
-function isLeafValue(value) {
-  return value === null || !['object', 'undefined'].includes(typeof value);
-}
+import { setServerErrors } from '../../services/formErrors';
 
 /**
  * A react-hook-form form validated by `schema`, with `createSubmitHandler(submitValues)` for a button's
  * `onPress`. An API error thrown by `submitValues` is shown beside the field that its `details`
- * name, or else in the form's `FormErrorBanner`.
+ * name, or else in the form's `FormErrorBanner`; `serverFieldNames` is passed to `setServerErrors`.
  */
-export default function useZodForm(schema, defaultValues) {
+export default function useZodForm(schema, defaultValues, serverFieldNames) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-
-  function showApiError(error) {
-    const { field, fields = {} } = error.details;
-    const fieldNames = (field ? [field] : Object.keys(fields)).filter((name) =>
-      isLeafValue(form.getValues(name)),
-    );
-    const message = getErrorMessage(error);
-    if (fieldNames.length === 0) form.setError('root.server', { message });
-    fieldNames.forEach((name) => form.setError(name, { message }, { shouldFocus: true }));
-  }
 
   function createSubmitHandler(submitValues) {
     return () =>
@@ -33,7 +18,7 @@ export default function useZodForm(schema, defaultValues) {
           await submitValues(values);
         } catch (error) {
           if (!error.details) throw error;
-          showApiError(error);
+          setServerErrors(form, error, serverFieldNames);
         }
       })();
   }

@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fanlight.core.access import Role
 from fanlight.core.database import JsonObject, Record
+from fanlight.core.search import build_search_column
 
 
 class User(Record):
@@ -68,6 +69,12 @@ class Contact(Record):
     __table_args__ = (
         CheckConstraint("num_nonnulls(agency_id, owner_user_id) = 1", name="one_owner"),
         Index(None, "agency_id", "kind", "name", "id"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     kind: Mapped[ContactKind]
@@ -81,6 +88,7 @@ class Contact(Record):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     # Set when `name` has been replaced by a pseudonym.
     erased_at: Mapped[datetime | None]
+    search_text: Mapped[str] = mapped_column(build_search_column(column("name")), deferred=True)
 
 
 class Membership(Record):

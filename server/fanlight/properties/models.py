@@ -2,12 +2,21 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanlight.accounts.models import Agency, Contact
 from fanlight.core.addresses import ADDRESS_FIELD_NAMES
 from fanlight.core.database import JsonObject, Record
+from fanlight.core.search import build_search_column
+
+MAX_BEDROOM_COUNT = 50
+WIZARD_STEP_COUNT = 4
+# The postcode appears twice, so that it is found with or without its space.
+ADDRESS_TEXT = (
+    "address1 || ' ' || coalesce(address2, '') || ' ' || town || ' ' || postcode"
+    " || ' ' || replace(postcode, ' ', '')"
+)
 
 
 class Nation(StrEnum):
@@ -31,12 +40,23 @@ class PropertyStatus(StrEnum):
     ARCHIVED = "archived"
 
 
+class EpcRating(StrEnum):
+    A = "A"
+    B = "B"
+    C = "C"
+    D = "D"
+    E = "E"
+    F = "F"
+    G = "G"
+
+
 class Property(Record):
     __tablename__ = "properties"
     __table_args__ = (
         CheckConstraint("status = 'draft' OR landlord_id IS NOT NULL", name="has_landlord"),
         Index(None, "agency_id", "created_at", "id"),
         Index(None, "landlord_id", "created_at", "id"),
+        Index(None, "agency_id", "status", "created_at", "id"),
     )
 
     agency_id: Mapped[UUID | None] = mapped_column(ForeignKey("agencies.id"))
@@ -55,7 +75,12 @@ class Property(Record):
     gas_safety_expiry: Mapped[date | None]
     epc_expiry: Mapped[date | None]
     eicr_expiry: Mapped[date | None]
+    epc_rating: Mapped[EpcRating | None]
+    hmo_licence_expiry: Mapped[date | None]
     cover_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))
+    search_text: Mapped[str] = mapped_column(
+        build_search_column(literal_column(ADDRESS_TEXT)), deferred=True
+    )
 
     agency: Mapped[Agency | None] = relationship(lazy="raise")
     landlord: Mapped[Contact | None] = relationship(lazy="raise")

@@ -5,8 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, false, select
 
+from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor, Role
-from fanlight.core.records import get_visible_record
+from fanlight.core.records import RecordType, get_visible_record, is_record_visible
+from fanlight.files.attachments import register_file_policy
+from fanlight.files.models import FileAttachment
 from fanlight.properties.models import Property
 
 
@@ -33,3 +36,13 @@ def build_manager_filter(
 
 def get_managed_property(actor: Actor, property_id: UUID, *, lock: bool = False) -> Property:
     return get_visible_record(Property, property_id, build_property_filter(actor), lock=lock)
+
+
+def can_change_landlord(actor: Actor, landlord: Contact | None) -> bool:
+    """An agency may replace an owner that it recorded, but never one who appointed it."""
+    return actor.is_agent and (landlord is None or landlord.agency_id == actor.agency_id)
+
+
+@register_file_policy(RecordType.PROPERTY)
+def can_read_cover_photo(actor: Actor, attachment: FileAttachment) -> bool:
+    return is_record_visible(Property, attachment.record_id, build_property_filter(actor))
