@@ -10,11 +10,11 @@ const TRANSFER_TIMEOUT_MS = 6 * 60_000;
  * Upload `file`. A repeat with the same `idempotencyKey` returns the first result.
  *
  * @param {LocalFile} file
- * @param {{idempotencyKey?: string, onProgress?: (fraction: number) => void, signal?: AbortSignal, path?: string}} options
+ * @param {{idempotencyKey?: string, headers?: object, onProgress?: (fraction: number) => void, signal?: AbortSignal, path?: string}} options
  * @returns {Promise<StoredFile>}
  */
 export async function uploadFile(localFiles, file, options = {}) {
-  const { idempotencyKey = file.id, onProgress, signal, path = '/files' } = options;
+  const { idempotencyKey = file.id, headers, onProgress, signal, path = '/files' } = options;
   const form = new FormData();
   // React Native percent-encodes a part's filename, so the name is also sent as a field.
   form.append('name', file.name);
@@ -23,7 +23,7 @@ export async function uploadFile(localFiles, file, options = {}) {
     idempotencyKey,
     signal,
     timeout: TRANSFER_TIMEOUT_MS,
-    headers: { 'Content-Type': 'multipart/form-data' },
+    headers: { ...headers, 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });
 }

@@ -11,6 +11,7 @@ import { maintenanceRoutes } from './maintenanceRoutes';
 import { marketplaceRoutes } from './marketplaceRoutes';
 import { messagingRoutes } from './messagingRoutes';
 import { notificationsRoutes } from './notificationsRoutes';
+import { offlineRoutes } from './offlineRoutes';
 import { privacyRoutes } from './privacyRoutes';
 import { propertiesRoutes } from './propertiesRoutes';
 import { referencingRoutes } from './referencingRoutes';
@@ -36,6 +37,7 @@ export const routes = [
   ...marketplaceRoutes,
   ...messagingRoutes,
   ...notificationsRoutes,
+  ...offlineRoutes,
   ...privacyRoutes,
   ...propertiesRoutes,
   ...referencingRoutes,

@@ -15,12 +15,13 @@ export default function FormScreen({
   isSubmitDisabled,
   onSubmit,
   onSuccess,
+  onDiscard,
   notice,
   ...screenProps
 }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const allowLeaving = useUnsavedChangesGuard(isDirty, onDiscard);
 
   const submitForm = form.createSubmitHandler(async (values) => {
     const result = await onSubmit(values);

@@ -12,15 +12,17 @@ export const DISCARD_CHANGES_DIALOG = {
 };
 
 /** Asks before the screen is left while `hasChanges`. Call the returned `allowLeaving` after a save. */
-export default function useUnsavedChangesGuard(hasChanges) {
+export default function useUnsavedChangesGuard(hasChanges, onDiscard) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirm(DISCARD_CHANGES_DIALOG))) {
-      navigation.dispatch(data.action);
+    if (!isLeavingAllowedRef.current) {
+      if (!(await confirm(DISCARD_CHANGES_DIALOG))) return;
+      onDiscard?.();
     }
+    navigation.dispatch(data.action);
   });
 
   return function allowLeaving() {

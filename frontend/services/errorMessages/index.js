@@ -12,6 +12,7 @@ import { maintenanceErrorMessages } from './maintenanceErrorMessages';
 import { marketplaceErrorMessages } from './marketplaceErrorMessages';
 import { messagingErrorMessages } from './messagingErrorMessages';
 import { notificationsErrorMessages } from './notificationsErrorMessages';
+import { offlineErrorMessages } from './offlineErrorMessages';
 import { privacyErrorMessages } from './privacyErrorMessages';
 import { propertiesErrorMessages } from './propertiesErrorMessages';
 import { referencingErrorMessages } from './referencingErrorMessages';
@@ -33,6 +34,7 @@ const ERROR_MESSAGES = {
   ...marketplaceErrorMessages,
   ...messagingErrorMessages,
   ...notificationsErrorMessages,
+  ...offlineErrorMessages,
   ...privacyErrorMessages,
   ...propertiesErrorMessages,
   ...referencingErrorMessages,

@@ -21,12 +21,21 @@ const MAX_MERGED_BODY_LENGTH = 100_000;
 
 /**
  * Create the queue of `ownerKey`, paused. `http` must authenticate as that owner only.
- * `onConfirmed(entry, record)` is awaited before a confirmed entry is removed.
+ * `onConfirmed(entry, record)` is awaited before a confirmed entry is removed;
+ * `onFailed(entry)` is called when one fails.
  */
-export function createOfflineQueue({ ownerKey, storage, http, localFiles, generateId, onConfirmed }) {
+export function createOfflineQueue({
+  ownerKey,
+  storage,
+  http,
+  localFiles,
+  generateId,
+  onConfirmed,
+  onFailed,
+}) {
   const store = createEntryStore(storage, ownerKey);
   const queuedFiles = createQueuedFiles({ store, localFiles, generateId });
-  const replayer = createReplayer({ store, queuedFiles, http, onConfirmed });
+  const replayer = createReplayer({ store, queuedFiles, http, onConfirmed, onFailed });
 
   async function changeEntries(operation) {
     const result = await store.runTransaction(operation);
@@ -72,7 +81,6 @@ export function createOfflineQueue({ ownerKey, storage, http, localFiles, genera
 
   return {
     getEntries: store.getEntries,
-    isLoaded: store.isLoaded,
     subscribe: store.subscribe,
     resume: replayer.resume,
     pause: replayer.pause,

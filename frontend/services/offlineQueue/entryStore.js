@@ -58,7 +58,6 @@ export function createEntryStore(storage, ownerKey) {
   return {
     getEntries: () => entries,
     getEntry: (entryId) => entries.find(({ id }) => id === entryId),
-    isLoaded: () => isLoaded,
 
     subscribe(listener) {
       listeners.add(listener);

@@ -4,6 +4,7 @@ export class QueueError extends Error {
     super(message, options);
     this.name = 'QueueError';
     this.code = code;
+    this.details = {};
   }
 }
 

@@ -18,15 +18,25 @@ export function createQueuedFiles({ store, localFiles, generateId }) {
     await Promise.allSettled(unusedUploads.map(({ file }) => localFiles.removeFile(file)));
   }
 
+  async function requireFile({ file }) {
+    if (!(await localFiles.hasFile(file))) {
+      throw new QueueError('localFileMissing', `No local file with id=${file.id}`);
+    }
+  }
+
   return {
+    requireFile,
+
     /** Delete the copies of those `uploads` that no entry refers to. */
     releaseUploads,
 
     /** Return `body` with each newly picked file replaced by a durable copy. */
     async copyFiles(body) {
+      const newUploads = listUploads(body).filter(({ id }) => !id);
+      await Promise.all(newUploads.map(requireFile));
       const copies = new Map();
       try {
-        for (const upload of listUploads(body).filter(({ id }) => !id)) {
+        for (const upload of newUploads) {
           copies.set(upload, { id: generateId(), file: await localFiles.copyFile(upload.file) });
         }
       } catch (cause) {
@@ -47,12 +57,6 @@ export function createQueuedFiles({ store, localFiles, generateId }) {
       return replaceUploads(body, (upload) => ({
         upload: { ...upload, fileId: upload.fileId ?? fileIdsByUploadId.get(upload.id) },
       }));
-    },
-
-    async requireFile({ id, file }) {
-      if (!(await localFiles.hasFile(file))) {
-        throw new QueueError('localFileMissing', `No local file for upload id=${id}`);
-      }
     },
   };
 }

@@ -5,7 +5,7 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Send the entries of `store`: those of one record in order, different records concurrently. */
-export function createReplayer({ store, queuedFiles, http, onConfirmed }) {
+export function createReplayer({ store, queuedFiles, http, onConfirmed, onFailed }) {
   const activeRecordKeys = new Set();
   const retryTimers = new Map();
   const failureCounts = new Map();
@@ -70,6 +70,7 @@ export function createReplayer({ store, queuedFiles, http, onConfirmed }) {
       const error = { status, code, details };
       const entry = { ...store.getEntry(entryId), status: 'failed', error };
       await store.saveEntry(entry).catch(() => store.publishEntry(entry));
+      onFailed(entry);
     });
   }
 

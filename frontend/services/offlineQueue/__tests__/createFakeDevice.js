@@ -83,7 +83,7 @@ export function createFakeDevice() {
       copiedUris.add(uri);
       return { ...file, uri };
     },
-    hasFile: async ({ uri }) => copiedUris.has(uri),
+    hasFile: async ({ uri }) => uri.startsWith('cache/') || copiedUris.has(uri),
     removeFile: async ({ uri }) => copiedUris.delete(uri),
   };
 
@@ -91,7 +91,15 @@ export function createFakeDevice() {
   async function startQueue(ownerKey = 'sam/tenant') {
     currentQueue?.pause();
     const http = server.createHttp(ownerKey);
-    currentQueue = createOfflineQueue({ ownerKey, storage, http, localFiles, generateId, onConfirmed });
+    currentQueue = createOfflineQueue({
+      ownerKey,
+      storage,
+      http,
+      localFiles,
+      generateId,
+      onConfirmed,
+      onFailed: () => {},
+    });
     await currentQueue.loadEntries();
     return currentQueue;
   }

@@ -1,0 +1,50 @@
+import { useDialog } from '../../contexts/DialogContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useOfflineQueue } from '../../hooks/useOfflineQueue';
+import { getErrorMessage } from '../../services/errorMessages';
+import { AppText, Button, Row, Stack } from '../ui';
+import QueueBadge from './QueueBadge';
+
+const DISCARD_DIALOG = {
+  title: 'Discard this?',
+  message: 'It hasn’t been sent, and it will be removed from this phone.',
+  confirmLabel: 'Discard it',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
+
+/** The badge of `entry` and, if it has failed, the cause with Retry and Discard. */
+export default function QueueEntryStatus({ entry }) {
+  const { retryEntry, discardEntry } = useOfflineQueue();
+  const { confirm } = useDialog();
+  const { showToast } = useToast();
+
+  if (entry.status === 'pending') return <QueueBadge entry={entry} />;
+
+  const showError = (error) => showToast(getErrorMessage(error), 'danger');
+
+  async function confirmDiscard() {
+    if (await confirm(DISCARD_DIALOG)) await discardEntry(entry.id).catch(showError);
+  }
+
+  return (
+    <Stack gap="sm">
+      <QueueBadge entry={entry} />
+      <AppText role="alert" color="textPrimary">
+        {getErrorMessage(entry.error)}
+      </AppText>
+      <Row wrap>
+        {!entry.isUnreadable && (
+          <Button
+            title="Retry"
+            icon="refresh"
+            variant="secondary"
+            isCompact
+            onPress={() => retryEntry(entry.id).catch(showError)}
+          />
+        )}
+        <Button title="Discard" variant="destructiveOutline" isCompact onPress={confirmDiscard} />
+      </Row>
+    </Stack>
+  );
+}
