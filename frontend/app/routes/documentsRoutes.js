@@ -1,1 +1,11 @@
-export const documentsRoutes = [];
+import DocumentDetailScreen from '../../screens/documents/DocumentDetailScreen';
+import { MANAGER_ROLES } from '../../utils/roles';
+
+export const documentsRoutes = [
+  {
+    name: 'DocumentDetail',
+    component: DocumentDetailScreen,
+    path: 'documents/:documentId',
+    roles: [...MANAGER_ROLES, 'tenant'],
+  },
+];

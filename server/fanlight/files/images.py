@@ -27,8 +27,7 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode.startswith("I;16"):
         # Pillow clips 16-bit samples to 255 instead of scaling them.
         image = image.convert("I").point(lambda sample: sample / 257)
-    mode = "RGBA" if image.has_transparency_data else "RGB"
-    return image if image.mode == mode else image.convert(mode)
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
 
 
 def convert_image(content: bytes, size: ImageSize) -> bytes:

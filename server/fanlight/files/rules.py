@@ -42,7 +42,7 @@ def identify_image(content: bytes) -> Image.Image | None:
         return open_image(content)
     except UnidentifiedImageError:
         return None
-    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+    except Image.DecompressionBombError as error:
         raise create_pixel_count_error() from error
     except Exception as error:  # Decoders report malformed input with many exception types.
         raise create_corruption_error(error) from error
