@@ -43,7 +43,7 @@ def get_readable_file(actor: Actor, file_id: UUID) -> File:
 
 
 def authorize_files(actor: Actor, file_ids: Collection[UUID], *, mime_prefix: str = "") -> None:
-    """Refuse ids from a request body unless each is a readable file whose type has `mime_prefix`."""
+    """Refuse ids from a request body unless each is a readable file of type `mime_prefix`."""
     for file_id in file_ids:
         file = get_readable_file(actor, file_id)
         if not file.mime.startswith(mime_prefix):
