@@ -542,6 +542,123 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_documents_uploaded_by"), "documents", ["uploaded_by"], unique=False)
     op.create_table(
+        "maintenance_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_by", sa.Uuid(), nullable=False),
+        sa.Column("reported_date", sa.Date(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "heating",
+                "gas",
+                "electrical",
+                "appliances",
+                "dampAndMould",
+                "doorsAndWindows",
+                "structure",
+                "alarms",
+                "pests",
+                "garden",
+                "other",
+                name="maintenancecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "urgency",
+            sa.Enum("emergency", "urgent", "routine", name="urgency", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "reported",
+                "acknowledged",
+                "inProgress",
+                "resolved",
+                "closed",
+                name="maintenancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_file_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("allows_key_access", sa.Boolean(), nullable=False),
+        sa.Column("access_notes", sa.Text(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("contractor_name", sa.Text(), nullable=True),
+        sa.Column("contractor_phone", sa.Text(), nullable=True),
+        sa.Column("visit_date", sa.Date(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(translate(description, 'ÀÁÂÃÄÅÇÈÉÊËÌÍÎÏÐÑÒÓÔÕÖØÙÚÛÜÝàáâãäåçèéêëìíîïðñòóôõöøùúûüýÿĀāĂăĄąĆćĈĉĊċČčĎďĐđĒēĔĕĖėĘęĚěĜĝĞğĠġĢģĤĥĦħĨĩĪīĬĭĮįİıĴĵĶķĸĹĺĻļĽľĿŀŁłŃńŅņŇňŌōŎŏŐőŔŕŖŗŘřŚśŜŝŞşŠšŢţŤťŦŧŨũŪūŬŭŮůŰűŲųŴŵŶŷŸŹźŻżŽžſȘșȚț’', 'aaaaaaceeeeiiiidnoooooouuuuyaaaaaaceeeeiiiidnoooooouuuuyyaaaaaaccccccccddddeeeeeeeeeegggggggghhhhiiiiiiiiiijjkkqllllllllllnnnnnnoooooorrrrrrssssssssttttttuuuuuuuuuuuuwwyyyzzzzzzssstt'''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "sort_rank",
+            sa.Integer(),
+            sa.Computed(
+                "CASE WHEN status IN ('resolved', 'closed') THEN 2 WHEN urgency = 'emergency' THEN 0 ELSE 1 END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "cardinality(photo_file_ids) <= 6", name=op.f("ck_maintenance_requests_photo_count")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["memberships.id"], name=op.f("fk_maintenance_requests_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_maintenance_requests_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_by"], ["users.id"], name=op.f("fk_maintenance_requests_reported_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_property_id_created_at"),
+        "maintenance_requests",
+        ["property_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_reported_by"),
+        "maintenance_requests",
+        ["reported_by"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_sort_rank_created_at_id"),
+        "maintenance_requests",
+        ["sort_rank", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_status_created_at_id"),
+        "maintenance_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_visit_date"),
+        "maintenance_requests",
+        ["visit_date"],
+        unique=False,
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -792,6 +909,53 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_invited_by"), "invites", ["invited_by"], unique=False)
     op.create_index(op.f("ix_invites_tenancy_id"), "invites", ["tenancy_id"], unique=False)
     op.create_table(
+        "maintenance_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_internal", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_maintenance_comments_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_maintenance_comments_request_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_comments")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_comments_author_id"),
+        "maintenance_comments",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_comments_request_id_created_at"),
+        "maintenance_comments",
+        ["request_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "maintenance_shares",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_requests.id"],
+            name=op.f("fk_maintenance_shares_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_maintenance_shares_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", "tenancy_id", name=op.f("pk_maintenance_shares")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_shares_tenancy_id"), "maintenance_shares", ["tenancy_id"], unique=False
+    )
+    op.create_table(
         "tenancy_tenants",
         sa.Column("tenancy_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -811,11 +975,14 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("tenancy_tenants")
+    op.drop_table("maintenance_shares")
+    op.drop_table("maintenance_comments")
     op.drop_table("invites")
     op.drop_table("document_shares")
     op.drop_table("document_openings")
     op.drop_table("tenancies")
     op.drop_table("notifications")
+    op.drop_table("maintenance_requests")
     op.drop_table("documents")
     op.drop_table("auth_sessions")
     op.drop_table("properties")

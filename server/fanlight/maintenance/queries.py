@@ -1,0 +1,205 @@
+from collections.abc import Mapping, Sequence
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, case, func, null, select
+from sqlalchemy.orm import aliased
+
+from fanlight.accounts.models import Agency, Contact, Membership, User
+from fanlight.core.access import Actor
+from fanlight.core.audit import get_timeline
+from fanlight.core.clock import LONDON
+from fanlight.core.database import db
+from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.search import build_search_filter
+from fanlight.maintenance.models import (
+    OPEN_STATUSES,
+    MaintenanceComment,
+    MaintenanceRequest,
+    MaintenanceShare,
+)
+from fanlight.maintenance.permissions import build_current_tenancy_filter, build_repair_filter
+from fanlight.maintenance.rules import get_allowed_actions
+from fanlight.properties.models import Property
+from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.tenancies.models import Tenancy, TenancyStatus
+from fanlight.tenancies.permissions import build_tenancy_filter
+from fanlight.tenancies.sharing import CLOSED_STATUSES
+
+ARRANGEMENT_FIELDS = ("assignee_name", "contractor_name", "contractor_phone", "visit_date")
+SUMMARY_COLUMNS = (
+    MaintenanceRequest.id,
+    MaintenanceRequest.created_at,
+    MaintenanceRequest.property_id,
+    MaintenanceRequest.reported_by,
+    MaintenanceRequest.category,
+    MaintenanceRequest.urgency,
+    MaintenanceRequest.status,
+    MaintenanceRequest.description,
+    MaintenanceRequest.photo_file_ids,
+)
+DETAIL_COLUMNS = (
+    *SUMMARY_COLUMNS,
+    MaintenanceRequest.allows_key_access,
+    MaintenanceRequest.access_notes,
+    MaintenanceRequest.contractor_name,
+    MaintenanceRequest.contractor_phone,
+    MaintenanceRequest.visit_date,
+)
+
+
+def select_open_repairs(actor: Actor) -> Select[Any]:
+    """Select the id of each request that `actor` sees and that is not yet resolved."""
+    return select(MaintenanceRequest.id).where(
+        MaintenanceRequest.status.in_(OPEN_STATUSES), build_repair_filter(actor)
+    )
+
+
+def get_default_tenancy_ids(property_id: UUID) -> list[UUID]:
+    """Return the property's only active tenancy, or nothing if it has none or several."""
+    statement = select(Tenancy.id).filter_by(property_id=property_id, status=TenancyStatus.ACTIVE)
+    active_ids = list(db.session.scalars(statement))
+    return active_ids if len(active_ids) == 1 else []
+
+
+def list_repairs(actor: Actor, query: Mapping[str, Any]) -> Page:
+    visit_date: Any = MaintenanceRequest.visit_date
+    if not actor.is_manager:
+        visit_date = case((build_repair_filter(actor, is_write=True), visit_date), else_=null())
+    statement = (
+        select(*SUMMARY_COLUMNS, Property.address1, visit_date.label("visit_date"))
+        .join(MaintenanceRequest.property)
+        .where(build_repair_filter(actor))
+    )
+    if "property_id" in query:
+        statement = statement.where(MaintenanceRequest.property_id == query["property_id"])
+    if "status" in query:
+        statement = statement.where(MaintenanceRequest.status.in_(query["status"]))
+    if "urgency" in query:
+        statement = statement.where(MaintenanceRequest.urgency.in_(query["urgency"]))
+    if query["is_assigned_to_me"]:
+        statement = statement.where(MaintenanceRequest.assignee_id == actor.membership_id)
+    if query.get("search"):
+        search_text = Property.search_text + " " + MaintenanceRequest.search_text
+        statement = statement.where(build_search_filter(search_text, query["search"]))
+
+    age_key = [MaintenanceRequest.created_at, MaintenanceRequest.id]
+    includes_open = any(status in OPEN_STATUSES for status in query.get("status", OPEN_STATUSES))
+    if actor.is_manager and includes_open:
+        sort_key = [MaintenanceRequest.sort_rank, *age_key]
+        return fetch_page(statement, query, sort_key, is_descending=False)
+    return fetch_page(statement, query, age_key)
+
+
+def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any]:
+    """Return `repair` as `actor` sees it. A former tenant sees no activity after their end date."""
+    tenancies = get_shared_tenancies(actor, repair)
+    is_former_tenant = not actor.is_manager and all(
+        tenancy.status in CLOSED_STATUSES for tenancy in tenancies
+    )
+    detail = {
+        **{column.key: getattr(repair, column.key) for column in DETAIL_COLUMNS},
+        **get_people(repair)._asdict(),
+        "address1": repair.property.address1,
+        "address": repair.property.address,
+        "tenancy_id": tenancies[0].id if len(tenancies) == 1 else None,
+        "tenancies": tenancies,
+        "timeline": get_timeline(repair.id, actor),
+        "comments": get_comments(actor, repair.id),
+        "can_comment": not is_former_tenant,
+        "allowed_actions": get_allowed_actions(repair.status, actor.role),
+    }
+    if not actor.is_manager:
+        detail.update(assignee_id=None, reporter_phone=None)
+    if is_former_tenant:
+        end_date = max(tenancy.end_date or date.min for tenancy in tenancies)
+        detail.update(
+            dict.fromkeys(ARRANGEMENT_FIELDS),
+            allowed_actions=[],
+            timeline=filter_until(detail["timeline"], end_date),
+            comments=filter_until(detail["comments"], end_date),
+        )
+    return detail
+
+
+def filter_until(rows: Sequence[Row[Any]], end_date: date) -> list[Row[Any]]:
+    return [row for row in rows if row.created_at.astimezone(LONDON).date() <= end_date]
+
+
+def get_shared_tenancies(actor: Actor, repair: MaintenanceRequest) -> Sequence[Row[Any]]:
+    statement = (
+        select(Tenancy.id, Tenancy.room_name, Tenancy.status, Tenancy.end_date)
+        .join(MaintenanceShare)
+        .where(MaintenanceShare.request_id == repair.id, build_tenancy_filter(actor))
+        .order_by(Tenancy.room_name)
+    )
+    return db.session.execute(statement).all()
+
+
+def get_people(repair: MaintenanceRequest) -> Row[Any]:
+    """Return the reporter and the assignee. A removed member is no longer the assignee."""
+    assignee = aliased(User)
+    is_assignee = (Membership.id == repair.assignee_id) & Membership.removed_at.is_(None)
+    statement = (
+        select(
+            User.name.label("reporter_name"),
+            User.phone.label("reporter_phone"),
+            Membership.id.label("assignee_id"),
+            assignee.name.label("assignee_name"),
+        )
+        .select_from(User)
+        .outerjoin(Membership, is_assignee)
+        .outerjoin(assignee, assignee.id == Membership.user_id)
+        .where(User.id == repair.reported_by)
+    )
+    return db.session.execute(statement).one()
+
+
+def select_comments() -> Select[Any]:
+    return select(*MaintenanceComment.__table__.columns, User.name.label("author_name")).join(User)
+
+
+def get_comment(comment_id: UUID) -> Row[Any]:
+    return db.session.execute(select_comments().where(MaintenanceComment.id == comment_id)).one()
+
+
+def get_comments(actor: Actor, request_id: UUID) -> Sequence[Row[Any]]:
+    statement = select_comments().where(MaintenanceComment.request_id == request_id)
+    if not actor.is_manager:
+        statement = statement.where(~MaintenanceComment.is_internal)
+    return db.session.execute(statement.order_by(MaintenanceComment.created_at)).all()
+
+
+def list_assignees(repair: MaintenanceRequest, query: Mapping[str, Any]) -> Page:
+    statement = (
+        select(Membership.id, Membership.role, User.name)
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.id.in_(get_manager_membership_ids(repair.property_id)))
+    )
+    return fetch_page(statement, query, [User.name, Membership.id], is_descending=False)
+
+
+def list_reportable_homes(actor: Actor, query: Mapping[str, Any]) -> Page:
+    """List the tenant `actor`'s current tenancies, each with whom to phone in an emergency."""
+    is_self_managed = Property.agency_id.is_(None)
+    landlord_phone = func.coalesce(User.phone, Contact.phone)
+    statement = (
+        select(
+            Tenancy.id.label("tenancy_id"),
+            Tenancy.property_id,
+            Tenancy.room_name,
+            Property.address1,
+            func.coalesce(Agency.name, Contact.name).label("manager_name"),
+            case((is_self_managed, landlord_phone), else_=Agency.out_of_hours_phone).label(
+                "emergency_phone"
+            ),
+        )
+        .join(Tenancy.property)
+        .outerjoin(Property.agency)
+        .outerjoin(Property.landlord)
+        .outerjoin(User, User.id == Contact.user_id)
+        .where(build_current_tenancy_filter(actor))
+    )
+    sort_key = [Tenancy.status != TenancyStatus.ACTIVE, Tenancy.start_date, Tenancy.id]
+    return fetch_page(statement, query, sort_key, is_descending=False)
