@@ -1,6 +1,7 @@
 """Recorded corrections of typing mistakes in a signed tenancy."""
 
 from collections.abc import Callable, Mapping
+from datetime import date
 from typing import Any
 
 from fanlight.core.access import Actor
@@ -31,9 +32,10 @@ def correct_terms(tenancy: Tenancy, actor: Actor, terms: Mapping[str, Any]) -> N
     if not tenancy.is_already_signed and not terms.keys() <= AMOUNT_NAMES:
         names = sorted(map(convert_to_camel_case, terms.keys() - AMOUNT_NAMES))
         raise ConflictError("tenancyAlreadySigned", f"The signed agreement fixes {names}")
-    if terms.get("start_date", tenancy.start_date) > get_today():
-        message = f"startDate={terms['start_date']} of an active tenancy is in the future"
-        raise InvalidInputError("startInFuture", message, {"field": "startDate"})
+    latest_start_date = min(get_today(), tenancy.end_date or date.max)
+    if "start_date" in terms and terms["start_date"] > latest_start_date:
+        message = f"startDate={terms['start_date']} is after {latest_start_date}"
+        raise InvalidInputError("startDateTooLate", message, {"field": "startDate"})
     previous_values = {name: getattr(tenancy, name) for name in LABELS_AND_FORMATTERS}
     for name in apply_terms(tenancy, terms):
         label, format_value = LABELS_AND_FORMATTERS[name]

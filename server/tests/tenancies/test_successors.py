@@ -1,0 +1,131 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from fanlight.tenancies.models import TenancyStatus
+from fanlight.tenancies.services.lifecycle import lock_tenancy, mark_signed
+from tests.factories.accounts import create_tenant
+from tests.factories.tenancies import create_tenancy
+from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
+
+NEW_TENANT = {"name": "Noor Rahman", "email": "noor@example.test"}
+
+
+@pytest.fixture
+def leaver(app):
+    return create_tenant()
+
+
+@pytest.fixture
+def predecessor(home, tenant, leaver):
+    return create_tenancy(home, tenant, leaver, room_name="Room 1")
+
+
+@pytest.fixture
+def post_successor(landlord_client, predecessor):
+    body = {
+        "startDate": "2027-02-01",
+        "leavingTenantIds": [str(predecessor.tenants[1].id)],
+        "newTenants": [NEW_TENANT],
+    }
+    path = f"/tenancies/{predecessor.id}/successors"
+    return lambda **values: landlord_client.post(path, {**body, **values})
+
+
+@pytest.fixture
+def read_predecessor(landlord_client, predecessor):
+    return lambda: landlord_client.get(f"/tenancies/{predecessor.id}").json
+
+
+def sign_successor(response):
+    successor = lock_tenancy(response.json["id"])
+    successor.status = TenancyStatus.AWAITING_SIGNATURE
+    mark_signed(successor, None, allows_email_service=True)
+    return successor
+
+
+def test_successor_carries_over_terms_and_staying_tenant(post_successor, read_predecessor):
+    successor, predecessor = post_successor().json, read_predecessor()
+
+    carried_names = ["roomName", "rentPence", "rentPeriod", "depositPence", "periodStartDate"]
+    assert [successor[name] for name in carried_names] == [
+        predecessor[name] for name in carried_names
+    ]
+    assert [item["name"] for item in successor["tenants"]] == [
+        predecessor["tenants"][0]["name"],
+        "Noor Rahman",
+    ]
+
+
+def test_unsigned_successor_leaves_predecessor_running(post_successor, read_predecessor, clock):
+    post_successor()
+    clock.move_to(datetime(2027, 2, 2, tzinfo=UTC))
+
+    run_jobs()
+
+    assert (read_predecessor()["status"], read_predecessor()["endDate"]) == ("active", None)
+
+
+def test_signed_successor_takes_over_on_start_date(post_successor, landlord_client, clock):
+    sign_successor(post_successor())
+    clock.move_to(datetime(2027, 2, 1, 0, 1, tzinfo=UTC))
+
+    run_jobs()
+
+    tenancies = landlord_client.get("/tenancies").json["items"]
+    assert [(item["status"], item["endDate"]) for item in tenancies] == [
+        ("active", None),
+        ("ended", "2027-01-31"),
+    ]
+
+
+def test_successor_signed_late_takes_over_at_once(post_successor, read_predecessor):
+    successor = sign_successor(post_successor(startDate="2027-01-05"))
+
+    assert (successor.status, read_predecessor()["status"]) == ("active", "ended")
+
+
+def test_cancelled_signed_successor_resumes_predecessor(
+    post_successor, read_predecessor, landlord_client
+):
+    successor = sign_successor(post_successor())
+
+    landlord_client.post(f"/tenancies/{successor.id}/cancel")
+
+    assert (read_predecessor()["endDate"], read_predecessor()["successorId"]) == (None, None)
+
+
+def test_leaver_sees_nothing_of_successor(post_successor, predecessor, leaver):
+    post_successor()
+    client = sign_in(leaver)
+
+    assert get_item_ids(client.get("/tenancies")) == [str(predecessor.id)]
+    assert client.get(f"/tenancies/{predecessor.id}").json["successorId"] is None
+
+
+def test_second_successor_is_refused(post_successor):
+    post_successor()
+
+    assert get_error(post_successor()) == (409, "tenancyOverlap")
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_code"),
+    [
+        ({"startDate": "2025-06-10"}, "successorStartsTooEarly"),
+        ({"leavingTenantIds": [], "newTenants": []}, "noSharerChanged"),
+        ({"depositPence": 150_001}, "depositAboveCap"),
+    ],
+)
+def test_invalid_successor_is_refused(post_successor, values, expected_code):
+    assert get_error(post_successor(**values)) == (422, expected_code)
+
+
+def test_one_sharer_must_stay(post_successor, predecessor):
+    response = post_successor(leavingTenantIds=[str(contact.id) for contact in predecessor.tenants])
+
+    assert get_error(response) == (422, "noSharerStaying")
+
+
+def test_leaving_contact_must_be_tenant(post_successor, home):
+    assert post_successor(leavingTenantIds=[str(home.landlord_id)]).status_code == 403
