@@ -34,7 +34,9 @@ def validate_strokes(strokes: Strokes) -> None:
         details = {"field": "strokes", "limit": MAX_POINT_COUNT}
         raise InvalidInputError("signatureTooLong", message, details)
     if all(measure_extent(stroke) < MIN_LINE_LENGTH for stroke in strokes):
-        message = f"`strokes` must contain a line of at least {MIN_LINE_LENGTH} units, not only dots"
+        message = (
+            f"`strokes` must contain a line of at least {MIN_LINE_LENGTH} units, not only dots"
+        )
         raise InvalidInputError("signatureTooShort", message, {"field": "strokes"})
 
 

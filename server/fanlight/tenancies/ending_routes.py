@@ -5,6 +5,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
+from fanlight.agreements.services.tenancy_changes import void_tenancy_agreement
 from fanlight.core.access import MANAGER_ROLES, Role, allow_roles, get_actor
 from fanlight.core.database import JsonObject
 from fanlight.tenancies import schemas
@@ -23,6 +24,7 @@ def cancel_tenancy(tenancy_id: UUID) -> JsonObject:
     actor = get_actor()
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
     lifecycle.cancel_tenancy(tenancy, actor)
+    void_tenancy_agreement(tenancy, actor)
     return get_tenancy_detail(actor, tenancy)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
+from fanlight.agreements.services.tenancy_changes import refresh_tenancy_agreement
 from fanlight.core.access import MANAGER_ROLES, allow_roles, allow_signed_in, get_actor
 from fanlight.core.audit import AuditEventSchema
 from fanlight.core.database import JsonObject
@@ -75,6 +76,7 @@ def update_tenancy(body: dict[str, Any], tenancy_id: UUID) -> JsonObject:
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
     tenant_values = body.pop("tenants", None)
     onboarding.update_unsigned_tenancy(tenancy, actor, body, tenant_values)
+    refresh_tenancy_agreement(tenancy, actor)
     return queries.get_tenancy_detail(actor, tenancy)
 
 
@@ -119,6 +121,7 @@ def correct_tenant(body: dict[str, Any], tenancy_id: UUID, contact_id: UUID) -> 
     actor = get_actor()
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
     tenants.correct_tenant(tenancy, actor, get_tenant_contact(tenancy, contact_id), body)
+    refresh_tenancy_agreement(tenancy, actor)
     return queries.get_tenancy_detail(actor, tenancy)
 
 

@@ -807,6 +807,77 @@ def upgrade() -> None:
         op.f("ix_tenancies_status_start_date"), "tenancies", ["status", "start_date"], unique=False
     )
     op.create_table(
+        "agreements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "partiallySigned",
+                "signed",
+                "voided",
+                name="agreementstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version_number", sa.Integer(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "void_reason",
+            sa.Enum(
+                "withdrawn",
+                "declined",
+                "tenancyCancelled",
+                "termsChanged",
+                name="voidreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("completed_file_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["completed_file_id"], ["files.id"], name=op.f("fk_agreements_completed_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_agreements_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_agreements_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agreements")),
+    )
+    op.create_index(
+        op.f("ix_agreements_created_at_id"), "agreements", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_agreements_property_id"), "agreements", ["property_id"], unique=False)
+    op.create_index(
+        op.f("ix_agreements_status_property_id"),
+        "agreements",
+        ["status", "property_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agreements_tenancy_id"),
+        "agreements",
+        ["tenancy_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'voided'"),
+    )
+    op.create_index(
+        op.f("ix_agreements_tenancy_id_created_at_id"),
+        "agreements",
+        ["tenancy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "document_openings",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("tenancy_id", sa.Uuid(), nullable=False),
@@ -971,15 +1042,89 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tenancy_tenants_contact_id"), "tenancy_tenants", ["contact_id"], unique=False
     )
+    op.create_table(
+        "agreement_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agreement_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "terms_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("sections_snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agreement_id"], ["agreements.id"], name=op.f("fk_agreement_versions_agreement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_file_id"], ["files.id"], name=op.f("fk_agreement_versions_pdf_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agreement_versions")),
+        sa.UniqueConstraint(
+            "agreement_id", "number", name=op.f("uq_agreement_versions_agreement_id_number")
+        ),
+    )
+    op.create_table(
+        "agreement_signers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("tenant", "landlord", "agent", name="signerrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("typed_name", sa.Text(), nullable=True),
+        sa.Column("signature_file_id", sa.Uuid(), nullable=True),
+        sa.Column("pdf_sha256", sa.Text(), nullable=True),
+        sa.Column("consent_wording", sa.Text(), nullable=True),
+        sa.Column("ip_address", sa.Text(), nullable=True),
+        sa.Column("user_agent", sa.Text(), nullable=True),
+        sa.Column("declined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "signed_at IS NULL OR num_nulls(user_id, typed_name, pdf_sha256, consent_wording) = 0",
+            name=op.f("ck_agreement_signers_has_evidence"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_agreement_signers_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["signature_file_id"], ["files.id"], name=op.f("fk_agreement_signers_signature_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_agreement_signers_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["agreement_versions.id"], name=op.f("fk_agreement_signers_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agreement_signers")),
+        sa.UniqueConstraint(
+            "version_id", "position", name=op.f("uq_agreement_signers_version_id_position")
+        ),
+    )
+    op.create_index(
+        op.f("ix_agreement_signers_contact_id"), "agreement_signers", ["contact_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("agreement_signers")
+    op.drop_table("agreement_versions")
     op.drop_table("tenancy_tenants")
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")
     op.drop_table("invites")
     op.drop_table("document_shares")
     op.drop_table("document_openings")
+    op.drop_table("agreements")
     op.drop_table("tenancies")
     op.drop_table("notifications")
     op.drop_table("maintenance_requests")

@@ -1,0 +1,1 @@
+"""Changes to agreements. The caller has loaded `agreement.tenancy` and holds its row lock."""

@@ -1,0 +1,72 @@
+from uuid import UUID
+
+from fanlight.accounts.sessions import authenticate_token
+from fanlight.agreements.task_queries import (
+    select_agreement_tasks,
+    select_agreements_awaiting_signature,
+)
+from fanlight.core.database import db
+from tests.agreements.helpers import get_path
+from tests.factories.agreements import (
+    create_draft_agreement,
+    create_draft_tenancy,
+    create_sent_agreement,
+    sign_agreement,
+)
+from tests.factories.properties import PropertyFactory
+from tests.support.client import get_item_ids
+
+MAX_QUERY_COUNT = 8
+
+
+def get_task_kinds(letting):
+    statements = select_agreement_tasks(authenticate_token(letting.landlord.token), None)
+    return [row.kind for statement in statements for row in db.session.execute(statement)]
+
+
+def test_task_follows_the_agreement(letting):
+    agreement = create_draft_agreement(letting.landlord, letting.tenancy)
+    assert get_task_kinds(letting) == ["agreementToSend"]
+
+    letting.landlord.post(get_path(agreement, "send"))
+    assert get_task_kinds(letting) == ["agreementToSign"]
+
+    sign_agreement(letting.landlord, agreement)
+    assert get_task_kinds(letting) == ["agreementAwaitingSignature"]
+
+    letting.sian.post(get_path(agreement, "decline"), {"reason": "Wrong rent"})
+    assert get_task_kinds(letting) == ["agreementDeclined"]
+
+    create_draft_agreement(letting.landlord, letting.tenancy)
+    assert get_task_kinds(letting) == ["agreementToSend"]
+
+
+def test_only_a_sent_agreement_awaits_signature(letting):
+    other_tenancy = create_draft_tenancy(PropertyFactory(landlord_id=letting.home.landlord_id))
+    create_draft_agreement(letting.landlord, other_tenancy)
+    sent = create_sent_agreement(letting.landlord, letting.tenancy)
+
+    statement = select_agreements_awaiting_signature(authenticate_token(letting.landlord.token))
+
+    assert db.session.scalars(statement).all() == [UUID(sent["id"])]
+
+
+def test_list_filters_by_any_of_several_statuses(letting):
+    voided = create_draft_agreement(letting.landlord, letting.tenancy)
+    letting.landlord.post(get_path(voided, "void"))
+    sent = create_sent_agreement(letting.landlord, letting.tenancy)
+
+    response = letting.landlord.get("/agreements?status=sent&status=partiallySigned")
+
+    assert get_item_ids(response) == [sent["id"]]
+
+
+def test_reads_make_a_bounded_number_of_queries(letting, sql_statements):
+    for _ in range(3):
+        agreement = create_sent_agreement(letting.landlord, letting.tenancy)
+        letting.landlord.post(get_path(agreement, "void"))
+
+    for path in ("/agreements", get_path(agreement)):
+        sql_statements.clear()
+        assert letting.sian.get(path).status_code == 200
+        assert len(sql_statements) <= MAX_QUERY_COUNT
