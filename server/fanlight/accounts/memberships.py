@@ -86,6 +86,12 @@ def get_display_name(user: User) -> str:
 
 def update_profile(actor: Actor, changes: dict[str, Any]) -> None:
     """Apply `changes` to the user, and to the contacts that stand for them as a manager."""
+    if changes.get("push_token"):
+        # A token identifies a phone, which must not receive the pushes of its previous user.
+        previous_users = update(User).where(
+            User.push_token == changes["push_token"], User.id != actor.user_id
+        )
+        db.session.execute(previous_users.values(push_token=None))
     update_record(db.session.get_one(User, actor.user_id), changes)
     linked_contacts = update(Contact).where(Contact.user_id == actor.user_id)
 

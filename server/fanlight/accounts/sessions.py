@@ -93,4 +93,6 @@ def activate_membership(session_id: UUID | None, membership: Membership) -> None
 
 def revoke_session(actor: Actor) -> None:
     db.session.execute(delete(AuthSession).filter_by(id=actor.session_id))
+    # A phone that is still signed in registers its token again when its socket reconnects.
+    db.session.execute(update(User).filter_by(id=actor.user_id).values(push_token=None))
     disconnect_after_commit(actor.user_id)

@@ -2,12 +2,13 @@
 
 from collections.abc import Iterable, Mapping
 from functools import partial
+from typing import Any
 from uuid import UUID
 
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.monkey import is_module_patched
-from socketio import RedisManager
+from socketio import PubSubManager, RedisManager
 
 from fanlight.core.config import Config
 from fanlight.core.database import build_database_url, call_after_commit
@@ -19,11 +20,28 @@ ROOMS_PER_MESSAGE = 100
 socketio = SocketIO()
 
 
+class DisconnectingManager(PubSubManager):  # type: ignore[misc]
+    """Closing a room disconnects its sockets, in every process."""
+
+    def _handle_close_room(self, message: dict[str, Any]) -> None:
+        namespace = message["namespace"]
+        for socket_id, _ in list(self.get_participants(namespace, message["room"])):
+            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
+
+
+class PostgresClientManager(DisconnectingManager, PostgresManager):
+    pass
+
+
+class RedisClientManager(DisconnectingManager, RedisManager):  # type: ignore[misc]
+    pass
+
+
 def init_realtime(app: Flask, config: Config) -> None:
     client_manager = (
-        RedisManager(config.redis_url)
+        RedisClientManager(config.redis_url)
         if config.redis_url
-        else PostgresManager(build_database_url(config.database_url, "postgresql"))
+        else PostgresClientManager(build_database_url(config.database_url, "postgresql"))
     )
     socketio.init_app(
         app,
@@ -48,6 +66,5 @@ def emit_after_commit(user_ids: Iterable[UUID], event: str, ids: Mapping[str, UU
 
 
 def disconnect_after_commit(user_id: UUID) -> None:
-    """Stop all events to the user's sockets until each has reconnected with a valid token."""
-    emit_after_commit([user_id], "access.changed", {})
+    """Disconnect the user's sockets. Those whose session is still valid connect again."""
     call_after_commit(partial(socketio.close_room, get_user_room(user_id)))

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fanlight.core.database import Record
+from fanlight.core.database import Base, Record
 
 
 class NotificationCategory(StrEnum):
@@ -26,7 +26,11 @@ class NotificationCategory(StrEnum):
 
 class Notification(Record):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "ref_id"),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
@@ -39,4 +43,17 @@ class Notification(Record):
     body: Mapped[str]
     path: Mapped[str]
     is_urgent: Mapped[bool]
+    # Whether the phone should alert the user, by their preferences when it was created.
+    should_push: Mapped[bool] = mapped_column(default=True)
     read_at: Mapped[datetime | None]
+
+
+class NotificationPreference(Base):
+    """A category without a row has both channels enabled."""
+
+    __tablename__ = "notification_preferences"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    is_push_enabled: Mapped[bool] = mapped_column(default=True)
+    is_email_enabled: Mapped[bool] = mapped_column(default=True)

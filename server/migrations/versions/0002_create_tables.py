@@ -173,6 +173,36 @@ def upgrade() -> None:
         op.f("ix_idempotent_replies_created_at"), "idempotent_replies", ["created_at"], unique=False
     )
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "account",
+                "agreements",
+                "compliance",
+                "documents",
+                "inspections",
+                "maintenance",
+                "messages",
+                "orders",
+                "referencing",
+                "rentNotices",
+                "tenancies",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
         "agencies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -692,6 +722,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("path", sa.Text(), nullable=False),
         sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("should_push", sa.Boolean(), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["actor_user_id"], ["users.id"], name=op.f("fk_notifications_actor_user_id")
@@ -701,6 +732,14 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_ref_id"), "notifications", ["ref_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -1043,6 +1082,61 @@ def upgrade() -> None:
         op.f("ix_tenancy_tenants_contact_id"), "tenancy_tenants", ["contact_id"], unique=False
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "context_type",
+            sa.Enum(
+                "property",
+                "tenancy",
+                "order",
+                name="threadcontexttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("message_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(context_type = 'order') = (supplier_id IS NOT NULL)", name=op.f("ck_threads_supplier")
+        ),
+        sa.CheckConstraint(
+            "(context_type = 'tenancy') = (tenancy_id IS NOT NULL)", name=op.f("ck_threads_tenancy")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_threads_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_threads_supplier_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_threads_tenancy_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_last_activity_at_id"), "threads", ["last_activity_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_threads_property_id"), "threads", ["property_id"], unique=False)
+    op.create_index(op.f("ix_threads_supplier_id"), "threads", ["supplier_id"], unique=False)
+    op.create_index(op.f("ix_threads_tenancy_id"), "threads", ["tenancy_id"], unique=False)
+    op.create_index(
+        "ix_threads_with_messages",
+        "threads",
+        ["last_activity_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("message_count > 0"),
+    )
+    op.create_table(
         "agreement_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1066,6 +1160,69 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "agreement_id", "number", name=op.f("uq_agreement_versions_agreement_id_number")
         ),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum(
+                "agentAdmin",
+                "agentStaff",
+                "landlord",
+                "tenant",
+                "supplier",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attachment_file_id", sa.Uuid(), nullable=True),
+        sa.Column("tenant_contact_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "body <> '' OR attachment_file_id IS NOT NULL", name=op.f("ck_messages_has_content")
+        ),
+        sa.ForeignKeyConstraint(
+            ["attachment_file_id"], ["files.id"], name=op.f("fk_messages_attachment_file_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_thread_id_sequence_number"),
+        "messages",
+        ["thread_id", "sequence_number"],
+        unique=True,
+    )
+    op.create_table(
+        "unread_counters",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_unread_counters_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_unread_counters_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "thread_id", name=op.f("pk_unread_counters")),
+    )
+    op.create_index(
+        op.f("ix_unread_counters_thread_id"), "unread_counters", ["thread_id"], unique=False
     )
     op.create_table(
         "agreement_signers",
@@ -1117,7 +1274,10 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("agreement_signers")
+    op.drop_table("unread_counters")
+    op.drop_table("messages")
     op.drop_table("agreement_versions")
+    op.drop_table("threads")
     op.drop_table("tenancy_tenants")
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")
@@ -1136,6 +1296,7 @@ def downgrade() -> None:
     op.drop_table("contacts")
     op.drop_table("file_attachments")
     op.drop_table("agencies")
+    op.drop_table("notification_preferences")
     op.drop_table("idempotent_replies")
     op.drop_table("files")
     op.drop_table("users")

@@ -1,0 +1,120 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from fanlight.core.access import Actor, Role
+from fanlight.core.database import db
+from fanlight.core.errors import ConflictError
+from fanlight.core.realtime import emit_after_commit
+from fanlight.core.records import RecordType, add_record
+from fanlight.files.attachments import attach_files, authorize_files
+from fanlight.messaging.members import MEMBER_USER_IDS, MEMBERSHIP_IDS, TENANT_CONTACT_IDS
+from fanlight.messaging.models import Message, Thread, UnreadCounter
+from fanlight.messaging.permissions import build_audience_filter
+from fanlight.messaging.rules import build_preview
+from fanlight.notifications.models import NotificationCategory
+from fanlight.notifications.services import (
+    NotificationContent,
+    delete_notifications,
+    mark_record_notifications_read,
+    notify_members,
+)
+from fanlight.properties.models import Property
+
+NOTIFICATION_KIND = "messageReceived"
+# A message that is read or followed by another within this time causes no email.
+EMAIL_DELAY = timedelta(minutes=10)
+
+SELECT_AUDIENCE = select(
+    MEMBERSHIP_IDS.label("membership_ids"),
+    MEMBER_USER_IDS.label("user_ids"),
+    TENANT_CONTACT_IDS.label("tenant_contact_ids"),
+    Property.address1,
+).join_from(Thread, Property)
+
+
+def send_message(
+    actor: Actor,
+    thread: Thread,
+    *,
+    body: str,
+    attachment_file_id: UUID | None,
+    client_id: UUID | None,
+) -> Message:
+    """Append a message to `thread`, which the caller has locked."""
+    file_ids = [attachment_file_id] if attachment_file_id else []
+    authorize_files(actor, file_ids)
+    audience = db.session.execute(SELECT_AUDIENCE.where(Thread.id == thread.id)).one()
+    if actor.role == Role.TENANT and actor.membership_id not in audience.membership_ids:
+        raise ConflictError("threadClosed", f"The tenancy of thread {thread.id} has ended")
+
+    thread.message_count += 1
+    message = add_record(
+        Message(
+            thread_id=thread.id,
+            sequence_number=thread.message_count,
+            sender_id=actor.user_id,
+            sender_role=actor.role,
+            body=body,
+            attachment_file_id=attachment_file_id,
+            tenant_contact_ids=audience.tenant_contact_ids,
+            client_id=client_id,
+        )
+    )
+    thread.last_activity_at = message.created_at
+    attach_files(file_ids, RecordType.MESSAGE, message.id)
+    emit_after_commit(audience.user_ids, "message.new", {"id": message.id, "threadId": thread.id})
+
+    recipient_ids = [value for value in audience.membership_ids if value != actor.membership_id]
+    if recipient_ids:
+        increment_unread_counters(thread, recipient_ids)
+        content = NotificationContent(
+            category=NotificationCategory.MESSAGES,
+            kind=NOTIFICATION_KIND,
+            ref_id=thread.id,
+            title=f"{actor.name or 'New message'} · {audience.address1}",
+            body=build_preview(body),
+            path=f"/threads/{thread.id}",
+            property_id=thread.property_id,
+        )
+        delete_notifications(recipient_ids, NOTIFICATION_KIND, thread.id)
+        notify_members(recipient_ids, content, actor, email_delay=EMAIL_DELAY)
+    return message
+
+
+def increment_unread_counters(thread: Thread, membership_ids: Sequence[UUID]) -> None:
+    rows = [
+        {"membership_id": membership_id, "thread_id": thread.id, "message_count": 1}
+        for membership_id in membership_ids
+    ]
+    db.session.execute(
+        insert(UnreadCounter)
+        .values(rows)
+        .on_conflict_do_update(
+            index_elements=["membership_id", "thread_id"],
+            set_={"message_count": UnreadCounter.message_count + 1},
+        )
+    )
+
+
+def mark_thread_read(actor: Actor, thread: Thread, last_read_message: Message) -> None:
+    """Mark the locked `thread` as read up to `last_read_message`. Later messages stay unread."""
+    counter = db.session.get(UnreadCounter, (actor.membership_id, thread.id))
+    if counter is None:
+        return
+    later_message_count = db.session.execute(
+        select(func.count()).where(
+            Message.thread_id == thread.id,
+            Message.sequence_number > last_read_message.sequence_number,
+            Message.sender_id != actor.user_id,
+            build_audience_filter(actor),
+        )
+    ).scalar_one()
+    if later_message_count:
+        counter.message_count = min(counter.message_count, later_message_count)
+    else:
+        db.session.delete(counter)
+        mark_record_notifications_read(actor, NOTIFICATION_KIND, thread.id)
