@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parsePostcode } from './addresses';
 import { parsePence } from './money';
 
-const MAX_PENCE = 1_000_000_000;
+const MAX_PENCE = 100_000_000;
 
 function createTrimmedTextSchema(maxLength) {
   return z
@@ -53,12 +53,12 @@ export const moneySchema = z
   .pipe(
     z
       .number('Enter an amount like 1,300 or 1,300.50.')
-      .max(MAX_PENCE, 'Enter an amount of £10,000,000 or less.'),
+      .max(MAX_PENCE, 'Enter an amount of £1,000,000 or less.'),
   );
 
 export const addressSchema = z.object({
-  address1: createRequiredTextSchema('Enter the first line of the address.'),
-  address2: createOptionalTextSchema(),
-  town: createRequiredTextSchema('Enter the town or city.', 100),
+  address1: createRequiredTextSchema('Enter the first line of the address.', 120),
+  address2: createOptionalTextSchema(120),
+  town: createRequiredTextSchema('Enter the town or city.', 80),
   postcode: z.string().transform(parsePostcode).pipe(z.string('Enter a full UK postcode, like LS6 2AB.')),
 });

@@ -3,11 +3,16 @@ import { useController } from 'react-hook-form';
 import FieldFrame from './FieldFrame';
 import TextBox from './TextBox';
 
-export default function TextField({ control, name, label, hint, isOptional, ...boxProps }) {
+export default function TextField({ control, name, label, hint, isOptional, onChangeText, ...boxProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+
+  function handleChangeText(text) {
+    onChange(text);
+    onChangeText?.(text);
+  }
 
   return (
     <FieldFrame label={label} hint={hint} isOptional={isOptional} error={error?.message}>
@@ -16,7 +21,7 @@ export default function TextField({ control, name, label, hint, isOptional, ...b
         label={label}
         value={value ?? ''}
         hasError={Boolean(error)}
-        onChangeText={onChange}
+        onChangeText={handleChangeText}
         onBlur={onBlur}
         {...boxProps}
       />

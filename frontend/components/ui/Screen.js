@@ -12,6 +12,7 @@ import { useBottomInset } from './useBottomInset';
 /**
  * The frame of every screen. `toolbar` is fixed below the header and `footer` above the keyboard or
  * the bottom inset. With `isScrollable` false, `children` fill the screen and scroll themselves.
+ * A change of `scrollKey`, such as a wizard's step, remounts `children` scrolled to the top.
  */
 export default function Screen({
   title,
@@ -23,6 +24,7 @@ export default function Screen({
   footer,
   isScrollable = true,
   onRefresh,
+  scrollKey,
   contentStyle,
   children,
 }) {
@@ -47,6 +49,7 @@ export default function Screen({
       {isScrollable ? (
         <>
           <ScrollContent
+            key={scrollKey}
             onRefresh={onRefresh}
             footerHeight={footer ? footerHeight : 0}
             contentStyle={contentStyle}

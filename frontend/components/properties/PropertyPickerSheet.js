@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useProperties } from '../../hooks/useProperties';
+import useSearchText from '../../hooks/useSearchText';
+import { spacing } from '../../styles/theme';
+import { formatLocality, formatStreet } from '../../utils/addresses';
+import { BottomSheet } from '../modals';
+import { ListCard, PagedList, SearchBox } from '../ui';
+import PropertyThumbnail from './PropertyThumbnail';
+
+const NO_MATCHES_STATE = {
+  illustration: 'search',
+  title: 'No matching properties',
+  message: 'Try part of the address, a postcode or a name.',
+};
+const NO_PROPERTIES_STATE = { title: 'No properties yet', message: 'Add one on the Properties tab first.' };
+
+/** A searchable list of active properties. Choosing one closes the sheet and calls `onSelect(property)`. */
+export default function PropertyPickerSheet({ title = 'Choose a property', onSelect, ...sheetProps }) {
+  function selectProperty(property) {
+    sheetProps.onClose();
+    onSelect(property);
+  }
+
+  return (
+    <BottomSheet {...sheetProps} title={title} isScrollable={false}>
+      <PropertyChoices onSelect={selectProperty} />
+    </BottomSheet>
+  );
+}
+
+function PropertyChoices({ onSelect }) {
+  const { search, searchBoxProps } = useSearchText();
+  const propertiesQuery = useProperties({ status: 'active', search });
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox label="Search properties" {...searchBoxProps} />
+      </View>
+      <PagedList
+        query={propertiesQuery}
+        emptyState={search ? NO_MATCHES_STATE : NO_PROPERTIES_STATE}
+        renderItem={({ item }) => (
+          <ListCard
+            leading={<PropertyThumbnail property={item} size={48} />}
+            title={formatStreet(item)}
+            subtitle={formatLocality(item)}
+            onPress={() => onSelect(item)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

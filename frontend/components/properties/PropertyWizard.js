@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useAuth } from '../../contexts/AuthContext';
+import { useNetwork } from '../../contexts/NetworkContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useActivateProperty, useCreateProperty, useUpdateProperty } from '../../hooks/useProperties';
+import { getResumeStep, getWizardSectionNames } from '../../utils/properties';
+import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../forms';
+import { Button, Heading, IconButton, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
+import { PROPERTY_SECTIONS } from './propertySections';
+import useDiscardDraft from './useDiscardDraft';
+
+function getFormValues(draft = {}) {
+  return Object.assign({}, ...Object.values(PROPERTY_SECTIONS).map(({ getValues }) => getValues(draft)));
+}
+
+/** One form spans the steps, so that going back keeps what was typed. Step 1 creates `draft`. */
+export default function PropertyWizard({ draft }) {
+  const navigation = useNavigation();
+  const { user } = useAuth();
+  const { isOnline } = useNetwork();
+  const { haptics } = useAdapters();
+  const { showToast } = useToast();
+  const createProperty = useCreateProperty();
+  const updateProperty = useUpdateProperty();
+  const activateProperty = useActivateProperty();
+
+  const sectionNames = getWizardSectionNames(user);
+  const [step, setStep] = useState(draft ? getResumeStep(draft, user) : 1);
+  const isLastStep = step === sectionNames.length;
+  const { name, heading, Fields, schema, getValues } = PROPERTY_SECTIONS[sectionNames[step - 1]];
+  const form = useZodForm(schema, getFormValues(draft));
+
+  const formValues = useWatch({ control: form.control });
+  const hasChanges = Object.entries(getFormValues(draft)).some(
+    ([fieldName, savedValue]) => JSON.stringify(savedValue) !== JSON.stringify(formValues[fieldName]),
+  );
+  const allowLeaving = useUnsavedChangesGuard(hasChanges);
+  const requestDiscard = useDiscardDraft(draft, () => {
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const saveStep = form.createSubmitHandler(async (values) => {
+    if (!draft) {
+      const { id } = await createProperty.mutateAsync(values);
+      navigation.setParams({ propertyId: id });
+      return;
+    }
+    const wizardStep = isLastStep ? step : step + 1;
+    const savedDraft = await updateProperty.mutateAsync({ propertyId: draft.id, ...values, wizardStep });
+    form.reset({ ...form.getValues(), ...getValues(savedDraft) });
+    setStep(wizardStep);
+    if (!isLastStep) return;
+    await activateProperty.mutateAsync(draft.id);
+    haptics.playLightImpact();
+    showToast('Property added');
+  });
+
+  function showPreviousStep() {
+    form.clearErrors();
+    setStep(step - 1);
+  }
+
+  return (
+    <Screen
+      scrollKey={step}
+      title="Add property"
+      subtitle={draft && `Draft saved · ${draft.address1}`}
+      actions={draft && <IconButton icon="trash-outline" label="Discard draft" onPress={requestDiscard} />}
+      toolbar={<WizardHeader step={step} stepCount={sectionNames.length} stepName={name} />}
+      footer={
+        <>
+          <OfflineNotice action="save this step" />
+          <FormErrorBanner control={form.control} />
+          <Row>
+            {step > 1 && <Button title="Previous" variant="secondary" onPress={showPreviousStep} />}
+            <Button
+              title={isLastStep ? 'Finish' : 'Continue'}
+              isDisabled={!isOnline}
+              onPress={saveStep}
+              style={styles.mainAction}
+            />
+          </Row>
+        </>
+      }
+    >
+      <Heading {...heading} />
+      <Fields form={form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainAction: { flex: 1 },
+});

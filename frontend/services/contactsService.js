@@ -1,0 +1,7 @@
+import { api } from './apiClient';
+
+/** @returns {Promise<import('./schema').components['schemas']['ContactPage']>} */
+export const fetchContacts = (params) => api.get('/contacts', params);
+
+/** @returns {Promise<import('./schema').components['schemas']['Contact']>} */
+export const createContact = (details) => api.post('/contacts', details);

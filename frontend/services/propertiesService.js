@@ -1,0 +1,26 @@
+import { api } from './apiClient';
+
+/** @typedef {import('./schema').components['schemas']['Property']} Property */
+
+/** @returns {Promise<import('./schema').components['schemas']['PropertySummaryPage']>} */
+export const fetchProperties = (params) => api.get('/properties', params);
+
+/** @returns {Promise<Property>} */
+export const fetchProperty = (propertyId) => api.get(`/properties/${propertyId}`);
+
+/** @returns {Promise<Property>} */
+export const createProperty = (address) => api.post('/properties', address);
+
+/** @returns {Promise<Property>} */
+export const updateProperty = ({ propertyId, ...changes }) => api.patch(`/properties/${propertyId}`, changes);
+
+/** @returns {Promise<Property>} */
+export const activateProperty = (propertyId) => api.post(`/properties/${propertyId}/activate`);
+
+/** @returns {Promise<Property>} */
+export const archiveProperty = (propertyId) => api.post(`/properties/${propertyId}/archive`);
+
+/** @returns {Promise<Property>} */
+export const restoreProperty = (propertyId) => api.post(`/properties/${propertyId}/restore`);
+
+export const discardDraftProperty = (propertyId) => api.delete(`/properties/${propertyId}`);
