@@ -10,9 +10,9 @@ import { useToast } from '../../contexts/ToastContext';
 import { useActivateProperty, useCreateProperty, useUpdateProperty } from '../../hooks/useProperties';
 import { getResumeStep, getWizardSectionNames } from '../../utils/properties';
 import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../forms';
-import { Button, Heading, IconButton, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
+import { Button, Heading, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
+import DiscardDraftButton from './DiscardDraftButton';
 import { PROPERTY_SECTIONS } from './propertySections';
-import useDiscardDraft from './useDiscardDraft';
 
 function getFormValues(draft = {}) {
   return Object.assign({}, ...Object.values(PROPERTY_SECTIONS).map(({ getValues }) => getValues(draft)));
@@ -40,10 +40,11 @@ export default function PropertyWizard({ draft }) {
     ([fieldName, savedValue]) => JSON.stringify(savedValue) !== JSON.stringify(formValues[fieldName]),
   );
   const allowLeaving = useUnsavedChangesGuard(hasChanges);
-  const requestDiscard = useDiscardDraft(draft, () => {
+
+  function leaveWizard() {
     allowLeaving();
     navigation.goBack();
-  });
+  }
 
   const saveStep = form.createSubmitHandler(async (values) => {
     if (!draft) {
@@ -71,7 +72,7 @@ export default function PropertyWizard({ draft }) {
       scrollKey={step}
       title="Add property"
       subtitle={draft && `Draft saved · ${draft.address1}`}
-      actions={draft && <IconButton icon="trash-outline" label="Discard draft" onPress={requestDiscard} />}
+      actions={draft && <DiscardDraftButton draft={draft} onDiscarded={leaveWizard} />}
       toolbar={<WizardHeader step={step} stepCount={sectionNames.length} stepName={name} />}
       footer={
         <>

@@ -2,14 +2,14 @@ import { useDialog } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useDiscardDraftProperty } from '../../hooks/useProperties';
 import { getErrorMessage } from '../../services/errorMessages';
+import { IconButton } from '../ui';
 
-/** Returns a function that confirms, deletes `draft` and then calls `onDiscarded`. */
-export default function useDiscardDraft(draft, onDiscarded) {
+export default function DiscardDraftButton({ draft, onDiscarded }) {
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const discardDraft = useDiscardDraftProperty();
 
-  return async function requestDiscard() {
+  async function requestDiscard() {
     const isConfirmed = await confirm({
       title: 'Discard this draft?',
       message: `Everything you’ve entered for ${draft.address1} will be deleted.`,
@@ -26,5 +26,7 @@ export default function useDiscardDraft(draft, onDiscarded) {
       },
       onError: (error) => showToast(getErrorMessage(error), 'danger'),
     });
-  };
+  }
+
+  return <IconButton icon="trash-outline" label="Discard draft" onPress={requestDiscard} />;
 }
