@@ -5,7 +5,17 @@ from typing import Any, TypedDict
 
 from flask import request
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import Label, Select, SQLColumnExpression, Text, cast, literal, tuple_
+from sqlalchemy import (
+    Label,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Text,
+    cast,
+    literal,
+    tuple_,
+    union_all,
+)
 
 from fanlight.core.config import get_config
 from fanlight.core.database import db
@@ -45,6 +55,22 @@ def fetch_page(
         next_cursor = build_cursor_serializer(sort_key).dumps(last_key)
     items = [row[0] if has_single_entity else row for row in rows[:limit]]
     return {"items": items, "next_cursor": next_cursor}
+
+
+def merge_statements(
+    statements: Sequence[Select[Any]], query: Mapping[str, Any], sort_column_names: Sequence[str]
+) -> Subquery:
+    """Return the union of each statement's page in ascending order, for `fetch_page` to merge."""
+    pages = [
+        limit_to_page(
+            statement,
+            query,
+            [statement.selected_columns[name] for name in sort_column_names],
+            is_descending=False,
+        )
+        for statement in statements
+    ]
+    return union_all(*pages).subquery()
 
 
 def limit_to_page(

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.sql.base import ExecutableOption
 
-from fanlight.core.database import Record, db
+from fanlight.core.database import Base, Record, db
 from fanlight.core.errors import ConflictError, ForbiddenError, NotFoundError
 
 RecordT = TypeVar("RecordT", bound=Record)
@@ -75,7 +75,7 @@ def add_record(record: RecordT) -> RecordT:
     return record
 
 
-def update_record(record: Record, changes: Mapping[str, Any]) -> None:
+def update_record(record: Base, changes: Mapping[str, Any]) -> None:
     for name, value in changes.items():
         setattr(record, name, value)
     db.session.flush()

@@ -6,7 +6,7 @@ from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, literal, select
+from sqlalchemy import Integer, Select, SQLColumnExpression, Text, select, type_coerce
 
 from fanlight.core.access import Actor
 
@@ -30,8 +30,8 @@ def register_task_query(query: TaskQuery) -> TaskQuery:
 
 
 def select_tasks(
-    kind: str,
-    priority: TaskPriority,
+    kind: str | SQLColumnExpression[str],
+    priority: TaskPriority | SQLColumnExpression[int],
     *,
     ref_id: SQLColumnExpression[UUID],
     property_id: SQLColumnExpression[Any],
@@ -43,8 +43,8 @@ def select_tasks(
     the tasks of one priority, so an index on it keeps the first page fast.
     """
     return select(
-        literal(kind).label("kind"),
-        literal(int(priority)).label("priority"),
+        type_coerce(kind, Text).label("kind"),
+        type_coerce(priority, Integer).label("priority"),
         ref_id.label("ref_id"),
         property_id.label("property_id"),
         due_date.label("due_date"),

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import CompoundSelect, select, union_all
 
 from fanlight.accounts.models import Contact, Membership
 from fanlight.core.access import Role
@@ -8,15 +8,23 @@ from fanlight.core.database import db
 from fanlight.properties.models import Property
 
 
-def get_manager_membership_ids(property_id: UUID) -> list[UUID]:
-    """Return the current memberships of the property's landlord and of its agency's staff."""
-    memberships = select(Membership.id).where(
-        Membership.removed_at.is_(None), Property.id == property_id
+def select_property_managers() -> CompoundSelect[tuple[UUID, UUID]]:
+    """Pair each property with the current memberships of its landlord and its agency's staff."""
+    pairs = (
+        select(Property.id.label("property_id"), Membership.id.label("membership_id"))
+        .select_from(Membership)
+        .where(Membership.removed_at.is_(None))
     )
-    staff = memberships.join(Property, Property.agency_id == Membership.agency_id)
+    staff = pairs.join(Property, Property.agency_id == Membership.agency_id)
     landlord = (
-        memberships.join(Contact, Contact.user_id == Membership.user_id)
+        pairs.join(Contact, Contact.user_id == Membership.user_id)
         .join(Property, Property.landlord_id == Contact.id)
         .where(Membership.role == Role.LANDLORD)
     )
-    return list(db.session.scalars(union_all(staff, landlord)))
+    return union_all(staff, landlord)
+
+
+def get_manager_membership_ids(property_id: UUID) -> list[UUID]:
+    managers = select_property_managers().subquery()
+    statement = select(managers.c.membership_id).where(managers.c.property_id == property_id)
+    return list(db.session.scalars(statement))

@@ -520,6 +520,52 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "certificate_reminders",
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "gasSafety",
+                "epc",
+                "eicr",
+                "hmoLicence",
+                name="certificatekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("threshold_days", sa.Integer(), nullable=False),
+        sa.Column("sent_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_certificate_reminders_membership_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_certificate_reminders_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "property_id",
+            "membership_id",
+            "kind",
+            "expiry_date",
+            "threshold_days",
+            name=op.f("pk_certificate_reminders"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_certificate_reminders_sent_date_membership_id"),
+        "certificate_reminders",
+        ["sent_date", "membership_id"],
+        unique=False,
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -964,6 +1010,27 @@ def upgrade() -> None:
         op.f("ix_document_shares_tenancy_id"), "document_shares", ["tenancy_id"], unique=False
     )
     op.create_table(
+        "evidence_packs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_evidence_packs_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_file_id"], ["files.id"], name=op.f("fk_evidence_packs_pdf_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_evidence_packs_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_evidence_packs")),
+    )
+    op.create_index(
+        op.f("ix_evidence_packs_tenancy_id"), "evidence_packs", ["tenancy_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1064,6 +1131,47 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_maintenance_shares_tenancy_id"), "maintenance_shares", ["tenancy_id"], unique=False
+    )
+    op.create_table(
+        "move_in_records",
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("right_to_rent_date", sa.Date(), nullable=True),
+        sa.Column("right_to_rent_follow_up_date", sa.Date(), nullable=True),
+        sa.Column("gas_safety_given_date", sa.Date(), nullable=True),
+        sa.Column("epc_given_date", sa.Date(), nullable=True),
+        sa.Column("eicr_given_date", sa.Date(), nullable=True),
+        sa.Column("alarms_tested_date", sa.Date(), nullable=True),
+        sa.Column("deposit_received_date", sa.Date(), nullable=True),
+        sa.Column(
+            "deposit_scheme",
+            sa.Enum(
+                "dps",
+                "mydeposits",
+                "tds",
+                "safeDepositsScotland",
+                "lpsScotland",
+                name="depositscheme",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deposit_reference", sa.Text(), nullable=True),
+        sa.Column("deposit_protected_date", sa.Date(), nullable=True),
+        sa.Column("prescribed_information_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"],
+            ["tenancies.id"],
+            name=op.f("fk_move_in_records_tenancy_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("tenancy_id", name=op.f("pk_move_in_records")),
+    )
+    op.create_index(
+        op.f("ix_move_in_records_right_to_rent_follow_up_date"),
+        "move_in_records",
+        ["right_to_rent_follow_up_date"],
+        unique=False,
     )
     op.create_table(
         "tenancy_tenants",
@@ -1279,9 +1387,11 @@ def downgrade() -> None:
     op.drop_table("agreement_versions")
     op.drop_table("threads")
     op.drop_table("tenancy_tenants")
+    op.drop_table("move_in_records")
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")
     op.drop_table("invites")
+    op.drop_table("evidence_packs")
     op.drop_table("document_shares")
     op.drop_table("document_openings")
     op.drop_table("agreements")
@@ -1289,6 +1399,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("maintenance_requests")
     op.drop_table("documents")
+    op.drop_table("certificate_reminders")
     op.drop_table("auth_sessions")
     op.drop_table("properties")
     op.drop_table("memberships")

@@ -1,0 +1,161 @@
+"""The state of certificates, per property and across a portfolio."""
+
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, Select, Text, and_, case, cast, func, literal, select
+
+from fanlight.compliance.certificate_kinds import CERTIFICATES, CertificateDefinition
+from fanlight.compliance.models import CertificateKind
+from fanlight.core.access import Actor
+from fanlight.core.clock import get_today
+from fanlight.core.database import db
+from fanlight.core.pagination import Page, fetch_page, merge_statements
+from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
+from fanlight.documents.models import Document
+from fanlight.documents.permissions import build_document_filter
+from fanlight.properties.models import EpcRating, Property, PropertyStatus
+from fanlight.properties.permissions import build_property_filter
+from fanlight.properties.rules import DUE_SOON_PERIOD, CertificateStatus, get_certificate_status
+
+IS_ACTIVE = Property.status == PropertyStatus.ACTIVE
+CREATED_DATE = cast(Property.created_at, Date)
+UNLETTABLE_EPC_RATINGS = (EpcRating.F, EpcRating.G)
+SORT_COLUMN_NAMES = ("sort_date", "property_id", "kind")
+
+
+def build_in_date_filter(today: date) -> ColumnElement[bool]:
+    """Return the condition that no certificate that the property needs is expired or missing."""
+    return and_(
+        *(~item.is_required | (item.expiry_column >= today) for item in CERTIFICATES.values())
+    )
+
+
+def build_status_filter(
+    definition: CertificateDefinition, status: CertificateStatus | None, today: date
+) -> ColumnElement[bool]:
+    """Return the condition for `status`, or for any status that needs action if it is None."""
+    expiry, due_soon_date = definition.expiry_column, today + DUE_SOON_PERIOD
+    if status == CertificateStatus.NOT_APPLICABLE:
+        return ~definition.is_required
+    conditions = {
+        None: expiry.is_(None) | (expiry <= due_soon_date),
+        CertificateStatus.MISSING: expiry.is_(None),
+        CertificateStatus.EXPIRED: expiry < today,
+        CertificateStatus.DUE_SOON: expiry.between(today, due_soon_date),
+        CertificateStatus.IN_DATE: expiry > due_soon_date,
+    }
+    return definition.is_required & conditions[status]
+
+
+def select_certificates(kind: CertificateKind) -> Select[Any]:
+    definition = CERTIFICATES[kind]
+    return select(
+        Property.id.label("property_id"),
+        Property.address1.label("property_address"),
+        Property.epc_rating,
+        literal(kind.value, Text).label("kind"),
+        definition.expiry_column.label("expiry_date"),
+        definition.is_required.label("is_required"),
+        func.coalesce(definition.expiry_column, get_today()).label("sort_date"),
+    )
+
+
+def describe_certificate(values: dict[str, Any], today: date) -> dict[str, Any]:
+    kind = CertificateKind(values["kind"])
+    return values | {
+        "kind": kind,
+        "status": get_certificate_status(
+            values["expiry_date"], today, is_required=values["is_required"]
+        ),
+        "epc_rating": values["epc_rating"] if kind == CertificateKind.EPC else None,
+    }
+
+
+def list_certificates(actor: Actor, query: Mapping[str, Any]) -> Page:
+    today = get_today()
+    statements = [
+        select_certificates(kind).where(
+            build_property_filter(actor),
+            IS_ACTIVE,
+            build_status_filter(definition, query.get("status"), today),
+        )
+        for kind, definition in CERTIFICATES.items()
+    ]
+    merged = merge_statements(statements, query, SORT_COLUMN_NAMES)
+    sort_key = [merged.c[name] for name in SORT_COLUMN_NAMES]
+    page = fetch_page(select(merged), query, sort_key, is_descending=False)
+    page["items"] = [describe_certificate(row._asdict(), today) for row in page["items"]]
+    return page
+
+
+def get_property_certificates(actor: Actor, home: Property) -> list[dict[str, Any]]:
+    """Return each kind of certificate of `home`, with its newest copy on file."""
+    required_columns = [definition.is_required for definition in CERTIFICATES.values()]
+    requirements = db.session.execute(select(*required_columns).where(Property.id == home.id)).one()
+    documents = get_newest_documents(actor, home.id)
+    return [
+        describe_certificate(
+            {
+                "property_id": home.id,
+                "property_address": home.address1,
+                "epc_rating": home.epc_rating,
+                "kind": kind,
+                "expiry_date": getattr(home, definition.expiry_column.key),
+                "is_required": is_required,
+                "file_id": documents[kind].file_id if kind in documents else None,
+            },
+            get_today(),
+        )
+        for (kind, definition), is_required in zip(CERTIFICATES.items(), requirements, strict=True)
+    ]
+
+
+def get_newest_documents(actor: Actor, property_id: UUID) -> dict[CertificateKind, Document]:
+    kinds = {definition.category: kind for kind, definition in CERTIFICATES.items()}
+    statement = (
+        select(Document)
+        .where(
+            Document.property_id == property_id,
+            Document.category.in_(kinds),
+            build_document_filter(actor),
+        )
+        .distinct(Document.category)
+        .order_by(Document.category, Document.created_at.desc())
+    )
+    return {kinds[document.category]: document for document in db.session.scalars(statement)}
+
+
+@register_task_query
+def select_certificate_tasks(actor: Actor, today: date) -> list[Select[Any]]:
+    statements = [select_expiry_tasks(kind, today) for kind in CERTIFICATES]
+    low_ratings = select_tasks(
+        "epcRatingTooLow",
+        TaskPriority.OVERDUE,
+        ref_id=Property.id,
+        property_id=Property.id,
+        due_date=CREATED_DATE,
+    ).where(Property.epc_rating.in_(UNLETTABLE_EPC_RATINGS))
+    is_managed = build_property_filter(actor)
+    return [statement.where(is_managed, IS_ACTIVE) for statement in (*statements, low_ratings)]
+
+
+def select_expiry_tasks(kind: CertificateKind, today: date) -> Select[Any]:
+    definition = CERTIFICATES[kind]
+    expiry = definition.expiry_column
+    is_expired, is_missing = expiry < today, expiry.is_(None)
+    return select_tasks(
+        case(
+            (is_expired, f"{kind}Expired"), (is_missing, f"{kind}Missing"), else_=f"{kind}DueSoon"
+        ),
+        case(
+            (is_expired, TaskPriority.OVERDUE),
+            (is_missing, TaskPriority.WAITING),
+            else_=TaskPriority.DUE_SOON,
+        ),
+        ref_id=Property.id,
+        property_id=Property.id,
+        due_date=func.coalesce(expiry, CREATED_DATE),
+    ).where(build_status_filter(definition, None, today))

@@ -1,0 +1,71 @@
+"""The dashboard's figures, in one statement."""
+
+from typing import Any
+
+from sqlalchemy import ScalarSelect, Select, func, select, true
+
+from fanlight.agreements.task_queries import select_agreements_awaiting_signature
+from fanlight.compliance.certificate_queries import build_in_date_filter
+from fanlight.core.access import Actor
+from fanlight.core.clock import get_today
+from fanlight.core.database import db
+from fanlight.dashboard.task_queries import fetch_task_page
+from fanlight.maintenance.queries import select_open_repairs
+from fanlight.properties.models import Property, PropertyStatus
+from fanlight.properties.permissions import build_property_filter
+from fanlight.tenancies.models import RentPeriod, Tenancy, TenancyStatus
+from fanlight.tenancies.rules import calculate_annual_rent
+
+DASHBOARD_TASK_COUNT = 5
+
+
+def get_dashboard(actor: Actor) -> dict[str, Any]:
+    properties = select_property_figures(actor).subquery()
+    tenancies = select_tenancy_figures(actor).subquery()
+    statement = select(
+        properties,
+        tenancies,
+        count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
+        count_rows(select_agreements_awaiting_signature(actor)).label(
+            "agreements_awaiting_signature_count"
+        ),
+    ).join_from(properties, tenancies, true())
+    figures = db.session.execute(statement).one()._asdict()
+    annual_rent_pence = sum(
+        calculate_annual_rent(figures.pop(f"{period}_rent_pence"), period) for period in RentPeriod
+    )
+    task_page = fetch_task_page(actor, {"limit": DASHBOARD_TASK_COUNT})
+    return figures | {
+        "monthly_rent_roll_pence": annual_rent_pence // 12,
+        "tasks": task_page["items"],
+        "has_more_tasks": task_page["next_cursor"] is not None,
+    }
+
+
+def count_rows(statement: Select[Any]) -> ScalarSelect[int]:
+    return select(func.count()).select_from(statement.subquery()).scalar_subquery()
+
+
+def select_property_figures(actor: Actor) -> Select[Any]:
+    is_active = Property.status == PropertyStatus.ACTIVE
+    return select(
+        func.count().filter(is_active).label("property_count"),
+        func.count().filter(Property.status == PropertyStatus.DRAFT).label("draft_property_count"),
+        func.count()
+        .filter(is_active, build_in_date_filter(get_today()))
+        .label("compliant_property_count"),
+    ).where(build_property_filter(actor))
+
+
+def select_tenancy_figures(actor: Actor) -> Select[Any]:
+    rent_totals = [
+        func.coalesce(func.sum(Tenancy.rent_pence).filter(Tenancy.rent_period == period), 0).label(
+            f"{period}_rent_pence"
+        )
+        for period in RentPeriod
+    ]
+    return (
+        select(func.count().label("active_tenancy_count"), *rent_totals)
+        .join_from(Tenancy, Property)
+        .where(build_property_filter(actor), Tenancy.status == TenancyStatus.ACTIVE)
+    )

@@ -1,0 +1,159 @@
+from datetime import UTC, date, datetime
+
+import pytest
+
+from fanlight.documents.models import DocumentCategory
+from tests.factories.accounts import create_tenant
+from tests.factories.documents import create_document
+from tests.factories.tenancies import create_tenancy
+from tests.support.client import get_error, run_jobs, sign_in
+from tests.support.tasks import get_task_kinds, get_tasks
+
+PROTECTION = {
+    "depositReceivedDate": "2027-01-04",
+    "depositScheme": "tds",
+    "depositReference": "EW1234567",
+    "depositProtectedDate": "2027-01-06",
+}
+
+
+@pytest.fixture
+def tenant(app):
+    return create_tenant()
+
+
+@pytest.fixture
+def tenancy(home, tenant):
+    return create_tenancy(
+        home, tenant, start_date=date(2027, 1, 8), signed_at=datetime(2027, 1, 2, tzinfo=UTC)
+    )
+
+
+def get_items(client, tenancy):
+    return {
+        item["key"]: item for item in client.get(f"/tenancies/{tenancy.id}/move-in").json["items"]
+    }
+
+
+def update_checklist(client, tenancy, **changes):
+    return client.patch(f"/tenancies/{tenancy.id}/move-in", changes)
+
+
+def test_signed_agreement_ticks_itself(client, tenancy):
+    assert get_items(client, tenancy)["agreementSigned"]["doneDate"] == "2027-01-02"
+
+
+def test_shared_certificate_ticks_itself(client, landlord, home, tenancy):
+    create_document(landlord, home, tenancy, category=DocumentCategory.EPC)
+
+    assert get_items(client, tenancy)["epcGiven"]["doneDate"] == "2027-01-10"
+
+
+def test_share_with_a_tenant_who_has_no_account_is_not_a_copy(client, landlord, home):
+    tenancy = create_tenancy(home)
+    create_document(landlord, home, tenancy, category=DocumentCategory.EPC)
+
+    assert get_items(client, tenancy)["epcGiven"]["doneDate"] is None
+
+
+def test_emailed_certificate_ticks_itself(client, landlord, home):
+    tenancy = create_tenancy(home)
+    create_document(landlord, home, category=DocumentCategory.EPC)
+    client.post(f"/tenancies/{tenancy.id}/move-in/send-certificate", {"kind": "epc"})
+    run_jobs()
+
+    assert get_items(client, tenancy)["epcGiven"]["doneDate"] == "2027-01-10"
+
+
+def test_certificate_that_is_not_on_file_cannot_be_sent(client, tenancy):
+    response = client.post(f"/tenancies/{tenancy.id}/move-in/send-certificate", {"kind": "epc"})
+
+    assert get_error(response) == (409, "certificateNotOnFile")
+
+
+def test_duties_that_do_not_apply_are_left_out(client, home, tenancy):
+    home.has_gas, tenancy.deposit_pence = False, 0
+
+    assert list(get_items(client, tenancy)) == [
+        "rightToRent",
+        "epcGiven",
+        "eicrGiven",
+        "alarmsTested",
+        "agreementSigned",
+    ]
+
+
+def test_deposit_deadline_counts_receipt_as_day_one(client, tenancy):
+    update_checklist(client, tenancy, depositReceivedDate="2027-01-01")
+
+    assert get_items(client, tenancy)["depositProtected"]["dueDate"] == "2027-01-30"
+
+
+@pytest.mark.parametrize(("minute", "hour", "expected_priority"), [(59, 22, 2), (0, 23, 1)])
+def test_deposit_becomes_overdue_at_london_midnight_in_summer_time(
+    landlord, tenancy, clock, hour, minute, expected_priority
+):
+    clock.move_to(datetime(2027, 3, 30, hour, minute, tzinfo=UTC))
+    client = sign_in(landlord)
+    update_checklist(client, tenancy, depositReceivedDate="2027-03-01")
+
+    assert [task["priority"] for task in get_tasks(client, "deposit")] == [expected_priority]
+
+
+def test_deposit_task_remains_until_the_prescribed_information_is_given(client, tenancy):
+    update_checklist(client, tenancy, **PROTECTION)
+    kinds_before = get_task_kinds(client, "deposit")
+    update_checklist(client, tenancy, prescribedInformationDate="2027-01-07")
+
+    assert (kinds_before, get_task_kinds(client, "deposit")) == (["depositUnprotected"], [])
+
+
+def test_completed_safety_duties_clear_the_move_in_task(client, tenancy):
+    kinds_before = get_task_kinds(client, "moveIn")
+    names = [
+        "rightToRentDate",
+        "gasSafetyGivenDate",
+        "epcGivenDate",
+        "eicrGivenDate",
+        "alarmsTestedDate",
+    ]
+    update_checklist(client, tenancy, **dict.fromkeys(names, "2027-01-08"))
+
+    assert (kinds_before, get_task_kinds(client, "moveIn")) == (["moveInIncomplete"], [])
+
+
+def test_long_running_signed_tenancy_raises_no_move_in_task(client, home):
+    create_tenancy(home, is_already_signed=True)
+
+    assert get_task_kinds(client, "moveIn") + get_task_kinds(client, "deposit") == []
+
+
+def test_time_limited_right_to_rent_raises_a_follow_up(client, tenancy):
+    update_checklist(client, tenancy, rightToRentFollowUpDate="2027-02-01")
+
+    assert get_task_kinds(client, "rightToRent") == ["rightToRentFollowUp"]
+
+
+def test_future_date_is_refused(client, tenancy):
+    assert get_error(update_checklist(client, tenancy, alarmsTestedDate="2027-01-11")) == (
+        422,
+        "moveInDateInFuture",
+    )
+
+
+def test_protection_needs_its_scheme(client, tenancy):
+    response = update_checklist(client, tenancy, **PROTECTION | {"depositScheme": None})
+
+    assert get_error(response) == (422, "depositDetailMissing")
+
+
+def test_tenant_reads_where_the_deposit_is_protected(client, tenant, tenancy):
+    update_checklist(client, tenancy, **PROTECTION)
+
+    protection = sign_in(tenant).get(f"/tenancies/{tenancy.id}/deposit-protection").json
+
+    assert protection == {
+        "depositScheme": "tds",
+        "depositReference": "EW1234567",
+        "depositProtectedDate": "2027-01-06",
+    }
