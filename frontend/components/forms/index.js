@@ -13,6 +13,7 @@ export { default as PickerBox } from './PickerBox';
 export { default as ReasonSheet } from './ReasonSheet';
 export { default as ResendButton } from './ResendButton';
 export { default as SelectField } from './SelectField';
+export { default as SignatureField } from './SignatureField';
 export { default as StepperField } from './StepperField';
 export { default as SwitchField } from './SwitchField';
 export { default as SwitchRow } from './SwitchRow';
