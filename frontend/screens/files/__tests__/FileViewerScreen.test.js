@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFileMetadata } from '../../../../tests/support/files';
+import { failWith, getRequests } from '../../../../tests/support/mockApi';
+import { renderScreen, renderWithProviders } from '../../../../tests/support/render';
+import FileViewerScreen from '../FileViewerScreen';
+
+function renderViewer(metadata = createFileMetadata()) {
+  return renderScreen(FileViewerScreen, {
+    params: { fileId: 'file-1' },
+    api: { 'GET /files/file-1/metadata': metadata },
+  });
+}
+
+test('a file that is on the phone is not downloaded again', async () => {
+  await renderViewer();
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  expect(getRequests('GET /files/file-1')).toEqual([]);
+});
+
+test('a cached file is not shown once access has ended', async () => {
+  await renderViewer(failWith(403, 'forbidden'));
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});
+
+test('a PDF that cannot be drawn offers Retry', async () => {
+  await renderViewer();
+
+  fireEvent(await screen.findByTestId('pdf-view'), 'error', 'pdfViewerFailed');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test('downloads are removed when nobody is signed in', async () => {
+  const { adapters } = await renderWithProviders(null, { user: null });
+
+  expect(adapters.localFiles.clearCache).toHaveBeenCalled();
+});
