@@ -28,8 +28,8 @@ test('document viewer', async ({ page }) => {
   const agent = await signInAsDemo('agentAdmin');
   const { id, fileId } = await findDocument(agent, 'Annual gas');
   const target = { session: agent, screenPath: `/documents/${id}`, apiPath: `/files/${fileId}` };
-  await captureLoading(page, 'documents-viewer-loading', target);
   await captureError(page, 'documents-viewer-error', target);
+  await captureLoading(page, 'documents-viewer-loading', target);
 
   await openApp(page, agent, target.screenPath);
   await capture(page, 'documents-viewer', 'Page 1 of 2');

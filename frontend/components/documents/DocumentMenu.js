@@ -32,12 +32,12 @@ export default function DocumentMenu({ document, sheetProps, ...sharingProps }) 
 
   const actions = [
     { icon: 'people-outline', title: 'Who can see this', onPress: () => setOpenSheet('share') },
-    !document?.isProtected && {
+    !document.isProtected && {
       icon: 'pencil-outline',
       title: 'Rename',
       onPress: () => setOpenSheet('rename'),
     },
-    document?.isOwned && {
+    document.isOwned && {
       icon: 'trash-outline',
       title: 'Delete',
       isDestructive: true,
@@ -49,10 +49,8 @@ export default function DocumentMenu({ document, sheetProps, ...sharingProps }) 
     <>
       <ActionSheet
         {...sheetProps}
-        title={document?.title}
-        subtitle={
-          document?.isProtected && 'Part of the property’s record, so it can’t be renamed or deleted.'
-        }
+        title={document.title}
+        subtitle={document.isProtected && 'Part of the property’s record, so it can’t be renamed or deleted.'}
         actions={actions}
       />
       {openSheet === 'share' && (

@@ -93,12 +93,14 @@ export default function PropertyDocumentsTab({ property }) {
           onClosed={() => setPickedFile(null)}
         />
       )}
-      <DocumentMenu
-        document={menuDocument}
-        sheetProps={menu.sheetProps}
-        otherManager={otherManager}
-        openTenancies={openTenancies}
-      />
+      {menuDocument && (
+        <DocumentMenu
+          document={menuDocument}
+          sheetProps={menu.sheetProps}
+          otherManager={otherManager}
+          openTenancies={openTenancies}
+        />
+      )}
     </>
   );
 }

@@ -6,13 +6,13 @@ import { IconButton } from '../ui';
 function DownloadedFileButton({ metadata }) {
   const { sharing } = useAdapters();
   const { showToast } = useToast();
-  const { data } = useDownloadedFile(metadata);
+  const file = useDownloadedFile(metadata).data?.file;
 
   function shareFile() {
-    sharing.shareFile(data.file).catch(() => showToast('This file couldn’t be shared. Try again.', 'danger'));
+    sharing.shareFile(file).catch(() => showToast('This file couldn’t be shared. Try again.', 'danger'));
   }
 
-  return <IconButton icon="share-outline" label="Share" isDisabled={!data} onPress={shareFile} />;
+  return <IconButton icon="share-outline" label="Share" isDisabled={!file} onPress={shareFile} />;
 }
 
 /** A header button that opens the system's share sheet. It downloads the file when it is shown. */

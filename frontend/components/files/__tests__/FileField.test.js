@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createFileMetadata, createLocalFile } from '../../../../tests/support/files';
@@ -26,7 +26,7 @@ async function pickPdf(uploadHandler) {
   adapters.pickers.pickDocuments.mockResolvedValue({
     files: [createLocalFile('scan', { mime: 'application/pdf' })],
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Choose a PDF' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Choose a PDF' })));
   return onSubmit;
 }
 
