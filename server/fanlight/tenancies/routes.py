@@ -15,6 +15,7 @@ from fanlight.documents.models import DocumentCategory
 from fanlight.documents.services import file_protected_document
 from fanlight.files.attachments import authorize_files
 from fanlight.properties.permissions import get_managed_property
+from fanlight.rent_notices.services.corrections import check_correction
 from fanlight.tenancies import queries, schemas
 from fanlight.tenancies.models import Tenancy
 from fanlight.tenancies.permissions import get_tenant_contact, get_visible_tenancy
@@ -133,6 +134,7 @@ def correct_terms(body: dict[str, Any], tenancy_id: UUID) -> JsonObject:
     """Record the correction of a typing mistake in an active tenancy."""
     actor = get_actor()
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
+    check_correction(tenancy, body)
     corrections.correct_terms(tenancy, actor, body)
     return queries.get_tenancy_detail(actor, tenancy)
 
