@@ -134,7 +134,7 @@ def withdraw_rent_notice(notice_id: UUID) -> JsonObject:
 
 
 def build_proposal(tenancy: Tenancy, body: dict[str, Any]) -> proposals.Proposal:
-    defaults = {"joint_landlord_names": queries.get_joint_landlord_names(tenancy)}
+    defaults: JsonObject = {"joint_landlord_names": queries.get_joint_landlord_names(tenancy)}
     return proposals.Proposal(**defaults | body)
 
 

@@ -872,6 +872,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tenancies")),
     )
     op.create_index(
+        "ix_tenancies_interval_start_date",
+        "tenancies",
+        [sa.literal_column("coalesce(last_rent_increase_date, start_date)"), "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_tenancies_notice_end_date"),
         "tenancies",
         ["notice_end_date"],
@@ -1174,6 +1180,115 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rent_notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "served",
+                "accepted",
+                "challenged",
+                "withdrawn",
+                "notServed",
+                name="rentnoticestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "rent_period",
+            sa.Enum("weekly", "monthly", name="rentperiod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("current_rent_pence", sa.Integer(), nullable=False),
+        sa.Column("proposed_rent_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "service_method",
+            sa.Enum(
+                "email", "handDelivery", "post", name="servicemethod", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("served_date", sa.Date(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "form_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("signature_file_id", sa.Uuid(), nullable=True),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "noApplication", "agreed", "tribunal", name="outcome", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("new_rent_pence", sa.Integer(), nullable=True),
+        sa.Column("new_rent_start_date", sa.Date(), nullable=True),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "effective_date >= served_date + interval '2 months'",
+            name=op.f("ck_rent_notices_gives_notice"),
+        ),
+        sa.CheckConstraint(
+            "new_rent_pence <= proposed_rent_pence",
+            name=op.f("ck_rent_notices_rent_within_proposal"),
+        ),
+        sa.CheckConstraint(
+            "new_rent_start_date >= effective_date",
+            name=op.f("ck_rent_notices_starts_after_notice"),
+        ),
+        sa.CheckConstraint(
+            "proposed_rent_pence > current_rent_pence", name=op.f("ck_rent_notices_rent_is_higher")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_file_id"], ["files.id"], name=op.f("fk_rent_notices_pdf_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_rent_notices_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["signature_file_id"], ["files.id"], name=op.f("fk_rent_notices_signature_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_rent_notices_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rent_notices")),
+    )
+    op.create_index(
+        op.f("ix_rent_notices_created_at_id"), "rent_notices", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rent_notices_property_id"), "rent_notices", ["property_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rent_notices_status_served_date"),
+        "rent_notices",
+        ["status", "served_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_rent_notices_tenancy_id"),
+        "rent_notices",
+        ["tenancy_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_rent_notices_tenancy_id_created_at_id"),
+        "rent_notices",
+        ["tenancy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "tenancy_tenants",
         sa.Column("tenancy_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -1314,6 +1429,71 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "rent_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_rent_pence", sa.Integer(), nullable=False),
+        sa.Column("rent_pence", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["rent_notices.id"], name=op.f("fk_rent_changes_notice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_rent_changes_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rent_changes")),
+        sa.UniqueConstraint("notice_id", name=op.f("uq_rent_changes_notice_id")),
+    )
+    op.create_index(
+        op.f("ix_rent_changes_tenancy_id"),
+        "rent_changes",
+        ["tenancy_id"],
+        unique=True,
+        postgresql_where=sa.text("applied_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_rent_changes_tenancy_id_start_date"),
+        "rent_changes",
+        ["tenancy_id", "start_date"],
+        unique=False,
+    )
+    op.create_table(
+        "rent_notice_recipients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "response",
+            sa.Enum("accepted", "challenged", name="tenantresponse", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_rent_notice_recipients_contact_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["rent_notices.id"], name=op.f("fk_rent_notice_recipients_notice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rent_notice_recipients")),
+        sa.UniqueConstraint(
+            "notice_id", "position", name=op.f("uq_rent_notice_recipients_notice_id_position")
+        ),
+    )
+    op.create_index(
+        op.f("ix_rent_notice_recipients_contact_id"),
+        "rent_notice_recipients",
+        ["contact_id"],
+        unique=False,
+    )
+    op.create_table(
         "unread_counters",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -1383,10 +1563,13 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("agreement_signers")
     op.drop_table("unread_counters")
+    op.drop_table("rent_notice_recipients")
+    op.drop_table("rent_changes")
     op.drop_table("messages")
     op.drop_table("agreement_versions")
     op.drop_table("threads")
     op.drop_table("tenancy_tenants")
+    op.drop_table("rent_notices")
     op.drop_table("move_in_records")
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")

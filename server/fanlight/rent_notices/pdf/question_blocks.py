@@ -1,7 +1,5 @@
 """Blocks that look like a paper form: labelled boxes, with the form's notes in a side column."""
 
-from collections.abc import Sequence
-
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Spacer, Table
 
@@ -72,7 +70,7 @@ def _build_box(answer: str | Flowable, width: float, height: float | None) -> Fl
 def build_question(number: str, prompt: str, body: pdf.Block, note: Passage = ()) -> pdf.Block:
     """Return a question that is never split across pages, with `note` beside it."""
     notes = [create_paragraph(parse_bold_spans(str(part)), _SIDE_NOTE) for part in note]
-    row: Sequence[object] = [
+    row: list[object] = [
         create_paragraph(pdf.Bold(number), theme.BODY),
         flatten_blocks([pdf.build_paragraph(prompt), body]),
         notes or Spacer(0, 0),
