@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
 
 from fanlight.accounts.models import Agency, Contact, InviteStatus
 from fanlight.core.access import Actor
@@ -70,7 +70,7 @@ def _get_related_values(actor: Actor, tenancy: Tenancy) -> JsonObject:
     visible_ids = select(Tenancy.id).where(
         Tenancy.status != TenancyStatus.CANCELLED, build_tenancy_filter(actor)
     )
-    statements = {
+    statements: dict[str, Select[Any]] = {
         "landlord_name": select(Contact.name).filter_by(id=tenancy.property.landlord_id),
         "agency_name": select(Agency.name).filter_by(id=tenancy.property.agency_id),
         "predecessor_id": visible_ids.where(Tenancy.id == tenancy.predecessor_id),
