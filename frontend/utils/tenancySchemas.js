@@ -42,3 +42,8 @@ export function toTermsValues(tenancy) {
     depositPence: formatPenceInput(tenancy?.depositPence),
   };
 }
+
+/** Returns the `values` that react-hook-form's `dirtyFields` marks, so that a colleague's other edits survive. */
+export function pickDirtyValues(values, dirtyFields) {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+}

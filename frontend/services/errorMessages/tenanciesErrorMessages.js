@@ -20,17 +20,20 @@ export const tenanciesErrorMessages = {
   endNotAtPeriodBoundary: ({ validEndDate }) =>
     `Your notice must end on a rent day or the day before. The next such date is ${formatDate(validEndDate)}.`,
   noSharerChanged: 'Choose who is leaving, or add someone who is moving in.',
-  noSharerStaying: 'At least one tenant must stay. If everyone is leaving, record the end of the tenancy instead.',
+  noSharerStaying:
+    'At least one tenant must stay. If everyone is leaving, record the end of the tenancy instead.',
   periodStartTooLate: 'Choose a rent day that is no more than one rent period away.',
   propertyNotActive: 'Finish adding this property, or restore it from the archive, before you add tenants.',
   rentIncreaseOutsideTenancy: 'A past rent increase must fall between the start of the tenancy and today.',
   rentIncreasesOutOfOrder: 'The first increase can’t be later than the latest one.',
-  startInFuture: 'This tenancy has started, so choose today or an earlier date.',
+  startDateTooLate: 'This tenancy has started, so choose today or an earlier date.',
   successorStartsTooEarly: ({ startDate }) =>
     `Choose a date after the current tenancy’s start, ${formatDate(startDate)}.`,
-  tenancyAlreadyEnding: 'This tenancy is already due to end. Message your landlord or agent to change the date.',
+  tenancyAlreadyEnding:
+    'This tenancy is already due to end. Message your landlord or agent to change the date.',
   tenancyAlreadySigned: 'Everyone has signed, so these terms can no longer be changed.',
   tenancyOverlap: describeOverlap,
   tenantEmailMissing: 'Enter an email address, so that this tenant can sign.',
-  tenantNoticeTooShort: ({ validEndDate }) => `The earliest date you can choose is ${formatDate(validEndDate)}.`,
+  tenantNoticeTooShort: ({ validEndDate }) =>
+    `The earliest date you can choose is ${formatDate(validEndDate)}.`,
 };

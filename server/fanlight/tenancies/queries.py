@@ -14,15 +14,20 @@ from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.tenancies.permissions import build_history_filter, build_tenancy_filter
 from fanlight.tenancies.rules import find_next_rent_date
+from fanlight.tenancies.schemas import TenancySummarySchema
 from fanlight.tenancies.services.endings import get_earliest_end_date, is_assured
 from fanlight.tenancies.services.invites import get_invite_statuses
+
+SUMMARY_COLUMNS = [
+    column for column in Tenancy.__table__.columns if column.name in TenancySummarySchema().fields
+]
 
 
 def list_tenancies(actor: Actor, query: Mapping[str, Any]) -> Page:
     """Return rows for `TenancySummarySchema`, latest start first."""
     address1 = select(Property.address1).where(Property.id == Tenancy.property_id)
     statement = select(
-        *Tenancy.__table__.columns,
+        *SUMMARY_COLUMNS,
         address1.scalar_subquery().label("address1"),
         _select_tenant_array(Contact.id).label("tenant_ids"),
         _select_tenant_array(Contact.name).label("tenant_names"),

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useDialog } from '../../contexts/DialogContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useTenancyAction } from '../../hooks/useTenancies';
+import { getErrorMessage } from '../../services/errorMessages';
+import { isClosed, isUnsigned } from '../../utils/tenancies';
+import { ListRow, RowGroup, Section } from '../ui';
+
+const CANCEL_DIALOG = {
+  title: 'Cancel this tenancy?',
+  message: 'Invites stop working, and anyone who was asked to sign is told. This can’t be undone.',
+  confirmLabel: 'Cancel tenancy',
+  cancelLabel: 'Keep it',
+  isDestructive: true,
+};
+const WITHDRAW_DIALOG = {
+  title: 'Let the tenancy continue?',
+  message: 'The end date and any notice are removed. Do this only if every tenant agrees.',
+  confirmLabel: 'Continue tenancy',
+};
+
+function useConfirmedAction(tenancy, action, dialog, successMessage) {
+  const { confirm } = useDialog();
+  const { showToast } = useToast();
+  const mutation = useTenancyAction(tenancy.id, action);
+
+  return async function runAction() {
+    if (mutation.isPending || !(await confirm(dialog))) return;
+    await mutation.mutateAsync().then(
+      () => showToast(successMessage),
+      (error) => showToast(getErrorMessage(error), 'danger'),
+    );
+  };
+}
+
+/** What a manager can do to the tenancy in its current state. */
+export default function TenancyActionsSection({ tenancy }) {
+  const navigation = useNavigation();
+  const cancelTenancy = useConfirmedAction(tenancy, 'cancel', CANCEL_DIALOG, 'Tenancy cancelled');
+  const withdrawEnd = useConfirmedAction(tenancy, 'withdraw-end', WITHDRAW_DIALOG, 'The tenancy continues');
+  if (isClosed(tenancy)) return null;
+
+  const createOpener = (screenName, params) => () =>
+    navigation.push(screenName, { tenancyId: tenancy.id, ...params });
+  const isActive = tenancy.status === 'active';
+  const isEnding = Boolean(tenancy.endDate ?? tenancy.noticeEndDate);
+  const actions = [
+    isUnsigned(tenancy) && {
+      icon: 'create-outline',
+      tone: 'info',
+      title: 'Edit tenants and terms',
+      onPress: createOpener('TenancyWizard', { stepKey: 'tenants' }),
+    },
+    isActive &&
+      !tenancy.successorId && {
+        icon: 'swap-horizontal-outline',
+        tone: 'info',
+        title: 'Change sharers',
+        subtitle: 'Someone is moving in or out',
+        onPress: createOpener('SharerChange'),
+      },
+    isActive && {
+      icon: 'create-outline',
+      tone: 'info',
+      title: 'Correct a mistake',
+      subtitle: 'A mistyped rent or deposit',
+      onPress: createOpener('TenancyCorrection'),
+    },
+    isEnding &&
+      !tenancy.successorId && {
+        icon: 'arrow-undo-outline',
+        title: 'The tenants are staying',
+        onPress: withdrawEnd,
+      },
+    isActive && {
+      icon: 'exit-outline',
+      tone: 'warning',
+      title: tenancy.endDate ? 'Change the end date' : 'End tenancy',
+      onPress: createOpener('TenancyEnd'),
+    },
+    !isActive && {
+      icon: 'close-circle-outline',
+      title: 'Cancel tenancy',
+      isDestructive: true,
+      onPress: cancelTenancy,
+    },
+  ];
+
+  return (
+    <Section title="Manage">
+      <RowGroup>
+        {actions.filter(Boolean).map((action) => (
+          <ListRow key={action.title} {...action} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

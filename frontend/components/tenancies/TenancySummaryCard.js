@@ -1,0 +1,62 @@
+import { formatDate, formatRelativeDate, getDaysUntil } from '../../utils/dates';
+import { formatPence } from '../../utils/money';
+import { getTenancyBadge, isClosed } from '../../utils/tenancies';
+import { AppText, Badge, Card, Divider, Row, Stack } from '../ui';
+
+const RELATIVE_DATE_MAX_DAYS = 30;
+
+function getKeyDate({ status, startDate, endDate, nextRentDate }) {
+  if (status === 'ended') return { label: 'Ended', date: endDate };
+  if (status === 'cancelled') return { label: 'Was to start', date: startDate };
+  if (status !== 'active') return { label: 'Starts', date: startDate };
+  return nextRentDate ? { label: 'Next rent day', date: nextRentDate } : { label: 'Last day', date: endDate };
+}
+
+/** The rent, status, deposit and next important date. `children` go above them. */
+export default function TenancySummaryCard({ tenancy, onPress, children }) {
+  const keyDate = getKeyDate(tenancy);
+  const dayCount = getDaysUntil(keyDate.date);
+  const isSoon = !isClosed(tenancy) && dayCount >= 0 && dayCount <= RELATIVE_DATE_MAX_DAYS;
+
+  return (
+    <Card isMain onPress={onPress}>
+      {children}
+      <Stack gap="xs">
+        <Row wrap justify="space-between">
+          <AppText variant="label">
+            {tenancy.rentPeriod === 'weekly' ? 'Weekly rent' : 'Monthly rent'}
+          </AppText>
+          <Badge {...getTenancyBadge(tenancy)} />
+        </Row>
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPence(tenancy.rentPence)}
+        </AppText>
+      </Stack>
+      <Divider />
+      <Row gap="lg" align="flex-start">
+        <Figure label={keyDate.label} value={formatDate(keyDate.date)} flex={3}>
+          {isSoon && (
+            <AppText variant="captionStrong" tone="success">
+              {formatRelativeDate(keyDate.date)}
+            </AppText>
+          )}
+        </Figure>
+        <Figure
+          label="Deposit"
+          value={tenancy.depositPence ? formatPence(tenancy.depositPence) : 'None'}
+          flex={2}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Figure({ label, value, flex, children }) {
+  return (
+    <Stack gap="none" flex={flex}>
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant="row">{value}</AppText>
+      {children}
+    </Stack>
+  );
+}

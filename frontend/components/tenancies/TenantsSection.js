@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useToast } from '../../contexts/ToastContext';
+import { useResendTenantInvite } from '../../hooks/useTenancies';
+import { getErrorMessage } from '../../services/errorMessages';
+import { joinDetails } from '../../utils/text';
+import { ActionSheet, useDisclosure } from '../modals';
+import { Avatar, ListRow, RowGroup, Section } from '../ui';
+
+const INVITE_BADGES = {
+  pending: { label: 'Invited', tone: 'warning' },
+  expired: { label: 'Invite expired', tone: 'danger' },
+};
+
+function getAccountBadge({ hasAccount, inviteStatus }) {
+  if (hasAccount) return { label: 'Joined', tone: 'success' };
+  return INVITE_BADGES[inviteStatus] ?? { label: 'Not invited', tone: 'neutral' };
+}
+
+export default function TenantsSection({ tenancy, isManagerView }) {
+  const Tenant = isManagerView && tenancy.status !== 'cancelled' ? ManagedTenantRow : TenantRow;
+
+  return (
+    <Section title={tenancy.tenants.length > 1 ? 'Joint tenants' : 'Tenant'}>
+      <RowGroup>
+        {tenancy.tenants.map((tenant) => (
+          <Tenant key={tenant.id} tenant={tenant} tenancyId={tenancy.id} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function TenantRow({ tenant, badge, onPress }) {
+  return (
+    <ListRow
+      leading={<Avatar name={tenant.name} />}
+      title={tenant.name}
+      subtitle={tenant.email}
+      caption={tenant.phone}
+      badge={badge}
+      onPress={onPress}
+    />
+  );
+}
+
+function ManagedTenantRow({ tenant, tenancyId }) {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const menu = useDisclosure();
+  const invitation = useResendTenantInvite(tenancyId);
+
+  function sendInvite() {
+    invitation.mutate(tenant.id, {
+      onSuccess: () => showToast(`Invite sent to ${tenant.email}`),
+      onError: (error) => showToast(getErrorMessage(error), 'danger'),
+    });
+  }
+
+  const actions = [
+    !tenant.hasAccount &&
+      tenant.email && {
+        icon: 'paper-plane-outline',
+        title: tenant.inviteStatus ? 'Send a new invite' : 'Invite to Fanlight',
+        onPress: sendInvite,
+      },
+    {
+      icon: 'create-outline',
+      tone: 'info',
+      title: tenant.email ? 'Correct their details' : 'Add an email or correct their details',
+      onPress: () => navigation.navigate('TenantCorrection', { tenancyId, contactId: tenant.id }),
+    },
+  ];
+
+  return (
+    <>
+      <TenantRow tenant={tenant} badge={getAccountBadge(tenant)} onPress={menu.open} />
+      <ActionSheet
+        {...menu.sheetProps}
+        title={tenant.name}
+        subtitle={joinDetails(tenant.email, tenant.phone)}
+        actions={actions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { Callout, Heading } from '../../ui';
+import TenantsSection from '../TenantsSection';
+
+export default function InviteStep({ tenancy }) {
+  const message = tenancy.isAlreadySigned
+    ? 'With the app, tenants can report repairs, read their documents and message you. You can also do this later.'
+    : 'Each tenant gets an email with a link that works for 7 days. They need it to read and sign the agreement.';
+
+  return (
+    <>
+      {tenancy.isAlreadySigned && <Callout tone="success" message="The tenancy has been added." />}
+      <Heading title="Invite your tenants" message={message} />
+      <TenantsSection tenancy={tenancy} isManagerView />
+      {tenancy.status === 'draft' && (
+        <Callout
+          tone="warning"
+          message="The agreement hasn’t been sent yet. You can send it later from the tenancy."
+        />
+      )}
+    </>
+  );
+}

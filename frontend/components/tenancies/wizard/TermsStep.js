@@ -1,0 +1,24 @@
+import { useWatch } from 'react-hook-form';
+
+import { TextField } from '../../forms';
+import TermsFields from '../TermsFields';
+
+export default function TermsStep({ control, nation }) {
+  const isAlreadySigned = useWatch({ control, name: 'isAlreadySigned' });
+
+  return (
+    <>
+      <TermsFields control={control} nation={nation} isAlreadySigned={isAlreadySigned} />
+      <TextField
+        control={control}
+        name="roomName"
+        label="Room"
+        kind="words"
+        placeholder="The whole home"
+        hint="In a shared house, name the room being let, such as Room 2."
+        isOptional
+        isLast
+      />
+    </>
+  );
+}

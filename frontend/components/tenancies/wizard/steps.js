@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { createOptionalTextSchema } from '../../../utils/fieldSchemas';
+import { createTenantSchema, termsShape, toTenantValues, toTermsValues } from '../../../utils/tenancySchemas';
+import AgreementStep from './AgreementStep';
+import ExistingAgreementStep from './ExistingAgreementStep';
+import InviteStep from './InviteStep';
+import TenantsStep from './TenantsStep';
+import TermsStep from './TermsStep';
+
+const optionalStringSchema = z.string().nullable();
+
+/**
+ * Returns the wizard's steps. A step's `Body` gets `control`, `nation` and, once saved, `tenancy`.
+ * `shape` declares its fields. The tenancy is saved when the last step that has fields is submitted.
+ */
+export function getWizardSteps({ isAlreadySigned }) {
+  const tenantsShape = { tenants: z.array(createTenantSchema({ isEmailOptional: isAlreadySigned })) };
+  const existingAgreementShape = {
+    firstRentIncreaseDate: optionalStringSchema,
+    lastRentIncreaseDate: optionalStringSchema,
+    allowsEmailService: z.boolean(),
+    agreementFileId: optionalStringSchema,
+  };
+
+  return [
+    { key: 'tenants', name: 'Tenant details', Body: TenantsStep, shape: tenantsShape },
+    {
+      key: 'terms',
+      name: 'Rent and deposit',
+      Body: TermsStep,
+      shape: { ...termsShape, roomName: createOptionalTextSchema(60) },
+    },
+    isAlreadySigned
+      ? {
+          key: 'existingAgreement',
+          name: 'Agreement',
+          Body: ExistingAgreementStep,
+          shape: existingAgreementShape,
+        }
+      : { key: 'agreement', name: 'Agreement', Body: AgreementStep },
+    { key: 'invite', name: 'Invite', Body: InviteStep },
+  ];
+}
+
+/** Returns the form values of every step for `tenancy`, or blank ones. */
+export function toWizardValues(tenancy) {
+  return {
+    isAlreadySigned: tenancy?.isAlreadySigned ?? false,
+    tenants: tenancy ? tenancy.tenants.map(toTenantValues) : [toTenantValues()],
+    ...toTermsValues(tenancy),
+    roomName: tenancy?.roomName ?? '',
+    firstRentIncreaseDate: null,
+    lastRentIncreaseDate: null,
+    allowsEmailService: false,
+    agreementFileId: null,
+  };
+}
