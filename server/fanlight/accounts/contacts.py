@@ -1,7 +1,10 @@
 from typing import Any
 
-from fanlight.accounts.models import Contact, ContactKind
+from sqlalchemy import update
+
+from fanlight.accounts.models import Contact, ContactKind, Invite, InviteStatus
 from fanlight.core.access import Actor
+from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.records import add_record, update_record
 
@@ -18,4 +21,9 @@ def update_contact(contact: Contact, changes: dict[str, Any]) -> None:
     if contact.user_id is not None and changes.get("email", contact.email) != contact.email:
         message = f"`email` of contact {contact.id} is the address of an account"
         raise ConflictError("contactAlreadyJoined", message, {"field": "email"})
+    if changes.get("email", contact.email) != contact.email:
+        pending_invites = update(Invite).filter_by(
+            contact_id=contact.id, status=InviteStatus.PENDING
+        )
+        db.session.execute(pending_invites.values(status=InviteStatus.REVOKED))
     update_record(contact, changes)

@@ -14,6 +14,7 @@ from fanlight.accounts.memberships import (
 )
 from fanlight.accounts.models import (
     Contact,
+    ContactKind,
     Invite,
     InviteStatus,
     Membership,
@@ -28,9 +29,12 @@ from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from fanlight.core.jobs import enqueue_job
-from fanlight.core.records import add_record
+from fanlight.core.records import add_record, check_transition
 
 INVITE_LIFETIME = timedelta(days=7)
+# An expired invite is stored as pending.
+INVITE_TRANSITIONS = {InviteStatus.PENDING: {InviteStatus.REVOKED}}
+INVITE_PURPOSE_FIELDS = ("contact_id", "tenancy_id", "supplier_name", "property_address")
 UNUSABLE_INVITE_CODES = {
     InviteStatus.ACCEPTED: "inviteUsed",
     InviteStatus.EXPIRED: "inviteExpired",
@@ -63,6 +67,17 @@ def invite_contact(actor: Actor, contact: Contact, email: str, role: Role, **val
         raise InvalidInputError("contactEmailMismatch", message, {"field": "email"})
     contact.email = email
     return create_invite(actor, email, role, contact_id=contact.id, **values)
+
+
+def revoke_invite(invite: Invite) -> None:
+    check_transition(INVITE_TRANSITIONS, invite.status, InviteStatus.REVOKED)
+    invite.status = InviteStatus.REVOKED
+
+
+def resend_invite(actor: Actor, invite: Invite) -> Invite:
+    revoke_invite(invite)
+    values = {name: getattr(invite, name) for name in INVITE_PURPOSE_FIELDS}
+    return create_invite(actor, invite.email, invite.role, **values)
 
 
 def get_invite_status(invite: Invite) -> InviteStatus:
@@ -105,6 +120,11 @@ def link_contact(contact: Contact, user: User) -> None:
     contact.user_id = user.id
     user.name = user.name or contact.name
     user.address = user.address or contact.address
+    if contact.kind == ContactKind.LANDLORD:
+        contact.address = contact.address or user.address
+    # A contact that was created from an email address alone has that address as its name.
+    if contact.name == contact.email:
+        contact.name = user.name
 
 
 def grant_membership(invite: Invite, user: User) -> Membership:

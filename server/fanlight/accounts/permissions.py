@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, false
 
 from fanlight.accounts.models import Contact, ContactKind, Invite
-from fanlight.core.access import AGENT_ROLES, MANAGER_ROLES, Actor, Role
+from fanlight.core.access import AGENT_ROLES, MANAGER_ROLES, Actor, Role, require_role
 from fanlight.core.records import get_visible_record
 
 INVITER_ROLES = {
@@ -35,3 +35,10 @@ def build_invite_filter(actor: Actor) -> ColumnElement[bool]:
     if actor.role == Role.LANDLORD:
         return Invite.agency_id.is_(None) & (Invite.invited_by == actor.user_id)
     return false()
+
+
+def lock_managed_invite(actor: Actor, invite_id: UUID) -> Invite:
+    """Return the invite if `actor` can see it and may send one for its role."""
+    invite = get_visible_record(Invite, invite_id, build_invite_filter(actor), lock=True)
+    require_role(actor, *INVITER_ROLES[invite.role])
+    return invite

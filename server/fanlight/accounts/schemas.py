@@ -79,6 +79,10 @@ class InviteCreateSchema(ApiSchema):
     supplier_name = Text(MAX_NAME_LENGTH)
 
 
+class InviteQuerySchema(PageQuerySchema):
+    role = fields.List(Choice(Role))
+
+
 class InviteStatusField(Choice):
     def get_value(self, obj: Invite, *_args: object, **_kwargs: object) -> InviteStatus:
         return get_invite_status(obj)
