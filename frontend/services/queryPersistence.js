@@ -46,8 +46,10 @@ export function createPersistOptions(scopeKey) {
   };
 }
 
-/** Remove the stored queries of every membership of `userId`. */
-export async function removePersistedQueries(userId) {
+/** Remove the stored queries of every membership of `userId`, except those in `keptMemberships`. */
+export async function removePersistedQueries(userId, keptMemberships = []) {
+  const userPrefix = `${KEY_PREFIX}${userId}/`;
+  const keptKeys = keptMemberships.map(({ id }) => userPrefix + id);
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${KEY_PREFIX}${userId}/`)));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(userPrefix) && !keptKeys.includes(key)));
 }

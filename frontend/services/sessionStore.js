@@ -37,6 +37,8 @@ export function createSessionStore(secureStorage) {
     if (state.user?.id !== user.id) return;
     publishState({ user });
     await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+    // An agency may have removed the user while another of their memberships was active.
+    await removePersistedQueries(user.id, user.memberships);
   }
 
   async function refreshUser() {

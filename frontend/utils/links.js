@@ -4,3 +4,8 @@ const LINK_ORIGIN_PATTERN = /^(?:https?:\/\/[^/?#]*|[a-z][a-z\d+.-]*:\/\/)\/*/i;
 export function getLinkPath(url) {
   return url.replace(LINK_ORIGIN_PATTERN, '');
 }
+
+/** Return the token of the invite link in `text`, or null. */
+export function parseInviteToken(text) {
+  return /\/invites\/([\w-]+)/.exec(text)?.[1] ?? null;
+}

@@ -13,7 +13,7 @@ PACKAGE_ROWS = [
     {"properties"},
     {"tenancies"},
     {"documents", "maintenance", "messaging"},
-    {"agreements", "inspections", "marketplace", "referencing", "rent_notices"},
+    {"agreements", "appointments", "inspections", "marketplace", "referencing", "rent_notices"},
     {"compliance"},
     {"dashboard", "downloads", "evidence", "imports", "privacy"},
 ]

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import NameField from '../../components/accounts/NameField';
 import RequestCodeScreen from '../../components/accounts/RequestCodeScreen';
 import { TextField, useZodForm } from '../../components/forms';
 import { Heading } from '../../components/ui';
@@ -21,13 +22,7 @@ export default function RegisterScreen({ route }) {
       ) : (
         <Heading title="Let your own homes" message="You can appoint an agency later if you want one." />
       )}
-      <TextField
-        control={form.control}
-        name="name"
-        label="Your full name"
-        kind="name"
-        hint="As it should appear on agreements and notices."
-      />
+      <NameField control={form.control} />
       {isAgency && <TextField control={form.control} name="agencyName" label="Agency name" kind="words" />}
     </RequestCodeScreen>
   );

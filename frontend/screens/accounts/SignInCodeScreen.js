@@ -10,7 +10,7 @@ import { setServerErrors } from '../../services/formErrors';
 
 const codeSchema = z.object({ code: z.string().length(6, 'Enter all 6 digits.') });
 
-/** `route.params` holds `email` and, to register, `name`, `role` and `agencyName`. */
+/** `route.params` holds `email`, with any of `name`, `role`, `agencyName` and `inviteToken`. */
 export default function SignInCodeScreen({ route }) {
   const { email } = route.params;
   const { requestCode, verifyCode } = useSignIn();

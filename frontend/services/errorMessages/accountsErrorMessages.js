@@ -14,8 +14,9 @@ function describeCodeLimit({ retryAfterSeconds }) {
 
 export const accountsErrorMessages = {
   accountDisabled: 'This account has been closed and is being deleted.',
-  agencyAdminNotFound: 'No agency admin on Fanlight uses that address. Check it with the agency.',
+  agencyAlreadyAppointed: 'An agency already manages this property.',
   alreadyStaff: 'This person is already on your team.',
+  appointmentPending: 'You’ve already asked an agency. Withdraw that request first.',
   codeExpired: `That code has expired. ${NEW_CODE_PROMPT}`,
   codeIncorrect: describeIncorrectCode,
   codeLocked: `That code has had too many tries. ${NEW_CODE_PROMPT}`,
@@ -28,5 +29,9 @@ export const accountsErrorMessages = {
   inviteRevoked: 'This invite was cancelled or replaced. Use the newest email, or ask for a new one.',
   inviteUsed: 'This invite has already been used.',
   lastAdmin: 'Your agency needs at least one admin. Make someone else an admin first.',
+  noAppointment: 'This appointment has already ended.',
+  ownerAppointedAgency: 'This owner appointed you, so they keep their access. You can end the appointment instead.',
+  ownerNotJoined: 'The owner has no Fanlight account. Invite them first, or archive the property.',
+  propertyNotAppointable: 'This property is a draft or has been archived.',
   tooManyCodes: describeCodeLimit,
 };

@@ -38,6 +38,15 @@ def end_appointment(property_id: UUID) -> None:
     services.end_appointment(actor, get_managed_property(actor, property_id, lock=True))
 
 
+@blueprint.post("/properties/<uuid:property_id>/remove-owner-access")
+@allow_roles(Role.AGENT_ADMIN)
+@blueprint.response(204)
+def remove_owner_access(property_id: UUID) -> None:
+    """Stop an invited owner from seeing any of their properties at this agency."""
+    actor = get_actor()
+    services.remove_owner_access(actor, get_managed_property(actor, property_id, lock=True))
+
+
 @blueprint.get("/appointments")
 @allow_signed_in
 @blueprint.arguments(PageQuerySchema, location="query")
@@ -56,7 +65,9 @@ def request_appointment(body: dict[str, Any]) -> Appointment:
     """Ask the agency whose admin has `email` to manage a property."""
     actor = get_actor()
     home = get_managed_property(actor, body["property_id"], lock=True)
-    return get_visible_appointment(actor, services.request_appointment(actor, home, body["email"]).id)
+    return get_visible_appointment(
+        actor, services.request_appointment(actor, home, body["email"]).id
+    )
 
 
 @blueprint.get("/appointments/<uuid:appointment_id>")

@@ -11,6 +11,7 @@ from fanlight.core.audit import record_event
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
+from fanlight.core.realtime import disconnect_after_commit
 from fanlight.core.records import RecordType, add_record, check_transition
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
@@ -88,6 +89,24 @@ def end_appointment(actor: Actor, home: Property) -> None:
     record_property_event(actor, home, "appointmentEnded", "Agency’s appointment ended")
     notify_managers(actor, home, "appointmentEnded", "You now manage this property yourself")
     notify_former_agency(actor, home, former_manager_ids - set(get_manager_membership_ids(home.id)))
+
+
+def remove_owner_access(actor: Actor, home: Property) -> None:
+    """Unlink the owner's account from the agency's contact, after an invite to a wrong address."""
+    owner = db.session.get(Contact, home.landlord_id) if home.landlord_id else None
+    if owner is None or owner.user_id is None:
+        raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
+    accepted_appointments = (
+        select(Appointment)
+        .filter_by(status=AppointmentStatus.ACCEPTED)
+        .join(Property)
+        .filter_by(landlord_id=owner.id)
+    )
+    if db.session.scalar(accepted_appointments.limit(1)) is not None:
+        raise ConflictError("ownerAppointedAgency", f"Contact {owner.id} appointed the agency")
+    disconnect_after_commit(owner.user_id)
+    owner.user_id = None
+    record_property_event(actor, home, "ownerAccessRemoved", "Owner’s access removed")
 
 
 def check_appointable(home: Property) -> None:

@@ -3,7 +3,8 @@ from fanlight.core.records import RecordType
 from fanlight.files.attachments import attach_files
 from tests.access.cases.accounts import create_staff_invite
 from tests.access.scenario import AccessCase, register_case
-from tests.factories.accounts import create_agent, create_logo
+from tests.factories.accounts import create_agent
+from tests.factories.logos import create_logo
 
 
 def build_own_agency_case(scenario, json=None):

@@ -23,6 +23,12 @@ def build_ending(scenario):
     return AccessCase(party=scenario.landlord, path=path)
 
 
+@register_case("POST /properties/{property_id}/remove-owner-access")
+def build_owner_removal(scenario):
+    path = f"/properties/{scenario.property.id}/remove-owner-access"
+    return AccessCase(party=scenario.admin, path=path)
+
+
 @register_case("GET /appointments")
 def build_list(scenario):
     private_values = [create_request(scenario).id]

@@ -1,0 +1,24 @@
+import { useDialog } from '../contexts/DialogContext';
+import { useToast } from '../contexts/ToastContext';
+import { getErrorMessage } from '../services/errorMessages';
+
+/**
+ * Return `runAction(action, {confirmation, successMessage})` for an action outside a form. It asks with
+ * the dialog options in `confirmation`, reports the outcome in a toast, and resolves to whether it succeeded.
+ */
+export function useRunAction() {
+  const { confirm } = useDialog();
+  const { showToast } = useToast();
+
+  return async function runAction(action, { confirmation, successMessage } = {}) {
+    if (confirmation && !(await confirm(confirmation))) return false;
+    try {
+      await action();
+    } catch (error) {
+      showToast(getErrorMessage(error), 'danger');
+      return false;
+    }
+    if (successMessage) showToast(successMessage);
+    return true;
+  };
+}

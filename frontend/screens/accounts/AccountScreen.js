@@ -1,0 +1,68 @@
+import RolesSection from '../../components/accounts/RolesSection';
+import { Avatar, Button, ListRow, RowGroup, Screen, Section } from '../../components/ui';
+import { useAuth } from '../../contexts/AuthContext';
+import { useRunAction } from '../../hooks/useRunAction';
+import { formatAddress } from '../../utils/addresses';
+import { isAgent } from '../../utils/roles';
+
+const SIGN_OUT_CONFIRMATION = {
+  title: 'Sign out?',
+  message: 'Anything waiting to be sent stays on this phone until you sign in again.',
+  confirmLabel: 'Sign out',
+  icon: 'log-out-outline',
+};
+
+export default function AccountScreen({ navigation }) {
+  const { user, refreshUser, signOut } = useAuth();
+  const runAction = useRunAction();
+
+  return (
+    <Screen title="Account" onRefresh={refreshUser}>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={user.name} size={56} hasRing />}
+          title={user.name || 'Add your name'}
+          subtitle={user.email}
+          caption={user.phone}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </RowGroup>
+      {user.role && (
+        <Section title="Settings">
+          <RowGroup>
+            {isAgent(user) && (
+              <ListRow
+                icon="people-outline"
+                title="Agency settings"
+                subtitle="Team, logo and footer"
+                onPress={() => navigation.navigate('AgencySettings')}
+              />
+            )}
+            {user.role === 'landlord' && (
+              <ListRow
+                icon="location-outline"
+                tone={user.address ? 'success' : 'warning'}
+                title="Address for notices"
+                subtitle={user.address ? formatAddress(user.address) : 'Needed for agreements and notices'}
+                onPress={() => navigation.navigate('NoticeAddress')}
+              />
+            )}
+            <ListRow
+              icon="notifications-outline"
+              tone="info"
+              title="Notification settings"
+              onPress={() => navigation.navigate('NotificationPreferences')}
+            />
+          </RowGroup>
+        </Section>
+      )}
+      <RolesSection />
+      <Button
+        title="Sign out"
+        icon="log-out-outline"
+        variant="destructiveOutline"
+        onPress={() => runAction(signOut, { confirmation: SIGN_OUT_CONFIRMATION })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import InviteAcceptance from '../../components/accounts/InviteAcceptance';
+import { EmptyState, QueryScreen, Screen } from '../../components/ui';
+import { useAuth } from '../../contexts/AuthContext';
+import { usePendingLink } from '../../contexts/PendingLinkContext';
+import { useInvitePreview } from '../../hooks/useInvites';
+
+const TITLE = 'Your invite';
+
+function describeUnusableInvite({ status, inviterName, email }) {
+  const statesByStatus = {
+    accepted: {
+      illustration: 'done',
+      title: 'This invite has been used',
+      message: `It was accepted by ${email}. If that’s you, there’s no need to open it again.`,
+    },
+    expired: {
+      illustration: 'locked',
+      tone: 'warning',
+      title: 'This invite has expired',
+      message: `Invites last for 7 days. Ask ${inviterName} to send you a new one.`,
+    },
+    revoked: {
+      illustration: 'locked',
+      tone: 'neutral',
+      title: 'This invite no longer works',
+      message: `It was cancelled or replaced. Look for a newer email, or ask ${inviterName}.`,
+    },
+  };
+  return statesByStatus[status];
+}
+
+export default function InviteScreen({ navigation, route }) {
+  const { token } = route.params;
+  const { user, signOut } = useAuth();
+  const { setPendingPath } = usePendingLink();
+  const inviteQuery = useInvitePreview(token);
+
+  function openSignIn() {
+    setPendingPath(null);
+    navigation.navigate('SignIn');
+  }
+
+  function switchAddress() {
+    setPendingPath(`invites/${token}`);
+    return signOut();
+  }
+
+  function getBlockedState(invite) {
+    if (invite.status !== 'pending') {
+      const action = user
+        ? { title: 'Go to Home', onPress: () => navigation.popToTop() }
+        : { title: 'Sign in', onPress: openSignIn };
+      return { ...describeUnusableInvite(invite), action };
+    }
+    if (!user || user.email === invite.email) return null;
+    return {
+      illustration: 'people',
+      tone: 'warning',
+      title: 'This invite is for another address',
+      message: `It was sent to ${invite.email}, and you’re signed in as ${user.email}.`,
+      action: { title: 'Sign out and accept it', onPress: switchAddress },
+      secondaryAction: { title: 'Stay signed in', onPress: () => navigation.popToTop() },
+    };
+  }
+
+  function renderInvite(invite) {
+    const blockedState = getBlockedState(invite);
+    if (!blockedState) return <InviteAcceptance invite={invite} token={token} />;
+    return (
+      <Screen title={TITLE}>
+        <EmptyState {...blockedState} />
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryScreen query={inviteQuery} title={TITLE}>
+      {renderInvite}
+    </QueryScreen>
+  );
+}
