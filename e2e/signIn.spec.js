@@ -1,13 +1,7 @@
-import { createEmail, readSignInCode } from './support/api';
+import { createEmail } from './support/api';
 import { expect, openApp, test } from './support/app';
 import { registerLandlord } from './support/factories';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function requestCode(page, email) {
-  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  return readSignInCode(email, () => clickButton(page, 'Email me a code'));
-}
+import { clickButton, enterCode, requestCode, signInThroughScreens } from './support/signInSteps';
 
 test('a landlord registers after a wrong code and stays signed in', async ({ page }) => {
   await openApp(page, null);
@@ -15,9 +9,9 @@ test('a landlord registers after a wrong code and stays signed in', async ({ pag
   await page.getByLabel('Your full name').fill('Siân Ŵyn');
   const code = await requestCode(page, createEmail('landlord'));
 
-  await page.getByLabel('Code', { exact: true }).fill(code === '000000' ? '111111' : '000000');
+  await enterCode(page, code === '000000' ? '111111' : '000000');
   await expect(page.getByText('That code isn’t right. You have 4 tries left.')).toBeVisible();
-  await page.getByLabel('Code', { exact: true }).fill(code);
+  await enterCode(page, code);
   await expect(page.getByRole('tab', { name: 'Properties' })).toBeVisible();
 
   await page.reload();
@@ -26,11 +20,21 @@ test('a landlord registers after a wrong code and stays signed in', async ({ pag
 
 test('a link opened while signed out continues after sign-in', async ({ page }) => {
   const { email } = await registerLandlord();
-  await openApp(page, null, '/threads');
+  await openApp(page, null, '/account/address');
 
-  await clickButton(page, 'Sign in');
-  const code = await requestCode(page, email);
-  await page.getByLabel('Code', { exact: true }).fill(code);
+  await signInThroughScreens(page, email);
 
-  await expect(page.getByRole('tab', { name: 'Messages', selected: true })).toBeVisible();
+  await expect(page.getByLabel('Address line 1')).toHaveValue('4 Mill Lane');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+});
+
+test('signing out revokes the session', async ({ page }) => {
+  const landlord = await registerLandlord();
+  await openApp(page, landlord, '/account');
+
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(async () => (await landlord.send('GET', '/me')).status).toBe(401);
 });

@@ -5,9 +5,9 @@ import { TextBox } from '../../frontend/components/forms';
 import { BottomSheet } from '../../frontend/components/modals';
 import { AppText, Button, Card } from '../../frontend/components/ui';
 import { useOpenPath } from '../../frontend/hooks/useOpenPath';
+import { parseInviteToken } from '../../frontend/utils/links';
 import { fetchMail } from './devService';
 
-const INVITE_PATH_PATTERN = /invites\/[\w-]+/;
 const REFETCH_INTERVAL_MS = 1000;
 
 export function InboxSheet({ initialEmail = '', isVisible, onClose }) {
@@ -22,7 +22,7 @@ export function InboxSheet({ initialEmail = '', isVisible, onClose }) {
 
   function openInvite(text) {
     onClose();
-    openPath(text.match(INVITE_PATH_PATTERN)[0]);
+    openPath(`invites/${parseInviteToken(text)}`);
   }
 
   return (
@@ -38,7 +38,7 @@ export function InboxSheet({ initialEmail = '', isVisible, onClose }) {
       {messages.map(({ subject, text }, index) => (
         <Card key={messages.length - index} title={subject}>
           <AppText selectable>{text.trim()}</AppText>
-          {INVITE_PATH_PATTERN.test(text) && (
+          {parseInviteToken(text) && (
             <Button title="Open the invite" variant="tinted" isCompact onPress={() => openInvite(text)} />
           )}
         </Card>

@@ -1,7 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAuth } from '../contexts/AuthContext';
-import { changeStaffRole, fetchAgency, fetchStaff, removeStaff, updateAgency } from '../services/accountsService';
+import {
+  changeStaffRole,
+  fetchAgency,
+  fetchStaff,
+  removeStaff,
+  updateAgency,
+} from '../services/accountsService';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

@@ -35,15 +35,26 @@ export function useAppointments() {
 }
 
 export function useAppointment(appointmentId) {
-  return useQuery({ queryKey: ['appointments', appointmentId], queryFn: () => fetchAppointment(appointmentId) });
+  return useQuery({
+    queryKey: ['appointments', appointmentId],
+    queryFn: () => fetchAppointment(appointmentId),
+  });
 }
 
 export function useRequestAppointment() {
-  return useApiMutation({ mutationFn: requestAppointment, collection: 'appointments', invalidates: ['propertyManagement'] });
+  return useApiMutation({
+    mutationFn: requestAppointment,
+    collection: 'appointments',
+    invalidates: ['propertyManagement'],
+  });
 }
 
 export function useResolveAppointment() {
-  return useApiMutation({ mutationFn: resolveAppointment, collection: 'appointments', invalidates: OWNER_COLLECTIONS });
+  return useApiMutation({
+    mutationFn: resolveAppointment,
+    collection: 'appointments',
+    invalidates: OWNER_COLLECTIONS,
+  });
 }
 
 export function useEndAppointment() {

@@ -1,6 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { createInvite, fetchInvitePreview, fetchInvites, resendInvite, revokeInvite } from '../services/invitesService';
+import {
+  createInvite,
+  fetchInvitePreview,
+  fetchInvites,
+  resendInvite,
+  revokeInvite,
+} from '../services/invitesService';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 

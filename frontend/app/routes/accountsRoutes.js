@@ -33,5 +33,10 @@ export const accountsRoutes = [
   { name: 'AgencyDetails', component: AgencyDetailsScreen, path: 'agency/details', roles: ['agentAdmin'] },
   { name: 'AgencyBranding', component: AgencyBrandingScreen, path: 'agency/branding', roles: ['agentAdmin'] },
   { name: 'OwnerForm', component: OwnerFormScreen, roles: AGENT_ROLES },
-  { name: 'Appointment', component: AppointmentScreen, path: 'appointments/:appointmentId', roles: ['agentAdmin'] },
+  {
+    name: 'Appointment',
+    component: AppointmentScreen,
+    path: 'appointments/:appointmentId',
+    roles: ['agentAdmin'],
+  },
 ];

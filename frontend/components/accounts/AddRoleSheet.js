@@ -11,7 +11,12 @@ import NameField from './NameField';
 
 const ROLE_OPTIONS = [
   { value: 'landlord', label: 'Landlord', icon: 'home-outline', description: 'Manage homes that you own.' },
-  { value: 'agentAdmin', label: 'Letting agency', icon: 'business-outline', description: 'Set up a new agency.' },
+  {
+    value: 'agentAdmin',
+    label: 'Letting agency',
+    icon: 'business-outline',
+    description: 'Set up a new agency.',
+  },
 ];
 
 const roleSchema = z.discriminatedUnion('role', [
@@ -40,7 +45,9 @@ export default function AddRoleSheet(sheetProps) {
       title="Add a role"
       subtitle="Each role keeps its records separate."
       submitLabel="Add role"
-      onSubmit={({ name, ...registration }) => addMembership.mutateAsync({ ...registration, name: !user.name && name })}
+      onSubmit={({ name, ...registration }) =>
+        addMembership.mutateAsync({ ...registration, name: !user.name && name })
+      }
     >
       <OptionCardsField control={form.control} name="role" label="Role" options={options} />
       {!user.name && <NameField control={form.control} />}

@@ -60,7 +60,9 @@ function AppointedAgencyCard({ propertyId, agency }) {
       />
       <ActionSheet
         title={agency.name}
-        actions={[{ icon: 'exit-outline', title: 'End the appointment', isDestructive: true, onPress: confirmEnding }]}
+        actions={[
+          { icon: 'exit-outline', title: 'End the appointment', isDestructive: true, onPress: confirmEnding },
+        ]}
         {...menu.sheetProps}
       />
     </>
@@ -99,7 +101,13 @@ function RequestAppointmentSheet({ propertyId, ...sheetProps }) {
   }
 
   return (
-    <FormSheet {...sheetProps} form={form} title="Appoint an agency" submitLabel="Send request" onSubmit={sendRequest}>
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      title="Appoint an agency"
+      submitLabel="Send request"
+      onSubmit={sendRequest}
+    >
       <Callout message="Once they accept, their staff can see and work on this property, its tenancies and its history. You keep your access, and either of you can end it." />
       <TextField
         control={form.control}

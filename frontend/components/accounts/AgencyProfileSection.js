@@ -21,7 +21,10 @@ export default function AgencyProfileSection({ agency, isEditable }) {
         icon="color-palette-outline"
         tone="info"
         title="Logo and footer"
-        subtitle={joinDetails(agency.logoFileId ? 'Logo added' : 'No logo', agency.reportFooter ? 'Footer added' : 'No footer')}
+        subtitle={joinDetails(
+          agency.logoFileId ? 'Logo added' : 'No logo',
+          agency.reportFooter ? 'Footer added' : 'No footer',
+        )}
         onPress={createOpener('AgencyBranding')}
       />
     </RowGroup>

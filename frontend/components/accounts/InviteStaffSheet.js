@@ -31,7 +31,14 @@ export default function InviteStaffSheet(sheetProps) {
       submitLabel="Send invite"
       onSubmit={sendInvite}
     >
-      <TextField control={form.control} name="email" label="Email address" kind="email" autoComplete="off" isLast />
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email address"
+        kind="email"
+        autoComplete="off"
+        isLast
+      />
       <OptionCardsField control={form.control} name="role" label="Role" options={ROLE_OPTIONS} />
     </FormSheet>
   );

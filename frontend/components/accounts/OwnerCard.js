@@ -30,14 +30,17 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
 
   function inviteOwner() {
     if (!owner.email) return openOwnerForm({ shouldInvite: true });
-    return runAction(() => createInvite.mutateAsync({ email: owner.email, role: 'landlord', contactId: owner.id }), {
-      confirmation: {
-        title: `Invite ${owner.name}?`,
-        message: `We’ll email ${owner.email}. They will be able to see and work on their own properties, and no others.`,
-        confirmLabel: 'Send invite',
+    return runAction(
+      () => createInvite.mutateAsync({ email: owner.email, role: 'landlord', contactId: owner.id }),
+      {
+        confirmation: {
+          title: `Invite ${owner.name}?`,
+          message: `We’ll email ${owner.email}. They will be able to see and work on their own properties, and no others.`,
+          confirmLabel: 'Send invite',
+        },
+        successMessage: 'Invite sent.',
       },
-      successMessage: 'Invite sent.',
-    });
+    );
   }
 
   function confirmAccessRemoval() {
@@ -66,7 +69,12 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
   }
 
   const accessActions = [
-    { icon: 'person-remove-outline', title: 'Remove their access', isDestructive: true, onPress: confirmAccessRemoval },
+    {
+      icon: 'person-remove-outline',
+      title: 'Remove their access',
+      isDestructive: true,
+      onPress: confirmAccessRemoval,
+    },
     { icon: 'exit-outline', title: 'End the appointment', isDestructive: true, onPress: confirmEnding },
   ];
   const actions = [
@@ -85,7 +93,13 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
         {...describeAccess(owner, ownerInvite)}
       />
       {!owner.userId && !ownerInvite && (
-        <Button title="Invite the owner" icon="mail-outline" variant="tinted" isCompact onPress={inviteOwner} />
+        <Button
+          title="Invite the owner"
+          icon="mail-outline"
+          variant="tinted"
+          isCompact
+          onPress={inviteOwner}
+        />
       )}
       <ActionSheet title={owner.name} actions={actions} {...menu.sheetProps} />
     </>

@@ -37,7 +37,9 @@ export default function RolesSection() {
         tone={isActive ? 'success' : 'neutral'}
         title={ROLE_LABELS[membership.role]}
         subtitle={membership.agencyName ?? membership.supplierName}
-        trailing={isActive ? <Badge label="In use" tone="success" /> : <Icon name="swap-horizontal" color="primary" />}
+        trailing={
+          isActive ? <Badge label="In use" tone="success" /> : <Icon name="swap-horizontal" color="primary" />
+        }
         onPress={isActive || switchMembership.isPending ? undefined : () => switchRole(membership)}
       />
     );

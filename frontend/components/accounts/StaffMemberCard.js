@@ -51,7 +51,11 @@ export default function StaffMemberCard({ member }) {
   }
 
   const actions = [
-    { icon: 'shield-checkmark-outline', title: isAdmin ? 'Change to staff' : 'Make an admin', onPress: changeRole },
+    {
+      icon: 'shield-checkmark-outline',
+      title: isAdmin ? 'Change to staff' : 'Make an admin',
+      onPress: changeRole,
+    },
     {
       icon: 'person-remove-outline',
       title: isCurrentUser ? 'Leave the agency' : 'Remove from the team',

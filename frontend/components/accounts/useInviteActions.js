@@ -21,7 +21,8 @@ export default function useInviteActions(invite) {
       icon: 'paper-plane-outline',
       title: 'Resend invite',
       subtitle: 'The earlier link stops working.',
-      onPress: () => runAction(() => resendInvite.mutateAsync(invite.id), { successMessage: 'Invite sent again.' }),
+      onPress: () =>
+        runAction(() => resendInvite.mutateAsync(invite.id), { successMessage: 'Invite sent again.' }),
     },
     {
       icon: 'close-circle-outline',

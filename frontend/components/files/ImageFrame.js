@@ -5,7 +5,7 @@ import { colors, durations } from '../../styles/theme';
 import { Icon } from '../ui';
 
 /** Shows the image at `query.data.uri`; `fallback`, or an icon, stands in if the query failed. */
-export default function ImageFrame({ query, label, contentFit = 'cover', fallback, style }) {
+export default function ImageFrame({ query, label, contentFit = 'cover', contentPosition, fallback, style }) {
   const uri = query.data?.uri;
 
   return (
@@ -17,6 +17,7 @@ export default function ImageFrame({ query, label, contentFit = 'cover', fallbac
           // The file is already on disk, in a directory that sign-out clears.
           cachePolicy="memory"
           contentFit={contentFit}
+          contentPosition={contentPosition}
           transition={durations.fast}
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}

@@ -1,23 +1,22 @@
 import RolesSection from '../../components/accounts/RolesSection';
+import UnsentItemsCallout from '../../components/offline/UnsentItemsCallout';
 import { Avatar, Button, ListRow, RowGroup, Screen, Section } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
-import { useRunAction } from '../../hooks/useRunAction';
+import { useConfirmSignOut } from '../../hooks/useOfflineQueue';
 import { formatAddress } from '../../utils/addresses';
 import { isAgent } from '../../utils/roles';
 
-const SIGN_OUT_CONFIRMATION = {
-  title: 'Sign out?',
-  message: 'Anything waiting to be sent stays on this phone until you sign in again.',
-  confirmLabel: 'Sign out',
-  icon: 'log-out-outline',
-};
-
 export default function AccountScreen({ navigation }) {
   const { user, refreshUser, signOut } = useAuth();
-  const runAction = useRunAction();
+  const confirmSignOut = useConfirmSignOut();
+
+  async function requestSignOut() {
+    if (await confirmSignOut()) await signOut();
+  }
 
   return (
     <Screen title="Account" onRefresh={refreshUser}>
+      <UnsentItemsCallout />
       <RowGroup>
         <ListRow
           leading={<Avatar name={user.name} size={56} hasRing />}
@@ -57,12 +56,7 @@ export default function AccountScreen({ navigation }) {
         </Section>
       )}
       <RolesSection />
-      <Button
-        title="Sign out"
-        icon="log-out-outline"
-        variant="destructiveOutline"
-        onPress={() => runAction(signOut, { confirmation: SIGN_OUT_CONFIRMATION })}
-      />
+      <Button title="Sign out" icon="log-out-outline" variant="destructiveOutline" onPress={requestSignOut} />
     </Screen>
   );
 }

@@ -27,7 +27,10 @@ export default function AgencyBrandingScreen() {
 function AgencyBrandingForm({ agency }) {
   const { showToast } = useToast();
   const updateAgency = useUpdateAgency();
-  const form = useZodForm(brandingSchema, { logoFileId: agency.logoFileId, reportFooter: agency.reportFooter });
+  const form = useZodForm(brandingSchema, {
+    logoFileId: agency.logoFileId,
+    reportFooter: agency.reportFooter,
+  });
   const [logo, footer] = useWatch({ control: form.control, name: ['logoFileId', 'reportFooter'] });
 
   async function saveBranding(changes) {
@@ -36,7 +39,13 @@ function AgencyBrandingForm({ agency }) {
   }
 
   return (
-    <FormScreen form={form} title={TITLE} subtitle="On every PDF that you create" submitLabel="Save" onSubmit={saveBranding}>
+    <FormScreen
+      form={form}
+      title={TITLE}
+      subtitle="On every PDF that you create"
+      submitLabel="Save"
+      onSubmit={saveBranding}
+    >
       <BrandedPagePreview
         name={agency.name}
         logoFileId={typeof logo === 'string' ? logo : null}

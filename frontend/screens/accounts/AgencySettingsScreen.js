@@ -43,7 +43,11 @@ export default function AgencySettingsScreen() {
           title={TITLE}
           subtitle={agency.name}
           isScrollable={false}
-          footer={isAdmin && <Button title="Invite a colleague" icon="person-add-outline" onPress={inviteSheet.open} />}
+          footer={
+            isAdmin && (
+              <Button title="Invite a colleague" icon="person-add-outline" onPress={inviteSheet.open} />
+            )
+          }
         >
           <PagedList
             query={staffQuery}

@@ -1,4 +1,13 @@
-import { AppText, Button, Callout, EmptyState, KeyValueRow, QueryScreen, RowGroup, Screen } from '../../components/ui';
+import {
+  AppText,
+  Button,
+  Callout,
+  EmptyState,
+  KeyValueRow,
+  QueryScreen,
+  RowGroup,
+  Screen,
+} from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useAppointment, useResolveAppointment } from '../../hooks/useAppointments';
 import { useRunAction } from '../../hooks/useRunAction';

@@ -5,7 +5,10 @@ import { Button, Heading, IconBox, Screen } from '../../components/ui';
 import { parseInviteToken } from '../../utils/links';
 
 const linkSchema = z.object({
-  token: z.string().transform(parseInviteToken).pipe(z.string('Paste the whole link from your invite email.')),
+  token: z
+    .string()
+    .transform(parseInviteToken)
+    .pipe(z.string('Paste the whole link from your invite email.')),
 });
 
 export default function InviteLinkScreen({ navigation }) {

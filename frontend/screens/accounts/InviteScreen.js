@@ -1,4 +1,5 @@
 import InviteAcceptance from '../../components/accounts/InviteAcceptance';
+import InviteAddressMismatch from '../../components/accounts/InviteAddressMismatch';
 import { EmptyState, QueryScreen, Screen } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { usePendingLink } from '../../contexts/PendingLinkContext';
@@ -31,7 +32,7 @@ function describeUnusableInvite({ status, inviterName, email }) {
 
 export default function InviteScreen({ navigation, route }) {
   const { token } = route.params;
-  const { user, signOut } = useAuth();
+  const { user } = useAuth();
   const { setPendingPath } = usePendingLink();
   const inviteQuery = useInvitePreview(token);
 
@@ -40,35 +41,17 @@ export default function InviteScreen({ navigation, route }) {
     navigation.navigate('SignIn');
   }
 
-  function switchAddress() {
-    setPendingPath(`invites/${token}`);
-    return signOut();
-  }
-
-  function getBlockedState(invite) {
-    if (invite.status !== 'pending') {
-      const action = user
-        ? { title: 'Go to Home', onPress: () => navigation.popToTop() }
-        : { title: 'Sign in', onPress: openSignIn };
-      return { ...describeUnusableInvite(invite), action };
-    }
-    if (!user || user.email === invite.email) return null;
-    return {
-      illustration: 'people',
-      tone: 'warning',
-      title: 'This invite is for another address',
-      message: `It was sent to ${invite.email}, and you’re signed in as ${user.email}.`,
-      action: { title: 'Sign out and accept it', onPress: switchAddress },
-      secondaryAction: { title: 'Stay signed in', onPress: () => navigation.popToTop() },
-    };
-  }
-
   function renderInvite(invite) {
-    const blockedState = getBlockedState(invite);
-    if (!blockedState) return <InviteAcceptance invite={invite} token={token} />;
+    if (invite.status === 'pending') {
+      const PendingInvite = user && user.email !== invite.email ? InviteAddressMismatch : InviteAcceptance;
+      return <PendingInvite invite={invite} token={token} />;
+    }
+    const action = user
+      ? { title: 'Go to Home', onPress: () => navigation.popToTop() }
+      : { title: 'Sign in', onPress: openSignIn };
     return (
       <Screen title={TITLE}>
-        <EmptyState {...blockedState} />
+        <EmptyState {...describeUnusableInvite(invite)} action={action} />
       </Screen>
     );
   }

@@ -17,7 +17,9 @@ export default function NoMembershipScreen({ navigation }) {
   return (
     <Screen
       title="Properties"
-      actions={<IconButton icon="person-outline" label="Account" onPress={() => navigation.navigate('Account')} />}
+      actions={
+        <IconButton icon="person-outline" label="Account" onPress={() => navigation.navigate('Account')} />
+      }
       onRefresh={refreshUser}
       footer={
         <>

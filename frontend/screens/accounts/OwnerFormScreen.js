@@ -43,12 +43,18 @@ function OwnerForm({ owner, shouldInvite }) {
 
   async function saveOwner(changes) {
     await updateOwner.mutateAsync({ id: owner.id, ...changes });
-    if (shouldInvite) await createInvite.mutateAsync({ email: changes.email, role: 'landlord', contactId: owner.id });
+    if (shouldInvite)
+      await createInvite.mutateAsync({ email: changes.email, role: 'landlord', contactId: owner.id });
     showToast(shouldInvite ? 'Invite sent.' : 'Owner’s details saved.');
   }
 
   return (
-    <FormScreen form={form} title={TITLE} submitLabel={shouldInvite ? 'Save and invite' : 'Save'} onSubmit={saveOwner}>
+    <FormScreen
+      form={form}
+      title={TITLE}
+      submitLabel={shouldInvite ? 'Save and invite' : 'Save'}
+      onSubmit={saveOwner}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -61,10 +67,27 @@ function OwnerForm({ owner, shouldInvite }) {
           <KeyValueRow label="Signs in with" value={owner.email} />
         </RowGroup>
       ) : (
-        <TextField control={form.control} name="email" label="Email address" kind="email" autoComplete="off" isOptional={!shouldInvite} />
+        <TextField
+          control={form.control}
+          name="email"
+          label="Email address"
+          kind="email"
+          autoComplete="off"
+          isOptional={!shouldInvite}
+        />
       )}
-      <TextField control={form.control} name="phone" label="Phone" kind="phone" autoComplete="off" isOptional />
-      <Heading title="Address for notices" message="Needed before you create an agreement or serve a notice." />
+      <TextField
+        control={form.control}
+        name="phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="off"
+        isOptional
+      />
+      <Heading
+        title="Address for notices"
+        message="Needed before you create an agreement or serve a notice."
+      />
       <AddressFields control={form.control} />
     </FormScreen>
   );

@@ -1,7 +1,8 @@
 const NEW_CODE_PROMPT = 'Ask for a new one below.';
 
 function describeIncorrectCode({ remainingAttemptCount }) {
-  if (remainingAttemptCount === 0) return `That code isn’t right, and that was its last try. ${NEW_CODE_PROMPT}`;
+  if (remainingAttemptCount === 0)
+    return `That code isn’t right, and that was its last try. ${NEW_CODE_PROMPT}`;
   const tries = remainingAttemptCount === 1 ? '1 try' : `${remainingAttemptCount} tries`;
   return `That code isn’t right. You have ${tries} left.`;
 }
@@ -30,7 +31,8 @@ export const accountsErrorMessages = {
   inviteUsed: 'This invite has already been used.',
   lastAdmin: 'Your agency needs at least one admin. Make someone else an admin first.',
   noAppointment: 'This appointment has already ended.',
-  ownerAppointedAgency: 'This owner appointed you, so they keep their access. You can end the appointment instead.',
+  ownerAppointedAgency:
+    'This owner appointed you, so they keep their access. You can end the appointment instead.',
   ownerNotJoined: 'The owner has no Fanlight account. Invite them first, or archive the property.',
   propertyNotAppointable: 'This property is a draft or has been archived.',
   tooManyCodes: describeCodeLimit,

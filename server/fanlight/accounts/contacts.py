@@ -10,7 +10,7 @@ from fanlight.core.records import add_record, update_record
 
 
 def create_contact(actor: Actor, kind: ContactKind, **values: Any) -> Contact:
-    """Create a contact that belongs to the actor's agency, or to the actor if they are a landlord."""
+    """Create a contact that belongs to the actor's agency, or to a landlord actor."""
     owner_user_id = None if actor.is_agent else actor.user_id
     return add_record(
         Contact(kind=kind, agency_id=actor.agency_id, owner_user_id=owner_user_id, **values)

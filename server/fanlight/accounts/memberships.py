@@ -101,7 +101,7 @@ def update_profile(actor: Actor, changes: dict[str, Any]) -> None:
         db.session.execute(
             linked_contacts.where(Contact.id.in_(own_contact_ids)).values(own_contact_changes)
         )
-    # An agency's contact for this landlord keeps its legal name, but follows the address for notices.
+    # An agency's contact for this landlord keeps its legal name, but follows the address.
     if "address" in changes:
         db.session.execute(
             linked_contacts.filter_by(kind=ContactKind.LANDLORD).values(address=changes["address"])

@@ -41,7 +41,7 @@ def has_staff(agency_id: UUID | None, *conditions: ColumnElement[bool]) -> bool:
 
 
 def lock_staff_membership(actor: Actor, user_id: UUID) -> Membership:
-    """Return the membership of `user_id` in the actor's agency, whose team is locked until commit."""
+    """Return the membership of `user_id` in the actor's agency, and lock that agency."""
     db.session.get_one(Agency, actor.agency_id, with_for_update={"key_share": True})
     membership = db.session.scalar(
         select(Membership).filter_by(user_id=user_id, agency_id=actor.agency_id, removed_at=None)

@@ -24,7 +24,7 @@ APPOINTMENT_TRANSITIONS = {
 
 
 def request_appointment(actor: Actor, home: Property, email: str) -> Appointment:
-    """Ask `email` to manage the locked `home`. The result does not reveal whether it has an account."""
+    """Ask `email` to manage the locked `home`, not revealing whether it has an account."""
     check_appointable(home)
     pending = select(Appointment).filter_by(property_id=home.id, status=AppointmentStatus.PENDING)
     if db.session.scalar(pending) is not None:
