@@ -70,7 +70,7 @@ test('a landlord adds an agency role and switches back', async ({ page }) => {
   expect((await landlord.get('/me')).agencyName).toBe('A & B <Lettings>');
 
   await page.goto('/account');
-  await clickButton(page, 'Landlord');
+  await clickButton(page, /^Landlord/);
 
   await expect(page.getByText('Switched to landlord.')).toBeVisible();
   expect((await landlord.get('/me')).role).toBe('landlord');

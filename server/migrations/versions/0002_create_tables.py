@@ -504,6 +504,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="appointmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_appointments_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_appointments_requested_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(op.f("ix_appointments_email"), "appointments", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_property_id"),
+        "appointments",
+        ["property_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_requested_by"), "appointments", ["requested_by"], unique=False
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1584,6 +1626,7 @@ def downgrade() -> None:
     op.drop_table("documents")
     op.drop_table("certificate_reminders")
     op.drop_table("auth_sessions")
+    op.drop_table("appointments")
     op.drop_table("properties")
     op.drop_table("memberships")
     op.drop_table("supplier_approvals")
