@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { DOCUMENT_CATEGORIES } from '../data/documentCategories';
 import { createChoiceSchema, createRequiredTextSchema } from './fieldSchemas';
 import { AGENT_ROLES, isAgent } from './roles';
-import { formatList } from './text';
+import { formatTenancyDates } from './tenancies';
+import { formatList, joinDetails } from './text';
 
 export const MAX_TITLE_LENGTH = 120;
 export const WHOLE_HOUSE = 'wholeHouse';
@@ -42,6 +43,25 @@ export function getSharingBadge(document, otherManager) {
   if (readers.length > 0) return { label: `Shared with ${formatList(readers)}`, tone: 'success' };
   if (document.isOwned) return { label: 'Private', icon: 'lock-closed' };
   return { label: 'Not shared with tenants' };
+}
+
+const WHOLE_HOUSE_OPTION = {
+  value: WHOLE_HOUSE,
+  icon: 'home-outline',
+  label: 'The whole house',
+  description: 'Everyone living here now. Not anyone who moves in later.',
+};
+
+/** Return an option per tenancy, after one for the whole house if several are active. */
+export function getAudienceOptions(tenancies) {
+  const options = tenancies.map((tenancy) => ({
+    value: tenancy.id,
+    icon: 'person-outline',
+    label: formatList(tenancy.tenantNames),
+    description: joinDetails(tenancy.roomName, formatTenancyDates(tenancy)),
+  }));
+  const activeCount = tenancies.filter(({ status }) => status === 'active').length;
+  return activeCount > 1 ? [WHOLE_HOUSE_OPTION, ...options] : options;
 }
 
 export const detailsSchema = z.object({

@@ -1,28 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import { WHOLE_HOUSE } from '../../utils/documents';
-import { formatTenancyDates } from '../../utils/tenancies';
-import { formatList, joinDetails } from '../../utils/text';
+import { getAudienceOptions } from '../../utils/documents';
 import { FieldFrame, OptionCardsField, SwitchRow } from '../forms';
 import { RowGroup } from '../ui';
-
-const WHOLE_HOUSE_OPTION = {
-  value: WHOLE_HOUSE,
-  icon: 'home-outline',
-  label: 'The whole house',
-  description: 'Everyone living here now. Not anyone who moves in later.',
-};
-
-function getAudienceOptions(tenancies) {
-  const options = tenancies.map((tenancy) => ({
-    value: tenancy.id,
-    icon: 'person-outline',
-    label: formatList(tenancy.tenantNames),
-    description: joinDetails(tenancy.roomName, formatTenancyDates(tenancy)),
-  }));
-  const activeCount = tenancies.filter(({ status }) => status === 'active').length;
-  return activeCount > 1 ? [WHOLE_HOUSE_OPTION, ...options] : options;
-}
 
 /** A switch per role. `document` is null for a new one; `openTenancies` are those that have not ended. */
 export default function SharingFields({ control, document, otherManager, openTenancies }) {

@@ -6,7 +6,16 @@ import { Icon, ListRow } from '../ui';
 import FieldFrame from './FieldFrame';
 import PickerBox from './PickerBox';
 
-export default function SelectField({ control, name, label, hint, isOptional, placeholder, options }) {
+export default function SelectField({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+  placeholder,
+  options,
+  onSelect,
+}) {
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
   const selectedOption = options.find((option) => option.value === field.value);
@@ -14,6 +23,7 @@ export default function SelectField({ control, name, label, hint, isOptional, pl
   function selectOption(option) {
     sheet.close();
     field.onChange(option.value);
+    onSelect?.(option.value);
   }
 
   return (

@@ -14,7 +14,7 @@ const DISCARD_DIALOG = {
 };
 
 /** The badge of `entry` and, if it has failed, the cause with Retry and Discard. */
-export default function QueueEntryStatus({ entry }) {
+export default function QueueEntryStatus({ entry, onDiscarded }) {
   const { retryEntry, discardEntry } = useOfflineQueue();
   const { confirm } = useDialog();
   const { showToast } = useToast();
@@ -24,7 +24,7 @@ export default function QueueEntryStatus({ entry }) {
   const showError = (error) => showToast(getErrorMessage(error), 'danger');
 
   async function confirmDiscard() {
-    if (await confirm(DISCARD_DIALOG)) await discardEntry(entry.id).catch(showError);
+    if (await confirm(DISCARD_DIALOG)) await discardEntry(entry.id).then(() => onDiscarded?.(), showError);
   }
 
   return (
