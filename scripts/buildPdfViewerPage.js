@@ -44,7 +44,7 @@ function createPage() {
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <title>Document</title>
 <style>${viewerStyles.replaceAll(/url\(["']?images\/[^)]*\)/g, 'none')}${readText(PAGE_DIRECTORY, 'page.css')}</style>
-<main tabindex="0"><div class="pdfViewer"></div></main>
+<div id="container" role="main" tabindex="0"><div class="pdfViewer"></div></div>
 ${PDFJS_DATA_FILES.map(createDataElement).join('\n')}
 ${modules.map((source) => `<script type="module">${source}</script>`).join('\n')}
 </html>

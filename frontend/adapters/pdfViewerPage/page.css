@@ -6,7 +6,7 @@ body {
   margin: 0;
 }
 
-main {
+#container {
   position: absolute;
   inset: 0;
   overflow: auto;

@@ -1,4 +1,14 @@
 // Runs inside the WebView, after pdf.js. It has no network access: the host sends the document in messages.
+
+function postToHost(message) {
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(JSON.stringify(message));
+  else window.parent.postMessage(JSON.stringify(message), '*');
+}
+
+// A WebView that is too old for pdf.js makes the rest of this module throw.
+const reportStartupError = () => postToHost({ type: 'error', code: 'pdfViewerFailed' });
+window.addEventListener('error', reportStartupError);
+
 const { AnnotationEditorType, AnnotationMode, TouchManager, VerbosityLevel, getDocument } = window.pdfjsLib;
 const { EventBus, PDFLinkService, PDFViewer } = window.pdfjsViewer;
 
@@ -6,7 +16,7 @@ const MAX_ZOOM = 5;
 const REDRAW_DELAY_MS = 200;
 const MAX_CANVAS_PIXEL_COUNT = 2 ** 23;
 
-const container = document.querySelector('main');
+const container = document.getElementById('container');
 const eventBus = new EventBus();
 const linkService = new PDFLinkService({ eventBus });
 const viewer = new PDFViewer({
@@ -31,11 +41,6 @@ class EmbeddedDataFactory {
   async fetch({ filename }) {
     return decodeBase64(document.getElementById(filename).textContent);
   }
-}
-
-function postToHost(message) {
-  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(JSON.stringify(message));
-  else window.parent.postMessage(JSON.stringify(message), '*');
 }
 
 function postPageChange() {
@@ -90,4 +95,5 @@ window.addEventListener('message', ({ data }) => {
   if (data.type === 'open') openDocument();
   if (data.type === 'zoom') zoomBy(data.scaleFactor);
 });
+window.removeEventListener('error', reportStartupError);
 postToHost({ type: 'ready' });
