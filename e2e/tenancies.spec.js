@@ -34,7 +34,7 @@ test('the wizard resumes after a restart and saves a joint draft', async ({ page
   await pressButton(page, 'Continue');
   await fillTerms(page, { startDate: '2027-02-01', rent: '£1,024.10', deposit: '1000' });
 
-  await page.reload();
+  await page.goto(`/tenancies/wizard?propertyId=${property.id}`);
   await pressButton(page, 'Save and continue');
 
   await expect(page.getByText('Step 3 of')).toBeVisible();

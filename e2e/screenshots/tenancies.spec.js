@@ -19,7 +19,11 @@ async function captureScrolled(page, name, text) {
 
 test('wizard for a new tenancy', async ({ page }) => {
   const landlord = await registerLandlord();
-  await openWizard(page, landlord, await createProperty(landlord));
+  await createProperty(landlord);
+  await openApp(page, landlord, '/tenancies/wizard');
+  await capture(page, 'tenancy-wizard-property', 'Which home');
+  await pressButton(page, 'Choose a property');
+  await pressButton(page, /12 Albion Street/);
   await capture(page, 'tenancy-wizard-tenants', 'Who are the tenants?');
   await fillTenant(page, { name: 'Noor Rahman', email: createEmail('noor') });
   await pressButton(page, 'Continue');
