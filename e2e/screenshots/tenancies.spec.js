@@ -52,7 +52,7 @@ test('wizard for an existing tenancy', async ({ page }) => {
   await capture(page, 'tenancy-wizard-existing-agreement', 'Has the rent gone up?');
   await pressButton(page, 'Add tenancy');
   await capture(page, 'tenancy-wizard-overlap', 'has been let since');
-  await openApp(page, landlord, `/properties/${property.id}`);
+  await page.goto(`/properties/${property.id}`);
   await page.getByRole('tab', { name: 'Tenancies' }).click();
   await capture(page, 'property-tenancies', 'Continue adding tenants');
 });
