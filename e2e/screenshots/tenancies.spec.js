@@ -2,7 +2,7 @@ import { createEmail, signIn } from '../support/api';
 import { openApp, test } from '../support/app';
 import { createActiveTenancy, createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { capture, captureError, captureLoading } from '../support/screenshots';
-import { fillTenant, fillTerms, openWizard, pressButton } from '../support/tenancyWizard';
+import { chooseDate, fillTenant, fillTerms, openWizard, pressButton } from '../support/tenancyWizard';
 
 async function findDemoTenancy(agent, address1) {
   return (await agent.get('/tenancies')).items.find((tenancy) => tenancy.address1 === address1);
@@ -107,4 +107,20 @@ test('tenant home of a former tenant', async ({ page }) => {
   await landlord.post(`/tenancies/${tenancy.id}/end`, { endDate: '2026-02-28' });
   await openApp(page, tenant, '/home');
   await capture(page, 'tenant-home-former', 'Your tenancy has ended');
+});
+
+test('a change of sharer', async ({ page }) => {
+  const landlord = await registerLandlord();
+  const { tenancy } = await createActiveTenancy(landlord, await createProperty(landlord));
+  await openApp(page, landlord, `/tenancies/${tenancy.id}`);
+  await pressButton(page, /Change sharers/);
+  await pressButton(page, 'Add someone moving in');
+  await fillTenant(page, { name: 'Ellis Grant', email: createEmail('ellis') });
+  await chooseDate(page, 'New tenancy starts', '2027-03-01');
+  await pressButton(page, 'Draft the new tenancy');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Not now');
+  await capture(page, 'tenancy-detail-successor', 'takes over its deposit');
+  await pressButton(page, 'Cancel tenancy');
+  await capture(page, 'tenancy-cancel', 'Cancel this tenancy?');
 });

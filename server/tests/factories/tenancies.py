@@ -1,15 +1,12 @@
-import io
 from datetime import date
 
 import factory
-from pypdf import PdfWriter
 
 from fanlight.accounts.models import Contact, ContactKind, User
 from fanlight.core.database import db
 from fanlight.tenancies.models import RentPeriod, Tenancy, TenancyStatus, TenancyTenant
 from tests.factories.accounts import ContactFactory
 from tests.factories.base import ModelFactory
-from tests.support.client import sign_in
 
 
 class TenancyFactory(ModelFactory):
@@ -52,13 +49,3 @@ def build_tenancy_body(home, **values):
         "depositPence": 150_000,
         **values,
     }
-
-
-def upload_pdf(membership):
-    """Upload a one-page PDF as `membership`, and return its id."""
-    content = io.BytesIO()
-    writer = PdfWriter()
-    writer.add_blank_page(200, 200)
-    writer.write(content)
-    content.seek(0)
-    return sign_in(membership).post("/files", data={"file": (content, "signed.pdf")}).json["id"]

@@ -7,7 +7,8 @@ from sqlalchemy.exc import IntegrityError
 from fanlight.properties.models import Nation, PropertyStatus
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_landlord
-from tests.factories.tenancies import build_tenancy_body, create_tenancy, upload_pdf
+from tests.factories.files import create_file
+from tests.factories.tenancies import build_tenancy_body, create_tenancy
 from tests.support.client import get_error, get_item_ids, run_concurrently
 
 SAM = {"name": "Sam Reed", "email": "sam@example.test"}
@@ -83,7 +84,7 @@ def test_first_increase_alone_is_also_the_last(post_tenancy):
 
 
 def test_signed_agreement_pdf_becomes_document(post_tenancy, landlord, landlord_client, home):
-    file_id = upload_pdf(landlord)
+    file_id = str(create_file(landlord).id)
 
     post_tenancy(isAlreadySigned=True, agreementFileId=file_id)
 
@@ -92,7 +93,7 @@ def test_signed_agreement_pdf_becomes_document(post_tenancy, landlord, landlord_
 
 
 def test_foreign_agreement_file_is_refused_and_creates_nothing(post_tenancy, landlord_client):
-    file_id = upload_pdf(create_landlord())
+    file_id = str(create_file(create_landlord()).id)
 
     response = post_tenancy(isAlreadySigned=True, agreementFileId=file_id)
 

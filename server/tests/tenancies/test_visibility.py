@@ -7,7 +7,8 @@ from fanlight.core.records import RecordType
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_tenant
 from tests.factories.properties import create_property
-from tests.factories.tenancies import create_tenancy, upload_pdf
+from tests.factories.files import create_file
+from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_item_ids, sign_in
 
 
@@ -21,7 +22,7 @@ def room_lets(landlord, landlord_client):
         tenancy = create_tenancy(
             house, tenant, room_name=room_name, rent_pence=rent_pence, is_already_signed=True
         )
-        body = {"fileId": upload_pdf(landlord)}
+        body = {"fileId": str(create_file(landlord).id)}
         tenancy_json = landlord_client.post(f"/tenancies/{tenancy.id}/agreement-file", body).json
         lets.append((sign_in(tenant), tenancy_json))
     return lets

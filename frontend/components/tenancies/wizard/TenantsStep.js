@@ -9,13 +9,13 @@ const SIGNING_OPTIONS = [
     value: false,
     icon: 'create-outline',
     label: 'New tenancy',
-    description: 'Prepare the agreement and sign it here',
+    description: 'Sign the agreement here',
   },
   {
     value: true,
     icon: 'checkmark-done-outline',
     label: 'Already signed',
-    description: 'Add tenants who have an agreement',
+    description: 'Add an existing tenancy',
   },
 ];
 
@@ -34,7 +34,7 @@ export default function TenantsStep({ control, tenancy }) {
       )}
       <Heading
         title="Who are the tenants?"
-        message="Add every adult on the agreement, with their full legal name."
+        message="Give the full legal name of every adult."
       />
       <TenantListFields
         control={control}

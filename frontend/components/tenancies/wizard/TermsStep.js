@@ -8,7 +8,6 @@ export default function TermsStep({ control, nation }) {
 
   return (
     <>
-      <TermsFields control={control} nation={nation} isAlreadySigned={isAlreadySigned} />
       <TextField
         control={control}
         name="roomName"
@@ -17,8 +16,8 @@ export default function TermsStep({ control, nation }) {
         placeholder="The whole home"
         hint="In a shared house, name the room being let, such as Room 2."
         isOptional
-        isLast
       />
+      <TermsFields control={control} nation={nation} isAlreadySigned={isAlreadySigned} />
     </>
   );
 }

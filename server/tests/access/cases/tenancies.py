@@ -2,7 +2,8 @@ from datetime import date
 
 from fanlight.tenancies.models import TenancyStatus
 from tests.access.scenario import AccessCase, register_case
-from tests.factories.tenancies import build_tenancy_body, create_tenancy, upload_pdf
+from tests.factories.files import create_file
+from tests.factories.tenancies import build_tenancy_body, create_tenancy
 
 
 def create_room_let(scenario, **values):
@@ -72,7 +73,7 @@ def build_terms_correction(scenario):
 @register_case("POST /tenancies/{tenancy_id}/agreement-file")
 def build_agreement_file(scenario):
     tenancy = create_room_let(scenario, is_already_signed=True)
-    body = {"fileId": upload_pdf(scenario.admin)}
+    body = {"fileId": str(create_file(scenario.admin).id)}
     return build_action_case(scenario, "agreement-file", body, tenancy)
 
 
