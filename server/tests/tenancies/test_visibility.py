@@ -6,8 +6,8 @@ from fanlight.core.audit import record_event
 from fanlight.core.records import RecordType
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_tenant
-from tests.factories.properties import create_property
 from tests.factories.files import create_file
+from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_item_ids, sign_in
 

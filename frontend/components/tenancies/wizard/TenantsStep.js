@@ -32,10 +32,7 @@ export default function TenantsStep({ control, tenancy }) {
           options={SIGNING_OPTIONS}
         />
       )}
-      <Heading
-        title="Who are the tenants?"
-        message="Give the full legal name of every adult."
-      />
+      <Heading title="Who are the tenants?" message="Give the full legal name of every adult." />
       <TenantListFields
         control={control}
         name="tenants"
