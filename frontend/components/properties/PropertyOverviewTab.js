@@ -1,8 +1,8 @@
 import { NATION_LABELS, PROPERTY_TYPE_LABELS } from '../../utils/properties';
 import PropertyManagementSection from '../accounts/PropertyManagementSection';
+import PropertyComplianceSection from '../compliance/PropertyComplianceSection';
 import OpenThreadButton from '../messaging/OpenThreadButton';
 import { Callout, KeyValueRow, RowGroup, ScrollContent, Section } from '../ui';
-import PropertyCertificatesSection from './PropertyCertificatesSection';
 import PropertyLettingCard from './PropertyLettingCard';
 import usePropertyActions from './usePropertyActions';
 
@@ -23,7 +23,7 @@ export default function PropertyOverviewTab({ property, onRefresh, onShowTenanci
           action={{ title: 'Restore', onPress: restoreProperty }}
         />
       )}
-      <PropertyCertificatesSection
+      <PropertyComplianceSection
         property={property}
         onEdit={isActive && (() => editSection('certificates'))}
       />

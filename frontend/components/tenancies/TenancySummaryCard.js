@@ -1,6 +1,7 @@
 import { formatDate, formatRelativeDate, getDaysUntil } from '../../utils/dates';
 import { formatPence } from '../../utils/money';
 import { getTenancyBadge, isClosed } from '../../utils/tenancies';
+import DepositProtectionNote from '../compliance/DepositProtectionNote';
 import { AppText, Badge, Card, Divider, Row, Stack } from '../ui';
 
 const RELATIVE_DATE_MAX_DAYS = 30;
@@ -47,6 +48,7 @@ export default function TenancySummaryCard({ tenancy, onPress, children }) {
           flex={2}
         />
       </Row>
+      {tenancy.depositPence > 0 && <DepositProtectionNote tenancyId={tenancy.id} />}
     </Card>
   );
 }

@@ -1,3 +1,57 @@
-export default function DashboardScreen() {
-  return null;
+import AttentionSection from '../../components/dashboard/AttentionSection';
+import CountTiles from '../../components/dashboard/CountTiles';
+import PortfolioCard from '../../components/dashboard/PortfolioCard';
+import QuickActions from '../../components/dashboard/QuickActions';
+import UnsentItemsCallout from '../../components/offline/UnsentItemsCallout';
+import { EmptyState, QueryState, Screen } from '../../components/ui';
+import HomeHeader from '../../components/ui/HomeHeader';
+import { useAuth } from '../../contexts/AuthContext';
+import { useDashboard } from '../../hooks/useDashboard';
+
+export default function DashboardScreen({ navigation }) {
+  const { user } = useAuth();
+  const dashboardQuery = useDashboard();
+
+  function renderEmptyPortfolio(dashboard) {
+    const hasTasks = dashboard.tasks.length > 0;
+    return (
+      <>
+        <EmptyState
+          illustration="home"
+          title="Add your first property"
+          message="Then bring in your tenants, sign the agreement and let Fanlight keep track of every date."
+          action={{
+            title: 'Add property',
+            icon: 'add',
+            onPress: () => navigation.navigate('PropertyWizard'),
+          }}
+          isCompact={hasTasks}
+        />
+        {hasTasks && <AttentionSection dashboard={dashboard} />}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={<HomeHeader name={user.name} subtitle={user.agencyName ?? 'Your portfolio'} />}
+      onRefresh={dashboardQuery.refetch}
+    >
+      <UnsentItemsCallout />
+      <QueryState query={dashboardQuery} skeleton="detail">
+        {(dashboard) =>
+          dashboard.propertyCount === 0 ? (
+            renderEmptyPortfolio(dashboard)
+          ) : (
+            <>
+              <PortfolioCard dashboard={dashboard} />
+              <CountTiles dashboard={dashboard} />
+              <AttentionSection dashboard={dashboard} />
+              <QuickActions />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import TenancyAgreementSection from '../../components/agreements/TenancyAgreementSection';
+import TenancyComplianceSection from '../../components/compliance/TenancyComplianceSection';
 import OpenThreadButton from '../../components/messaging/OpenThreadButton';
 import TenancyRentSection from '../../components/rentNotices/TenancyRentSection';
 import SignedAgreementSection from '../../components/tenancies/SignedAgreementSection';
@@ -59,6 +60,7 @@ function TenancyDetail({ tenancy, navigation }) {
         <TenancyAgreementSection tenancy={tenancy} />
       )}
       <TenancyRentSection tenancy={tenancy} />
+      {isManagerView && tenancy.status !== 'cancelled' && <TenancyComplianceSection tenancy={tenancy} />}
       <TenancyDetailsSection tenancy={tenancy} />
       {isManagerView && <TenancyActionsSection tenancy={tenancy} />}
       {!isManagerView && tenancy.earliestEndDate && (

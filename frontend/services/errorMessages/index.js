@@ -2,9 +2,7 @@ import { accountsErrorMessages } from './accountsErrorMessages';
 import { agreementsErrorMessages } from './agreementsErrorMessages';
 import { commonErrorMessages } from './commonErrorMessages';
 import { complianceErrorMessages } from './complianceErrorMessages';
-import { dashboardErrorMessages } from './dashboardErrorMessages';
 import { documentsErrorMessages } from './documentsErrorMessages';
-import { evidenceErrorMessages } from './evidenceErrorMessages';
 import { filesErrorMessages } from './filesErrorMessages';
 import { importsErrorMessages } from './importsErrorMessages';
 import { inspectionsErrorMessages } from './inspectionsErrorMessages';
@@ -24,9 +22,7 @@ const ERROR_MESSAGES = {
   ...accountsErrorMessages,
   ...agreementsErrorMessages,
   ...complianceErrorMessages,
-  ...dashboardErrorMessages,
   ...documentsErrorMessages,
-  ...evidenceErrorMessages,
   ...filesErrorMessages,
   ...importsErrorMessages,
   ...inspectionsErrorMessages,

@@ -8,6 +8,7 @@ from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.core.jobs import register_job
 from fanlight.core.periodic import register_periodic_task
+from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import RecordType, is_record_visible
 from fanlight.evidence.models import EvidencePack
 from fanlight.evidence.pdf import render_evidence_pack
@@ -43,6 +44,7 @@ def generate_pack(pack_id: UUID) -> None:
     file = store_generated_file(content, name=f"Evidence pack - {tenancy.property.address1}.pdf")
     attach_files([file.id], RecordType.EVIDENCE_PACK, pack.id)
     pack.pdf_file_id = file.id
+    emit_after_commit([actor.user_id], "record.updated", {"id": pack.id})
 
 
 @register_periodic_task(timedelta(minutes=30))

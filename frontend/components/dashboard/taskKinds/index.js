@@ -1,0 +1,18 @@
+import { accountsTaskKinds } from './accountsTaskKinds';
+import { complianceTaskKinds } from './complianceTaskKinds';
+import { maintenanceTaskKinds } from './maintenanceTaskKinds';
+import { propertiesTaskKinds } from './propertiesTaskKinds';
+import { tenanciesTaskKinds } from './tenanciesTaskKinds';
+
+/**
+ * The wording and destination of each `task.kind`. `dateLabel` precedes the date, which is hidden without one.
+ *
+ * @type {Record<string, {icon: string, title: string | Function, getPath: Function, dateLabel?: string}>}
+ */
+export const TASK_KINDS = {
+  ...accountsTaskKinds,
+  ...complianceTaskKinds,
+  ...maintenanceTaskKinds,
+  ...propertiesTaskKinds,
+  ...tenanciesTaskKinds,
+};
