@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
@@ -10,21 +10,31 @@ const { width, height } = SIGNATURE_BOX;
 const BASELINE_Y = 118;
 const BASELINE_INSET = 20;
 
+/** Touch events outpace rendering, so the points of a stroke accumulate outside React's state. */
+function createStrokeBuffer() {
+  const points = [];
+  return {
+    addPoint(point) {
+      points.push(point);
+      return [...points];
+    },
+    takePoints: () => points.splice(0),
+  };
+}
+
 /** Shows `strokes`, and calls `onAddStroke(stroke)` each time the finger lifts. */
 export default function SignaturePad({ strokes, onAddStroke }) {
   const [padWidth, setPadWidth] = useState(width);
   const [activeStroke, setActiveStroke] = useState([]);
-  // Touch events outpace rendering, so the handlers accumulate points outside state.
-  const pointsRef = useRef([]);
+  const [strokeBuffer] = useState(createStrokeBuffer);
 
   function addPoint(event) {
-    pointsRef.current = [...pointsRef.current, convertToSignaturePoint(event, padWidth)];
-    setActiveStroke(pointsRef.current);
+    setActiveStroke(strokeBuffer.addPoint(convertToSignaturePoint(event, padWidth)));
   }
 
   function finishStroke() {
-    if (pointsRef.current.length > 0) onAddStroke(pointsRef.current);
-    pointsRef.current = [];
+    const stroke = strokeBuffer.takePoints();
+    if (stroke.length > 0) onAddStroke(stroke);
     setActiveStroke([]);
   }
 
