@@ -125,5 +125,6 @@ test('owner and agency of a property', async ({ page }) => {
   await page.getByLabel('Agency admin’s email').fill(admin.email);
   await capture(page, 'accounts-appoint-agency');
   await clickButton(page, 'Send request');
-  await capture(page, 'accounts-appointment-pending', 'Waiting for the agency');
+  await page.getByRole('button', { name: 'Withdraw request' }).scrollIntoViewIfNeeded();
+  await capture(page, 'accounts-appointment-pending');
 });

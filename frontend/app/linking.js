@@ -32,5 +32,5 @@ export function createLinkingOptions(role) {
 
 /** Return the state that shows `path`, or the root route if `path` is null or names no route of this role. */
 export function createInitialState(path, { config }) {
-  return (path && getStateFromPath(path, config)) || { routes: [{ name: config.initialRouteName }] };
+  return (path && getStateFromPath(`/${path}`, config)) || { routes: [{ name: config.initialRouteName }] };
 }

@@ -4,6 +4,7 @@ import { useAuth } from '../contexts/AuthContext';
 import { usePendingLink } from '../contexts/PendingLinkContext';
 import { activateMembership, addMembership, updateProfile } from '../services/accountsService';
 import { acceptInvite } from '../services/invitesService';
+import { getLinkPath } from '../utils/links';
 
 /**
  * A mutation whose result is the user. If their active membership changes, the navigator remounts
@@ -18,7 +19,7 @@ function useUserMutation(mutationFn) {
     mutationFn,
     async onSuccess(updatedUser, { path = null }) {
       if (updatedUser.membershipId === user.membershipId) queryClient.invalidateQueries();
-      else setPendingPath(path);
+      else setPendingPath(path && getLinkPath(path));
       await setUser(updatedUser);
     },
     // If only the response was lost, the server's session has already switched.

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { updateOwner } from '../services/accountsService';
 import {
   endAppointment,
   fetchAppointment,
@@ -10,6 +9,7 @@ import {
   requestAppointment,
   resolveAppointment,
 } from '../services/appointmentsService';
+import { updateContact } from '../services/contactsService';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -23,7 +23,7 @@ export function usePropertyManagement(propertyId) {
 }
 
 export function useUpdateOwner() {
-  return useApiMutation({ mutationFn: updateOwner, invalidates: OWNER_COLLECTIONS });
+  return useApiMutation({ mutationFn: updateContact, invalidates: OWNER_COLLECTIONS });
 }
 
 export function useRemoveOwnerAccess() {

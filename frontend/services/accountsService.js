@@ -22,5 +22,3 @@ export const fetchStaff = (params) => api.get('/agency/staff', params);
 export const changeStaffRole = ({ userId, role }) => api.patch(`/agency/staff/${userId}`, { role });
 
 export const removeStaff = (userId) => api.delete(`/agency/staff/${userId}`);
-
-export const updateOwner = ({ id, ...changes }) => api.patch(`/contacts/${id}`, changes);

@@ -5,3 +5,5 @@ export const fetchContacts = (params) => api.get('/contacts', params);
 
 /** @returns {Promise<import('./schema').components['schemas']['Contact']>} */
 export const createContact = (details) => api.post('/contacts', details);
+
+export const updateContact = ({ id, ...changes }) => api.patch(`/contacts/${id}`, changes);

@@ -49,7 +49,11 @@ export function createPersistOptions(scopeKey) {
 /** Remove the stored queries of every membership of `userId`, except those in `keptMemberships`. */
 export async function removePersistedQueries(userId, keptMemberships = []) {
   const userPrefix = `${KEY_PREFIX}${userId}/`;
-  const keptKeys = keptMemberships.map(({ id }) => userPrefix + id);
+  const keptPrefixes = keptMemberships.map(({ id }) => userPrefix + id);
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(userPrefix) && !keptKeys.includes(key)));
+  await AsyncStorage.multiRemove(
+    keys.filter(
+      (key) => key.startsWith(userPrefix) && !keptPrefixes.some((prefix) => key.startsWith(prefix)),
+    ),
+  );
 }

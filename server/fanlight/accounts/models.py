@@ -86,6 +86,8 @@ class Contact(Record):
     owner_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     # The account that this contact is. It is set only by joining or by accepting an invite.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # An owner who appointed the agency, which therefore cannot end their access.
+    has_appointed_agency: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Set when `name` has been replaced by a pseudonym.
     erased_at: Mapped[datetime | None]
     search_text: Mapped[str] = mapped_column(build_search_column(column("name")), deferred=True)

@@ -15,9 +15,9 @@ def hand_over_property(home: Property, agency_id: UUID | None) -> None:
     """Give `home`, whose owner has an account, to `agency_id`, or to the owner if that is None."""
     owner = db.session.get_one(Contact, home.landlord_id)
     holder = {"agency_id": agency_id, "owner_user_id": None if agency_id else owner.user_id}
-    update_record(
-        home, {"agency_id": agency_id, "landlord_id": get_or_copy_owner(owner, holder).id}
-    )
+    new_owner = get_or_copy_owner(owner, holder)
+    new_owner.has_appointed_agency = agency_id is not None
+    update_record(home, {"agency_id": agency_id, "landlord_id": new_owner.id})
 
     tenant_ids = select(TenancyTenant.contact_id).join(Tenancy).filter_by(property_id=home.id)
     db.session.execute(update(Contact).where(Contact.id.in_(tenant_ids)).values(holder))
@@ -29,7 +29,7 @@ def hand_over_property(home: Property, agency_id: UUID | None) -> None:
     # A former agency keeps its copy of the owner, which must stop following the owner's profile.
     remaining_property = select(Property.id).filter_by(landlord_id=owner.id)
     if owner.agency_id is not None and db.session.scalar(remaining_property.limit(1)) is None:
-        owner.user_id = None
+        update_record(owner, {"user_id": None, "has_appointed_agency": False})
 
 
 def get_or_copy_owner(owner: Contact, holder: dict[str, UUID | None]) -> Contact:

@@ -96,13 +96,7 @@ def remove_owner_access(actor: Actor, home: Property) -> None:
     owner = db.session.get(Contact, home.landlord_id) if home.landlord_id else None
     if owner is None or owner.user_id is None:
         raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
-    accepted_appointments = (
-        select(Appointment)
-        .filter_by(status=AppointmentStatus.ACCEPTED)
-        .join(Property)
-        .filter_by(landlord_id=owner.id)
-    )
-    if db.session.scalar(accepted_appointments.limit(1)) is not None:
+    if owner.has_appointed_agency:
         raise ConflictError("ownerAppointedAgency", f"Contact {owner.id} appointed the agency")
     disconnect_after_commit(owner.user_id)
     owner.user_id = None

@@ -40,7 +40,10 @@ def get_managed_property(actor: Actor, property_id: UUID, *, lock: bool = False)
 
 def can_change_landlord(actor: Actor, landlord: Contact | None) -> bool:
     """An agency may replace an owner that it recorded, but never one who appointed it."""
-    return actor.is_agent and (landlord is None or landlord.agency_id == actor.agency_id)
+    if landlord is None:
+        return actor.is_agent
+    is_own_contact = actor.is_agent and landlord.agency_id == actor.agency_id
+    return is_own_contact and not landlord.has_appointed_agency
 
 
 @register_file_policy(RecordType.PROPERTY)

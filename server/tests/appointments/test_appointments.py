@@ -3,7 +3,7 @@ import pytest
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Role
 from fanlight.core.database import db
-from tests.factories.accounts import create_agent, create_landlord
+from tests.factories.accounts import ContactFactory, create_agent, create_landlord
 from tests.factories.appointments import create_appointment
 from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
@@ -170,3 +170,12 @@ def test_an_appointed_agency_cannot_remove_the_owners_access(landlord, admin, ho
     response = sign_in(admin).post(f"/properties/{home.id}/remove-owner-access")
 
     assert get_error(response) == (409, "ownerAppointedAgency")
+
+
+def test_an_appointed_agency_cannot_replace_the_owner(landlord, admin, home):
+    appoint_agency(home, landlord, admin)
+    changes = {"landlordId": str(ContactFactory(agency_id=admin.agency_id).id)}
+
+    response = sign_in(admin).patch(f"/properties/{home.id}", changes)
+
+    assert get_error(response) == (403, "ownerNotChangeable")
