@@ -8,16 +8,18 @@ from types import ModuleType
 
 from flask import Flask
 from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from fanlight.accounts.sessions import login_manager
 from fanlight.core.access import enforce_access_policy
-from fanlight.core.api import Api, finish_transaction
+from fanlight.core.api import Api, add_security_headers, finish_transaction
 from fanlight.core.celery_app import create_celery_app
 from fanlight.core.clock import Clock, SystemClock
 from fanlight.core.config import Config
 from fanlight.core.database import build_database_url, db
 from fanlight.core.error_handlers import register_error_handlers
 from fanlight.core.idempotency import replay_idempotent_request
+from fanlight.core.logs import register_request_logging
 from fanlight.core.mail import mail
 from fanlight.core.realtime import init_realtime
 
@@ -53,14 +55,17 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
             api.register_blueprint(module.blueprint)
 
     register_error_handlers(app)
+    register_request_logging(app)
+    app.after_request(add_security_headers)
     app.before_request(enforce_access_policy)
     app.before_request(replay_idempotent_request)
     app.after_request(finish_transaction)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app
 
 
 def import_feature_modules() -> list[ModuleType]:
-    """Import every module of every feature package, which registers its models, jobs and policies."""
+    """Import every module of every package, which registers its models, jobs and policies."""
     modules = pkgutil.walk_packages([str(PACKAGE_DIRECTORY)], prefix="fanlight.")
     return [
         importlib.import_module(module.name) for module in modules if module.name.count(".") > 1

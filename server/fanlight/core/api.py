@@ -1,4 +1,4 @@
-"""The flask-smorest API class, and the one transaction of each request."""
+"""The flask-smorest API class, and what is done to every reply."""
 
 import flask_smorest
 from flask import Response, g, make_response
@@ -12,6 +12,13 @@ from fanlight.core.schemas import ErrorSchema
 
 class Api(flask_smorest.Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorSchema
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers.setdefault("X-Content-Type-Options", "nosniff")
+    response.headers.setdefault("Referrer-Policy", "no-referrer")
+    return response
 
 
 def finish_transaction(response: Response) -> Response:

@@ -34,6 +34,9 @@ class Config:
     mail_username: str | None = None
     mail_password: str | None = None
     redis_url: str | None = None
+    trusted_proxy_count: int = 0
+    ios_app_url: str | None = None
+    android_app_url: str | None = None
     push_endpoint_url: str | None = None
     form_4a_template_path: Path | None = None
     hourly_code_limit_per_email: int = 5
@@ -41,7 +44,7 @@ class Config:
 
 
 def load_config(environment: Mapping[str, str]) -> Config:
-    """Build the settings from `environment`, or raise `ConfigError` naming each missing variable."""
+    """Build the settings from `environment`, or raise `ConfigError` naming the variable."""
     missing_variables = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
     if missing_variables:
         raise ConfigError(f"Missing required settings: {', '.join(missing_variables)}")
@@ -64,6 +67,9 @@ def load_config(environment: Mapping[str, str]) -> Config:
         mail_username=environment.get("MAIL_USERNAME") or None,
         mail_password=environment.get("MAIL_PASSWORD") or None,
         redis_url=environment.get("REDIS_URL") or None,
+        trusted_proxy_count=read_integer(environment, "TRUSTED_PROXY_COUNT", 0),
+        ios_app_url=environment.get("IOS_APP_URL") or None,
+        android_app_url=environment.get("ANDROID_APP_URL") or None,
         push_endpoint_url=environment.get("PUSH_ENDPOINT_URL") or None,
         form_4a_template_path=Path(template_path) if template_path else None,
     )

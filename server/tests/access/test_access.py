@@ -13,6 +13,7 @@ for module_info in pkgutil.iter_modules(cases.__path__, prefix=f"{cases.__name__
     importlib.import_module(module_info.name)
 
 ANONYMOUS_OPERATIONS = {
+    "GET /app/{screen_path}",
     "GET /health",
     "POST /auth/request-code",
     "POST /auth/verify",
