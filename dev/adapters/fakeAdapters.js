@@ -1,3 +1,4 @@
+import { createFakePushService } from './createFakePushService';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeHaptics } from './fakeHaptics';
 import { fakeLocalFiles } from './fakeLocalFiles';
@@ -15,6 +16,7 @@ export const fakeAdapters = {
   network: fakeNetwork,
   PdfView: FakePdfView,
   pickers: fakePickers,
+  push: createFakePushService(),
   secureStorage: fakeSecureStorage,
   sharing: fakeSharing,
 };

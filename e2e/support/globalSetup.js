@@ -42,6 +42,7 @@ module.exports = async function startTestServers({ metadata: { hasDemoData } }) 
 
   const webServer = await serveWebExport();
   process.env.E2E_API_URL = apiUrl;
+  process.env.E2E_DATABASE_URL = databaseUrl;
   process.env.E2E_APP_URL = `http://127.0.0.1:${webServer.address().port}`;
 
   return async () => {

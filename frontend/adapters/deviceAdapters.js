@@ -4,6 +4,7 @@ import { localFiles } from './localFiles';
 import { network } from './network';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
+import { pushService } from './pushService';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -15,6 +16,7 @@ export const deviceAdapters = {
   network,
   PdfView,
   pickers,
+  push: pushService,
   secureStorage,
   sharing,
 };

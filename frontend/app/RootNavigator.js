@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import LiveUpdates from '../components/notifications/LiveUpdates';
 import { useAuth } from '../contexts/AuthContext';
 import { usePendingLink } from '../contexts/PendingLinkContext';
 import { navigationTheme } from '../styles/navigationTheme';
@@ -50,7 +51,14 @@ export function RootNavigator() {
       initialState={initialState}
       onReady={() => SplashScreen.hide()}
     >
-      {isSignedIn ? <SessionProviders>{navigator}</SessionProviders> : navigator}
+      {isSignedIn ? (
+        <SessionProviders>
+          {navigator}
+          <LiveUpdates />
+        </SessionProviders>
+      ) : (
+        navigator
+      )}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../components/ui/TabBar';
 import { useAuth } from '../contexts/AuthContext';
+import { useUnreadMessageCount } from '../hooks/useMessaging';
 import { TABS_BY_ROLE } from './tabs';
 
 const Tabs = createBottomTabNavigator();
@@ -10,6 +11,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator() {
   const { user } = useAuth();
+  const badgeCounts = { Messages: useUnreadMessageCount() };
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
@@ -18,7 +20,7 @@ export function TabNavigator() {
           key={name}
           name={name}
           component={component}
-          options={{ title: name, tabBarIconName: icon }}
+          options={{ title: name, tabBarIconName: icon, tabBarBadge: badgeCounts[name] }}
         />
       ))}
     </Tabs.Navigator>

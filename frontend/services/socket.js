@@ -5,19 +5,18 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 const RESYNC_EVENT = 'sync.required';
 
 /**
- * Opens the realtime connection of one session. A dropped transport reconnects with jittered
- * exponential backoff. The server does not replay events, so `onResync` is called whenever some
- * may have been missed.
+ * Open the realtime connection of one session. It reconnects with exponential backoff until `close`.
  *
  * @param {object} options
  * @param {string} options.url
  * @param {string} options.token
  * @param {(eventName: string, payload: object) => void} options.onEvent
- * @param {() => void} options.onResync
- * @param {() => void} options.onRevoked Called when the server refuses or ends the connection.
+ * @param {() => void} options.onResync Events may have been missed; the server does not replay them.
+ * @param {() => void} options.onRejected The server refused or ended the connection, so the session may
+ *   have been revoked.
  * @returns {{reconnect: () => void, close: () => void}}
  */
-export function openSocket({ url, token, onEvent, onResync, onRevoked }) {
+export function openSocket({ url, token, onEvent, onResync, onRejected }) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
@@ -25,34 +24,40 @@ export function openSocket({ url, token, onEvent, onResync, onRevoked }) {
     reconnectionDelay: INITIAL_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
+  let rejectionCount = 0;
+  let retryTimeoutId;
 
-  socket.on('connect', onResync);
-  socket.onAny((eventName, payload) => {
-    if (eventName === RESYNC_EVENT) {
-      onResync();
-    } else {
-      onEvent(eventName, payload);
-    }
+  function reconnect() {
+    clearTimeout(retryTimeoutId);
+    if (!socket.connected) socket.disconnect().connect();
+  }
+
+  // socket.io-client retries after a transport failure, but never after a rejection.
+  function handleRejection() {
+    const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** rejectionCount, MAX_RECONNECT_DELAY_MS);
+    rejectionCount += 1;
+    retryTimeoutId = setTimeout(reconnect, delayMs);
+    onRejected();
+  }
+
+  socket.on('connect', () => {
+    rejectionCount = 0;
+    onResync();
   });
   socket.on('connect_error', () => {
-    if (!socket.active) {
-      onRevoked();
-    }
+    if (!socket.active) handleRejection();
   });
   socket.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect') {
-      onRevoked();
-    }
+    if (reason === 'io server disconnect') handleRejection();
   });
+  socket.onAny((eventName, payload) =>
+    eventName === RESYNC_EVENT ? onResync() : onEvent(eventName, payload),
+  );
 
   return {
-    /** Skips the remaining backoff delay, if the connection is down. */
-    reconnect() {
-      if (!socket.connected) {
-        socket.disconnect().connect();
-      }
-    },
+    reconnect,
     close() {
+      clearTimeout(retryTimeoutId);
       socket.disconnect();
     },
   };

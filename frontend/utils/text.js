@@ -3,6 +3,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
 
+/** "7", or "99+" for a count that the server has capped. */
+export function formatBadgeCount(count) {
+  return count > 99 ? '99+' : String(count);
+}
+
 /** "Ann", "Ann and Bo", "Ann, Bo and Cy". */
 export function formatList(items) {
   if (items.length < 2) return items.join('');

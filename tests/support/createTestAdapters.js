@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { View } from 'react-native';
 
+import { createFakePushService } from '../../dev/adapters/createFakePushService';
 import { fakeSecureStorage } from '../../dev/adapters/fakeSecureStorage';
-import { createFakePushService } from '../../dev/fakes/createFakePushService';
 
 function createTestNetwork(isInitiallyOnline) {
   const listeners = new Set();

@@ -1,15 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+
 /**
  * An in-memory `PushService`. It records its calls, and `fire` emits an event as a phone would.
  */
 export function createFakePushService() {
   const listeners = new Set();
+  const installationToken = `fake-${randomUUID()}`;
   const service = {
     isPermissionGranted: true,
     registrations: [],
     displayedNotifications: [],
 
     async register() {
-      const token = service.isPermissionGranted ? 'fake-push-token' : null;
+      const token = service.isPermissionGranted ? installationToken : null;
       service.registrations.push({ token });
       return token;
     },

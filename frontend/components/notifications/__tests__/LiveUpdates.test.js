@@ -1,0 +1,88 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { getLastSocket } from '../../../../tests/support/fakeSocketClient';
+import { failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
+import { renderScreen } from '../../../../tests/support/render';
+import { useAuth } from '../../../contexts/AuthContext';
+import LiveUpdates from '../LiveUpdates';
+
+const NOTIFICATION = {
+  id: 'notification-1',
+  membershipId: 'membership-landlord',
+  category: 'maintenance',
+  title: 'New repair',
+  body: 'The kitchen tap is leaking.',
+  path: '/maintenance-requests/request-1',
+  shouldPush: true,
+  readAt: null,
+};
+
+function SignedInLiveUpdates() {
+  return useAuth().user && <LiveUpdates />;
+}
+
+function renderLiveUpdates(values, params) {
+  const api = { 'GET /notifications/notification-1': { ...NOTIFICATION, ...values }, 'PATCH /me': {} };
+  return renderScreen(SignedInLiveUpdates, { api, params });
+}
+
+const receiveNotification = () =>
+  act(async () => getLastSocket().receiveEvent('notification.new', { id: NOTIFICATION.id }));
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+test('the push token is registered with the server', async () => {
+  const { adapters } = await renderLiveUpdates();
+
+  await waitFor(() => expect(getRequests('PATCH /me')).toHaveLength(1));
+  expect(getRequests('PATCH /me')[0].body).toEqual({ pushToken: adapters.push.registrations[0].token });
+});
+
+test('a push in the foreground shows the banner', async () => {
+  const { adapters } = await renderLiveUpdates();
+
+  await act(async () => adapters.push.fire({ notificationId: NOTIFICATION.id }));
+
+  expect(await screen.findByText('New repair')).toBeOnTheScreen();
+});
+
+test('a socket event in the background is displayed by the phone', async () => {
+  const { adapters } = await renderLiveUpdates();
+  act(() => focusManager.setFocused(false));
+
+  await receiveNotification();
+
+  expect(adapters.push.displayedNotifications).toMatchObject([{ title: 'New repair' }]);
+});
+
+test.each([
+  ['its category is switched off', { shouldPush: false }, undefined],
+  ['its record is on screen', {}, { requestId: 'request-1' }],
+])('a notification has no banner if %s', async (_, values, params) => {
+  await renderLiveUpdates(values, params);
+
+  await receiveNotification();
+
+  expect(getRequests('GET /notifications/notification-1')).toHaveLength(1);
+  expect(screen.queryByText('New repair')).toBeNull();
+});
+
+test('pressing a push of another role switches to that role', async () => {
+  const { adapters } = await renderLiveUpdates({ membershipId: 'membership-tenant' });
+
+  await act(async () => adapters.push.fire({ notificationId: NOTIFICATION.id, isPressed: true }));
+
+  await waitFor(() => expect(getRequests('POST /me/memberships/membership-tenant/activate')).toHaveLength(1));
+});
+
+test('a revoked session clears the notifications on the phone', async () => {
+  const { adapters } = await renderLiveUpdates();
+  await adapters.push.display(NOTIFICATION);
+  const socket = getLastSocket();
+  mockApi({ 'GET /me': failWith(401) });
+
+  await act(async () => socket.receiveDisconnection());
+
+  await waitFor(() => expect(adapters.push.displayedNotifications).toEqual([]));
+});

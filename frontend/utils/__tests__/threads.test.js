@@ -1,0 +1,24 @@
+import { buildChatRows } from '../threads';
+
+const USER = { id: 'user-1' };
+
+test('a day starts at midnight in London, not in UTC', () => {
+  const messages = ['2027-06-01T23:30:00Z', '2027-06-01T22:30:00Z', '2027-06-01T09:00:00Z'].map((sentAt) => ({
+    sentAt,
+  }));
+
+  expect(buildChatRows(messages, [], USER).map((row) => row.startsDay)).toEqual([true, false, true]);
+});
+
+test('a queued message is hidden once the server has returned it', () => {
+  const sentAt = '2027-06-01T09:00:00Z';
+  const entries = ['a', 'b'].map((clientId) => ({
+    id: `entry-${clientId}`,
+    createdAt: sentAt,
+    body: { clientId },
+  }));
+
+  const rows = buildChatRows([{ id: 'message-a', clientId: 'a', sentAt }], entries, USER);
+
+  expect(rows.map((row) => row.id)).toEqual(['entry-b', 'message-a']);
+});
