@@ -21,7 +21,7 @@ import { formatHomeName } from '../../utils/tenancies';
 export default function TenancyDetailScreen({ navigation }) {
   return (
     <TenancyQueryScreen title="Tenancy">
-      {(tenancy) => <TenancyDetail tenancy={tenancy} navigation={navigation} />}
+      {(tenancy) => <TenancyDetail key={tenancy.id} tenancy={tenancy} navigation={navigation} />}
     </TenancyQueryScreen>
   );
 }
