@@ -1,3 +1,6 @@
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import { expect, openApp, test } from './support/app';
 import { createActiveTenancy, createProperty, registerAgent, registerLandlord } from './support/factories';
 
@@ -91,4 +94,21 @@ test('the list shows an edit, and loses an archived property', async ({ page }) 
   await expect(page.getByText('No properties yet').filter({ visible: true })).toBeVisible();
   await page.getByRole('radio', { name: 'Archived' }).click();
   await expect(page.getByRole('button', { name: /1 New Name/ })).toBeVisible();
+});
+
+test('a cover photo that fails to upload is saved on Retry', async ({ page }) => {
+  const landlord = await registerLandlord();
+  const { id } = await createProperty(landlord);
+  await page.route('**/files', (route) => route.abort(), { times: 1 });
+  await openApp(page, landlord, `/properties/${id}`);
+  await pressButton(page, 'Property options');
+  await pressButton(page, 'Add cover photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'frontend/assets/images/icon.png'));
+
+  await page.getByRole('button', { name: /Retry/ }).click();
+
+  await expect(page.getByText('Cover photo saved')).toBeVisible();
+  expect((await landlord.get(`/properties/${id}`)).coverFileId).not.toBeNull();
 });

@@ -1,4 +1,4 @@
-const POUNDS_PATTERN = /^£?\s*(\d{1,3}(?:,\d{3})+|\d+)?(?:\.(\d{0,2}))?$/;
+const POUNDS_PATTERN = /^£?\s*([1-9]\d{0,2}(?:,\d{3})+|\d+)?(?:\.(\d{0,2}))?$/;
 
 /** Formats integer `pence` without a currency symbol, as a money field shows it: "1,300.50". */
 export function formatPenceInput(pence) {

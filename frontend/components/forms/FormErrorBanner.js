@@ -5,11 +5,13 @@ import { Callout } from '../ui';
 /** Shows the form's submission error, or a prompt when fields, perhaps off screen, are invalid. */
 export default function FormErrorBanner({ control }) {
   const { errors, submitCount } = useFormState({ control });
-  const invalidFieldCount = Object.keys(errors).length;
+  const fieldErrors = Object.values(errors);
+  // A lone text field takes the focus, which scrolls its own error into view.
+  const needsPrompt = fieldErrors.length > 1 || fieldErrors.some((error) => !error.ref?.focus);
 
   if (errors.root?.server) return <Callout tone="danger" message={errors.root.server.message} />;
-  if (submitCount > 0 && invalidFieldCount > 1) {
-    return <Callout tone="danger" message="Check the fields marked in red." />;
+  if (submitCount > 0 && needsPrompt) {
+    return <Callout tone="danger" message="Check what’s marked in red." />;
   }
   return null;
 }

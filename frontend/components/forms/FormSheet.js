@@ -34,7 +34,7 @@ export default function FormSheet({
   }
 
   function handleClosed() {
-    form.reset();
+    form.resetToLatestDefaults();
     onClosed?.();
   }
 

@@ -23,5 +23,5 @@ export default function useZodForm(schema, defaultValues, serverFieldNames) {
       })();
   }
 
-  return { ...form, createSubmitHandler };
+  return { ...form, createSubmitHandler, resetToLatestDefaults: () => form.reset(defaultValues) };
 }

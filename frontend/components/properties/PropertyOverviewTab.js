@@ -1,3 +1,4 @@
+import { formatAddress } from '../../utils/addresses';
 import { NATION_LABELS, PROPERTY_TYPE_LABELS } from '../../utils/properties';
 import PropertyManagementSection from '../accounts/PropertyManagementSection';
 import PropertyComplianceSection from '../compliance/PropertyComplianceSection';
@@ -32,6 +33,7 @@ export default function PropertyOverviewTab({ property, onRefresh, onShowTenanci
         action={isActive && { title: 'Edit details', onPress: () => editSection('details') }}
       >
         <RowGroup>
+          <KeyValueRow label="Address" value={formatAddress(property)} />
           <KeyValueRow label="Type" value={PROPERTY_TYPE_LABELS[property.type] ?? 'Not set'} />
           <KeyValueRow label="Bedrooms" value={property.bedrooms ?? 'Not set'} />
           <KeyValueRow label="Shared house (HMO)" value={property.isHmo ? 'Yes' : 'No'} />

@@ -4,7 +4,7 @@ import { useContacts } from '../../hooks/useContacts';
 import useSearchText from '../../hooks/useSearchText';
 import { FieldFrame } from '../forms';
 import { useDisclosure } from '../modals';
-import { AppText, Avatar, Button, OptionCard, QueryState, SearchBox, Stack } from '../ui';
+import { AppText, Avatar, Button, EmptyState, OptionCard, QueryState, SearchBox, Stack } from '../ui';
 import NewOwnerSheet from './NewOwnerSheet';
 
 const PAGE_SIZE = 8;
@@ -50,6 +50,14 @@ export default function PropertyOwnerFields({ form: { control } }) {
         )}
       </QueryState>
       {Boolean(search) && contacts.length === 0 && <AppText align="center">No owner has that name.</AppText>}
+      {contactsQuery.isSuccess && !search && owners.length === 0 && (
+        <EmptyState
+          isCompact
+          illustration="people"
+          title="No owners yet"
+          message="Add one now, and you can choose them again next time."
+        />
+      )}
       {hasNextPage && (
         <Button title="Show more" variant="link" onPress={() => contactsQuery.fetchNextPage()} />
       )}

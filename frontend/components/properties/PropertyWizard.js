@@ -5,14 +5,23 @@ import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useAuth } from '../../contexts/AuthContext';
+import { useDialog } from '../../contexts/DialogContext';
 import { useNetwork } from '../../contexts/NetworkContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useActivateProperty, useCreateProperty, useUpdateProperty } from '../../hooks/useProperties';
+import { hasPropertyAt } from '../../services/propertiesService';
 import { getResumeStep, getWizardSectionNames } from '../../utils/properties';
 import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../forms';
 import { Button, Heading, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
 import DiscardDraftButton from './DiscardDraftButton';
 import { PROPERTY_SECTIONS } from './propertySections';
+
+const DUPLICATE_ADDRESS_DIALOG = {
+  title: 'You already have this address',
+  message: 'It’s in your Properties list. To let another room there, add tenants to that property.',
+  confirmLabel: 'Add it again',
+  icon: 'copy-outline',
+};
 
 function getFormValues(draft = {}) {
   return Object.assign({}, ...Object.values(PROPERTY_SECTIONS).map(({ getValues }) => getValues(draft)));
@@ -24,6 +33,7 @@ export default function PropertyWizard({ draft }) {
   const { user } = useAuth();
   const { isOnline } = useNetwork();
   const { haptics } = useAdapters();
+  const { confirm } = useDialog();
   const { showToast } = useToast();
   const createProperty = useCreateProperty();
   const updateProperty = useUpdateProperty();
@@ -48,6 +58,7 @@ export default function PropertyWizard({ draft }) {
 
   const saveStep = form.createSubmitHandler(async (values) => {
     if (!draft) {
+      if ((await hasPropertyAt(values)) && !(await confirm(DUPLICATE_ADDRESS_DIALOG))) return;
       const { id } = await createProperty.mutateAsync(values);
       navigation.setParams({ propertyId: id });
       return;
