@@ -26,7 +26,10 @@ test('acceptance check 12: an accepted notice changes the rent on its effective 
   const earlierSession = await signInOnDate(addCalendarDays(effectiveDate, -1), landlord);
   expect((await earlierSession.get(tenancyPath)).rentPence).toBe(130_000);
   const laterSession = await signInOnDate(effectiveDate, landlord);
-  expect(await laterSession.get(tenancyPath)).toMatchObject({ rentPence: 140_000, lastRentIncreaseDate: effectiveDate });
+  expect(await laterSession.get(tenancyPath)).toMatchObject({
+    rentPence: 140_000,
+    lastRentIncreaseDate: effectiveDate,
+  });
   await openApp(page, laterSession, tenancyPath);
   await expect(page.getByText('£1,400.00').first()).toBeVisible();
   await expect(page.getByText('Up £100.00 (7.7%) · Form 4A')).toBeVisible();

@@ -76,7 +76,10 @@ test('rent notices: tenant', async ({ page }) => {
 
 test('rent notices: local rules', async ({ page }) => {
   const landlord = await registerLandlord();
-  const { tenancy } = await createActiveTenancy(landlord, await createProperty(landlord, { nation: 'wales' }));
+  const { tenancy } = await createActiveTenancy(
+    landlord,
+    await createProperty(landlord, { nation: 'wales' }),
+  );
   const path = `/tenancies/${tenancy.id}`;
   await landlord.post(`${path}/change-rent`, { rentPence: 135_000, startDate: '2025-03-01' });
   await openApp(page, landlord, path);

@@ -6,7 +6,10 @@ import { STROKES } from './signatures';
 export async function createLet(terms) {
   const landlord = await registerLandlord();
   const property = await createProperty(landlord);
-  const { tenancy, tenant } = await createActiveTenancy(landlord, property, { allowsEmailService: true, ...terms });
+  const { tenancy, tenant } = await createActiveTenancy(landlord, property, {
+    allowsEmailService: true,
+    ...terms,
+  });
   return { landlord, tenancy, tenant };
 }
 

@@ -28,6 +28,7 @@ export const fetchRentNoticeDefaults = (tenancyId) => api.get(`/tenancies/${tena
 export const fetchRentHistory = (tenancyId) => api.get(`/tenancies/${tenancyId}/rent-history`);
 
 /** @param {Schemas['RentChangeCreate']} change */
-export const recordRentChange = (tenancyId, change) => api.post(`/tenancies/${tenancyId}/change-rent`, change);
+export const recordRentChange = (tenancyId, change) =>
+  api.post(`/tenancies/${tenancyId}/change-rent`, change);
 
 export const cancelRentChange = (tenancyId) => api.post(`/tenancies/${tenancyId}/cancel-rent-change`);

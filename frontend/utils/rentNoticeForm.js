@@ -27,7 +27,9 @@ const increaseHistorySchema = z.intersection(
     firstRentIncreaseDate: createChoiceSchema('Choose the date of the first increase.'),
     lastRentIncreaseDate: createChoiceSchema('Choose the date of the latest increase.'),
   }),
-  z.object({ isHistoryConfirmed: z.literal(true, 'Confirm this, because a wrong date makes the notice void.') }),
+  z.object({
+    isHistoryConfirmed: z.literal(true, 'Confirm this, because a wrong date makes the notice void.'),
+  }),
 );
 
 /** Each step validates only its own fields. */
@@ -59,7 +61,8 @@ export function getInitialValues(tenancy, defaults) {
   const { firstRentIncreaseDate, lastRentIncreaseDate } = tenancy;
   return {
     proposedRent: '',
-    hasPastIncrease: defaults.isIncreaseHistoryEditable && Boolean(firstRentIncreaseDate ?? lastRentIncreaseDate),
+    hasPastIncrease:
+      defaults.isIncreaseHistoryEditable && Boolean(firstRentIncreaseDate ?? lastRentIncreaseDate),
     firstRentIncreaseDate,
     lastRentIncreaseDate,
     isHistoryConfirmed: !defaults.isIncreaseHistoryEditable,

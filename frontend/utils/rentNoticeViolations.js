@@ -79,5 +79,7 @@ export function explainViolations(assessment, tenancy, serviceMethod) {
   for (const [code, message] of Object.entries(SERVICE_VIOLATION_MESSAGES)) {
     explanations[code] = { title: 'This notice can’t go by email', message, fix: paperFix };
   }
-  return assessment.violations.filter((code) => code in explanations).map((code) => ({ code, ...explanations[code] }));
+  return assessment.violations
+    .filter((code) => code in explanations)
+    .map((code) => ({ code, ...explanations[code] }));
 }

@@ -10,10 +10,12 @@ import { Callout, Heading, OfflineNotice } from '../ui';
 import NewRentField from './NewRentField';
 
 const REASONS = {
-  england: 'This rent is above £100,000 a year, so it is not an assured tenancy. Follow the agreement’s terms.',
+  england:
+    'This rent is above £100,000 a year, so it is not an assured tenancy. Follow the agreement’s terms.',
   wales: 'It is only for England. In Wales, serve form RHW12.',
   scotland: 'It is only for England. In Scotland, serve a rent-increase notice under Scottish rules.',
-  northernIreland: 'It is only for England. In Northern Ireland, give written notice under the Private Tenancies Act.',
+  northernIreland:
+    'It is only for England. In Northern Ireland, give written notice under the Private Tenancies Act.',
 };
 
 const changeSchema = z.object({

@@ -18,8 +18,16 @@ export default function ManageNoticeSection({ notice }) {
     confirmLabel: 'Record challenge',
   };
 
-  const withdrawNotice = () => runAction(withdrawMutation.mutateAsync, { confirmation: WITHDRAW_DIALOG, successMessage: 'Notice withdrawn' });
-  const recordChallenge = () => runAction(challengeMutation.mutateAsync, { confirmation: challengeDialog, successMessage: 'Challenge recorded' });
+  const withdrawNotice = () =>
+    runAction(withdrawMutation.mutateAsync, {
+      confirmation: WITHDRAW_DIALOG,
+      successMessage: 'Notice withdrawn',
+    });
+  const recordChallenge = () =>
+    runAction(challengeMutation.mutateAsync, {
+      confirmation: challengeDialog,
+      successMessage: 'Challenge recorded',
+    });
   const isAvailable = (action) => notice.actions.includes(action);
 
   return (
@@ -48,7 +56,12 @@ export default function ManageNoticeSection({ notice }) {
           />
         )}
         {isAvailable('withdraw') && (
-          <ListRow icon="close-circle-outline" title="Withdraw the notice" isDestructive onPress={withdrawNotice} />
+          <ListRow
+            icon="close-circle-outline"
+            title="Withdraw the notice"
+            isDestructive
+            onPress={withdrawNotice}
+          />
         )}
       </RowGroup>
     </Section>

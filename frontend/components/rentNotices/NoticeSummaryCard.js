@@ -25,7 +25,8 @@ export default function NoticeSummaryCard({ notice, ...cardProps }) {
           label: notice.newRentStartDate ? startLabel : 'Proposed start',
           value: formatDate(notice.newRentStartDate ?? notice.effectiveDate),
         },
-        notice.isOpen && !notice.outcome && { label: 'Last day to challenge', value: formatTribunalDeadline(notice) },
+        notice.isOpen &&
+          !notice.outcome && { label: 'Last day to challenge', value: formatTribunalDeadline(notice) },
       ]}
       {...cardProps}
     />

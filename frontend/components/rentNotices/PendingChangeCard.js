@@ -15,7 +15,11 @@ const CANCEL_DIALOG = {
 export default function PendingChangeCard({ tenancy, change, canCancel }) {
   const runAction = useRunAction();
   const cancelMutation = useCancelRentChange(tenancy.id);
-  const cancelChange = () => runAction(cancelMutation.mutateAsync, { confirmation: CANCEL_DIALOG, successMessage: 'Change cancelled' });
+  const cancelChange = () =>
+    runAction(cancelMutation.mutateAsync, {
+      confirmation: CANCEL_DIALOG,
+      successMessage: 'Change cancelled',
+    });
 
   return (
     <ListCard
@@ -23,7 +27,16 @@ export default function PendingChangeCard({ tenancy, change, canCancel }) {
       tone="warning"
       title={formatRent(change.rentPence, tenancy.rentPeriod)}
       subtitle={`Starts on ${formatDate(change.startDate)}`}
-      action={canCancel && <IconButton icon="trash-outline" variant="plain" label="Cancel this change" onPress={cancelChange} />}
+      action={
+        canCancel && (
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label="Cancel this change"
+            onPress={cancelChange}
+          />
+        )
+      }
     />
   );
 }

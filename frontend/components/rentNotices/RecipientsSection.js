@@ -25,7 +25,9 @@ export default function RecipientsSection({ notice }) {
           caption={describeService(notice, recipient)}
           badge={RESPONSE_BADGES[recipient.response] ?? NO_RESPONSE_BADGE}
         >
-          {Boolean(recipient.note) && <AppText color="textPrimary" selectable>{`“${recipient.note}”`}</AppText>}
+          {Boolean(recipient.note) && (
+            <AppText color="textPrimary" selectable>{`“${recipient.note}”`}</AppText>
+          )}
         </ListCard>
       ))}
     </Section>

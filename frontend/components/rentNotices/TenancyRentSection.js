@@ -24,7 +24,9 @@ function RentSection({ tenancy }) {
     return (
       <>
         {canChangeRent && !isPending && <ChangeRentCard tenancy={tenancy} history={history} />}
-        {pendingChange && <PendingChangeCard tenancy={tenancy} change={pendingChange} canCancel={canChangeRent} />}
+        {pendingChange && (
+          <PendingChangeCard tenancy={tenancy} change={pendingChange} canCancel={canChangeRent} />
+        )}
         {history.notices.map((notice) => (
           <NoticeListCard key={notice.id} notice={notice} />
         ))}

@@ -17,7 +17,10 @@ export default function RentIncreaseScreen({ route, navigation }) {
         <UnavailableScreen
           title="This tenancy isn’t running"
           message="The rent can only change after a tenancy has started, and before it ends."
-          action={{ title: 'Open the tenancy', onPress: () => navigation.popTo('TenancyDetail', { tenancyId }) }}
+          action={{
+            title: 'Open the tenancy',
+            onPress: () => navigation.popTo('TenancyDetail', { tenancyId }),
+          }}
         />
       );
     }

@@ -24,7 +24,12 @@ const EVENT_MARKERS = {
 };
 
 function toTimelineItem({ id, type, summary, actorName, createdAt }) {
-  return { id, title: summary, caption: joinDetails(formatDateTime(createdAt), actorName), ...EVENT_MARKERS[type] };
+  return {
+    id,
+    title: summary,
+    caption: joinDetails(formatDateTime(createdAt), actorName),
+    ...EVENT_MARKERS[type],
+  };
 }
 
 function getManagerAction(notice, navigation) {
@@ -45,7 +50,8 @@ export default function RentNoticeDetailScreen({ route, navigation }) {
 
   function renderNotice(notice) {
     const managerAction = !isTenant && getManagerAction(notice, navigation);
-    const needsPrinting = notice.isOpen && notice.serviceMethod !== 'email' && notice.servedDate >= getToday();
+    const needsPrinting =
+      notice.isOpen && notice.serviceMethod !== 'email' && notice.servedDate >= getToday();
     const openPdf = () => navigation.navigate('FileViewer', { fileId: notice.pdfFileId, title: 'Form 4A' });
 
     return (

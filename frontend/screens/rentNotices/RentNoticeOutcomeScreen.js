@@ -13,10 +13,30 @@ import { formatNewRent, formatTribunalDeadline, WITHDRAW_DIALOG } from '../../ut
 
 const TITLE = 'Record the outcome';
 const OPTIONS = [
-  { value: 'noApplication', icon: 'checkmark-circle-outline', label: 'No application was made', description: 'The notice applies from its own date.' },
-  { value: 'agreed', icon: 'create-outline', label: 'We agreed in writing', description: 'A lower rent, a later date, or both.' },
-  { value: 'tribunal', icon: 'business-outline', label: 'The tribunal decided', description: 'We work out the rent and its start.' },
-  { value: 'withdrawn', icon: 'close-circle-outline', label: 'The notice is withdrawn', description: 'The rent stays as it is.' },
+  {
+    value: 'noApplication',
+    icon: 'checkmark-circle-outline',
+    label: 'No application was made',
+    description: 'The notice applies from its own date.',
+  },
+  {
+    value: 'agreed',
+    icon: 'create-outline',
+    label: 'We agreed in writing',
+    description: 'A lower rent, a later date, or both.',
+  },
+  {
+    value: 'tribunal',
+    icon: 'business-outline',
+    label: 'The tribunal decided',
+    description: 'We work out the rent and its start.',
+  },
+  {
+    value: 'withdrawn',
+    icon: 'close-circle-outline',
+    label: 'The notice is withdrawn',
+    description: 'The rent stays as it is.',
+  },
 ];
 
 const termsShape = { rentPence: moneySchema, startDate: z.string().nullable() };
@@ -55,7 +75,12 @@ function OutcomeForm({ notice }) {
   const { showToast } = useToast();
   const outcomeMutation = useRentNoticeAction(notice.id, 'record-outcome');
   const withdrawMutation = useRentNoticeAction(notice.id, 'withdraw');
-  const form = useZodForm(outcomeSchema, { outcome: null, rentPence: '', startDate: null, decisionDate: null });
+  const form = useZodForm(outcomeSchema, {
+    outcome: null,
+    rentPence: '',
+    startDate: null,
+    decisionDate: null,
+  });
   const { control } = form;
   const outcome = useWatch({ control, name: 'outcome' });
   const options = OPTIONS.filter(({ value }) => value !== 'noApplication' || notice.status === 'challenged');
@@ -90,7 +115,13 @@ function OutcomeForm({ notice }) {
       )}
       {outcome === 'agreed' && (
         <>
-          <MoneyField control={control} name="rentPence" label="Agreed rent" hint={`The notice proposed ${proposedRent}.`} isLast />
+          <MoneyField
+            control={control}
+            name="rentPence"
+            label="Agreed rent"
+            hint={`The notice proposed ${proposedRent}.`}
+            isLast
+          />
           <DateField
             control={control}
             name="startDate"

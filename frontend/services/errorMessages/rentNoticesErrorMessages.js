@@ -10,7 +10,8 @@ export const rentNoticesErrorMessages = {
   form4aRequired: 'This rent can only change through a Form 4A notice. Go back and serve one.',
   increaseHistoryFixed: 'An increase has been recorded since you opened this. Go back and start again.',
   noPendingRentChange: 'That change has already started or been cancelled.',
-  noticeInvalid: 'This notice would not be valid, so nothing was served. Fix the problem shown and try again.',
+  noticeInvalid:
+    'This notice would not be valid, so nothing was served. Fix the problem shown and try again.',
   rentChangeTooEarly: ({ previousDate }) => `Choose a date after ${formatDate(previousDate)}.`,
   rentIncreasePending: 'A change of rent is waiting to start. Withdraw or cancel it first.',
   rentUnchanged: 'That is the current rent. Enter the new one.',

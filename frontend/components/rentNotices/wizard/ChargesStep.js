@@ -20,13 +20,20 @@ export default function ChargesStep({ form: { control }, tenancy }) {
         label="The rent includes bills or charges"
         description="If not, the notice says ‘nil’ for each."
       />
-      {hasCharges && <AppText>{`Enter the amounts for each ${periodName}. A blank box means ‘nil’.`}</AppText>}
+      {hasCharges && (
+        <AppText>{`Enter the amounts for each ${periodName}. A blank box means ‘nil’.`}</AppText>
+      )}
       {hasCharges &&
         Object.entries(CHARGE_LABELS).map(([type, label]) => (
           <Card key={type} title={label}>
             <Row gap="md" align="flex-start">
               <Stack flex={1}>
-                <MoneyField control={control} name={`charges.${type}.existing`} label="Now" aria-label={`${label} now`} />
+                <MoneyField
+                  control={control}
+                  name={`charges.${type}.existing`}
+                  label="Now"
+                  aria-label={`${label} now`}
+                />
               </Stack>
               <Stack flex={1}>
                 <MoneyField

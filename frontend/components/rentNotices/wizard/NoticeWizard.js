@@ -14,7 +14,12 @@ import {
   useValidateRentNotice,
 } from '../../../hooks/useRentNotices';
 import { setServerErrors } from '../../../services/formErrors';
-import { buildDateProposal, buildProposal, getInitialValues, STEP_SCHEMAS } from '../../../utils/rentNoticeForm';
+import {
+  buildDateProposal,
+  buildProposal,
+  getInitialValues,
+  STEP_SCHEMAS,
+} from '../../../utils/rentNoticeForm';
 import { explainViolations, FIELD_VIOLATIONS } from '../../../utils/rentNoticeViolations';
 import { formatHomeName } from '../../../utils/tenancies';
 import LandlordAddressSheet from '../../accounts/LandlordAddressSheet';
@@ -72,7 +77,9 @@ export default function NoticeWizard({ tenancy, defaults }) {
 
   async function completeStep() {
     const result = await validateMutation.mutateAsync(getProposal());
-    const fieldError = result.violations.map((code) => FIELD_VIOLATIONS[code]).find((item) => item?.step === key);
+    const fieldError = result.violations
+      .map((code) => FIELD_VIOLATIONS[code])
+      .find((item) => item?.step === key);
     if (fieldError) {
       form.setError(fieldError.name, { type: 'server', message: fieldError.message });
     } else if (isAssessed && explainViolations(result, tenancy, values.serviceMethod).length > 0) {
@@ -90,7 +97,9 @@ export default function NoticeWizard({ tenancy, defaults }) {
   /** A rule can start to fail while the last step is open, for example at midnight. */
   async function sendProposal(mutation, signature) {
     try {
-      return await addressPrompt.runWithAddress(() => mutation.mutateAsync({ ...getProposal(), ...signature }));
+      return await addressPrompt.runWithAddress(() =>
+        mutation.mutateAsync({ ...getProposal(), ...signature }),
+      );
     } catch (error) {
       if (error.code === 'noticeInvalid') assessmentQuery.refetch();
       throw error;
@@ -124,7 +133,9 @@ export default function NoticeWizard({ tenancy, defaults }) {
             <OfflineNotice action="serve a notice" />
             <FormErrorBanner control={form.control} />
             <Row>
-              {stepIndex > 0 && <Button title="Previous" variant="secondary" onPress={() => showStep(stepIndex - 1)} />}
+              {stepIndex > 0 && (
+                <Button title="Previous" variant="secondary" onPress={() => showStep(stepIndex - 1)} />
+              )}
               <Button
                 title={isLastStep ? 'Serve notice' : 'Continue'}
                 isDisabled={!isOnline || explanations.length > 0}
@@ -140,7 +151,9 @@ export default function NoticeWizard({ tenancy, defaults }) {
           tenancy={tenancy}
           defaults={defaults}
           assessmentQuery={assessmentQuery}
-          problems={explanations.length > 0 && <ViolationCallouts explanations={explanations} onFix={applyFix} />}
+          problems={
+            explanations.length > 0 && <ViolationCallouts explanations={explanations} onFix={applyFix} />
+          }
           onPreview={openPreview}
         />
       </Screen>

@@ -37,7 +37,9 @@ export default function RentStep({ form: { control }, tenancy, defaults }) {
           <CheckboxField
             control={control}
             name="isHistoryConfirmed"
-            label={hasPastIncrease ? 'I’ve checked these dates' : 'I’ve checked that there has been no increase'}
+            label={
+              hasPastIncrease ? 'I’ve checked these dates' : 'I’ve checked that there has been no increase'
+            }
             description="The notice states this, and it decides when the new rent can start."
           />
         </Section>

@@ -24,8 +24,16 @@ export default function ServiceStep({ form: { control }, defaults, problems }) {
 
   return (
     <>
-      <Heading title="How will you serve it?" message="Showing a notice in the app doesn’t count as serving it." />
-      <OptionCardsField control={control} name="serviceMethod" label="Method" options={defaults.serviceOptions.map(toOption)} />
+      <Heading
+        title="How will you serve it?"
+        message="Showing a notice in the app doesn’t count as serving it."
+      />
+      <OptionCardsField
+        control={control}
+        name="serviceMethod"
+        label="Method"
+        options={defaults.serviceOptions.map(toOption)}
+      />
       {serviceMethod !== 'email' && (
         <DateField
           key={serviceMethod}

@@ -45,7 +45,8 @@ export default function SignatureStep({ form: { control }, tenancy, assessmentQu
       <TextField control={control} name="typedName" label="Your full name" kind="name" isLast />
       <SignatureField control={control} />
       <AppText variant="caption">
-        You sign as the landlord or their agent, and for any joint landlords. A served notice can be withdrawn, but not edited.
+        You sign as the landlord or their agent, and for any joint landlords. A served notice can be
+        withdrawn, but not edited.
       </AppText>
     </>
   );

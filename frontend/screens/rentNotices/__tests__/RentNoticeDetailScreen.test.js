@@ -33,7 +33,9 @@ function renderNotice(role, values) {
 test('a tenant is told that the app shows only a copy', async () => {
   await renderNotice('tenant');
 
-  expect(await screen.findByText(/formal notice is the one sent to you by post on 12 January 2027/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/formal notice is the one sent to you by post on 12 January 2027/),
+  ).toBeOnTheScreen();
 });
 
 test('a tenant is told that challenging is not a tribunal application', async () => {
