@@ -19,5 +19,6 @@ export { default as SwitchField } from './SwitchField';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TextBox } from './TextBox';
 export { default as TextField } from './TextField';
+export { default as TextListField } from './TextListField';
 export { default as useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { default as useZodForm } from './useZodForm';

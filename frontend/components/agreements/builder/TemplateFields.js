@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
-import { AddressFields, SwitchField, TextField } from '../../forms';
+import { AddressFields, SwitchField, TextField, TextListField } from '../../forms';
 import { Section } from '../../ui';
 import BillsField from './BillsField';
-import TextListField from './TextListField';
 
 const MAX_CLAUSE_COUNT = 30;
 const MAX_JOINT_LANDLORD_COUNT = 5;

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { SERVICE_METHODS } from '../../../utils/rentNotices';
 import { SERVICE_VIOLATION_MESSAGES } from '../../../utils/rentNoticeViolations';
-import TextListField from '../../agreements/builder/TextListField';
-import { DateField, OptionCardsField, SwitchField, TextField } from '../../forms';
+import { DateField, OptionCardsField, SwitchField, TextField, TextListField } from '../../forms';
 import { AppText, Heading, Section } from '../../ui';
 
 const MAX_JOINT_LANDLORD_COUNT = 5;

@@ -1,7 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 
-import { TextField } from '../../forms';
-import { AppText, Button, IconButton, Row, Section, Stack } from '../../ui';
+import { AppText, Button, IconButton, Row, Section, Stack } from '../ui';
+import TextField from './TextField';
 
 /** A section of up to `maxCount` text fields. The value is an array of `{text}`. */
 export default function TextListField({ control, name, title, description, itemName, kind, maxCount }) {
