@@ -2,6 +2,7 @@ import { accountsTaskKinds } from './accountsTaskKinds';
 import { complianceTaskKinds } from './complianceTaskKinds';
 import { maintenanceTaskKinds } from './maintenanceTaskKinds';
 import { propertiesTaskKinds } from './propertiesTaskKinds';
+import { rentNoticesTaskKinds } from './rentNoticesTaskKinds';
 import { tenanciesTaskKinds } from './tenanciesTaskKinds';
 
 /**
@@ -14,5 +15,6 @@ export const TASK_KINDS = {
   ...complianceTaskKinds,
   ...maintenanceTaskKinds,
   ...propertiesTaskKinds,
+  ...rentNoticesTaskKinds,
   ...tenanciesTaskKinds,
 };
