@@ -11,7 +11,7 @@ register_heif_opener()
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_SIDE_LENGTHS = {ImageSize.FULL: 16_384, ImageSize.PREVIEW: 1000, ImageSize.THUMBNAIL: 400}
-JPEG_QUALITIES = {ImageSize.FULL: 90, ImageSize.PREVIEW: 75, ImageSize.THUMBNAIL: 75}
+JPEG_QUALITIES = {ImageSize.FULL: 90, ImageSize.PREVIEW: 70, ImageSize.THUMBNAIL: 75}
 
 
 def open_image(content: bytes) -> Image.Image:

@@ -1,12 +1,11 @@
 """Keeps decoding off the event loop of a gevent web process."""
 
 from collections.abc import Callable
-from concurrent.futures import Executor
 from functools import cache
 from typing import TypeVar
 
 from gevent.monkey import is_module_patched
-from gevent.threadpool import ThreadPoolExecutor
+from gevent.threadpool import ThreadPool
 
 Result = TypeVar("Result")
 
@@ -15,13 +14,23 @@ MAX_THREAD_COUNT = 2
 
 
 @cache
-def get_executor() -> Executor:
-    executor: Executor = ThreadPoolExecutor(MAX_THREAD_COUNT)
-    return executor
+def get_thread_pool() -> ThreadPool:
+    return ThreadPool(MAX_THREAD_COUNT)
 
 
 def run_cpu_bound(function: Callable[[], Result]) -> Result:
     """Return `function()`, computed on a native thread if this process runs on gevent."""
-    if is_module_patched("socket"):
-        return get_executor().submit(function).result()
-    return function()
+    if not is_module_patched("socket"):
+        return function()
+
+    # gevent logs a task that raises, with its arguments, which here are a user's file.
+    def capture_outcome() -> Result | Exception:
+        try:
+            return function()
+        except Exception as error:
+            return error
+
+    outcome: Result | Exception = get_thread_pool().apply(capture_outcome)
+    if isinstance(outcome, Exception):
+        raise outcome
+    return outcome

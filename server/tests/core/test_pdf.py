@@ -122,6 +122,14 @@ def test_a_jpeg_is_embedded_without_being_encoded_again():
     assert photo in content
 
 
+def test_each_distinct_photo_is_embedded_once():
+    photos = [pdf.Photo(build_image_content((width, 30))) for width in (40, 50, 40)]
+
+    (page,) = render_pages([pdf.build_photo_grid(photos)])
+
+    assert sorted(item.image.width for item in page.images) == [40, 50]
+
+
 def test_equal_input_gives_equal_bytes():
     first, second = (
         pdf.render_pdf(title="Report", branding=NO_BRANDING, blocks=build_text_blocks("Siân"))

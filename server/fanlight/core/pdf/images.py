@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from hashlib import sha256
 from io import BytesIO
 
 from PIL import Image
@@ -22,18 +23,35 @@ class Photo:
     caption: str = ""
 
 
+class _JpegReader(ImageReader):
+    """Embeds JPEG `content` without decoding it.
+
+    ReportLab reads a JPEG's pixels only to detect duplicates, so the digest stands in for them.
+    """
+
+    def __init__(self, content: bytes) -> None:
+        digest = sha256(content).digest()
+        super().__init__(Image.frombytes("L", (len(digest), 1), digest))
+        self._content = content
+
+    def jpeg_fh(self) -> BytesIO:  # type: ignore[override]
+        return BytesIO(self._content)
+
+
 class FittedImage(Flowable):
-    """An image scaled to fit a box. It is decoded only while it is drawn, which bounds memory."""
+    """An image scaled to fit a box. A PNG is decoded only while it is drawn."""
 
     def __init__(self, content: bytes, max_width: float, max_height: float) -> None:
         super().__init__()
         with Image.open(BytesIO(content)) as image:
             scale = min(max_width / image.width, max_height / image.height)
             self.width, self.height = image.width * scale, image.height * scale
+            self._is_jpeg = image.format == "JPEG"
         self._content = content
 
     def draw(self) -> None:
-        reader = ImageReader(BytesIO(self._content))
+        content = self._content
+        reader = _JpegReader(content) if self._is_jpeg else ImageReader(BytesIO(content))
         self.canv.drawImage(reader, 0, 0, self.width, self.height, mask="auto")
 
 
