@@ -2,16 +2,33 @@ import { test as baseTest, expect } from '@playwright/test';
 
 export { expect };
 
-/** Playwright's `test`, with the export's address as `baseURL`. An uncaught error in the app fails it. */
+async function prepareContext(context, uncaughtErrors) {
+  context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+  await context.addInitScript((apiUrl) => {
+    globalThis.fanlightApiUrl = apiUrl;
+  }, process.env.E2E_API_URL);
+  return context;
+}
+
+/**
+ * Playwright's `test`, with the export's address as `baseURL`. An uncaught error in the app fails it.
+ * `openPage()` returns a page with storage of its own, for another user at the same time.
+ */
 export const test = baseTest.extend({
   baseURL: ({}, use) => use(process.env.E2E_APP_URL),
   async context({ context }, use) {
     const uncaughtErrors = [];
-    context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
-    await context.addInitScript((apiUrl) => {
-      globalThis.fanlightApiUrl = apiUrl;
-    }, process.env.E2E_API_URL);
-    await use(context);
+    await use(await prepareContext(context, uncaughtErrors));
+    expect(uncaughtErrors).toEqual([]);
+  },
+  async openPage({ browser }, use) {
+    const contexts = [];
+    const uncaughtErrors = [];
+    await use(async () => {
+      contexts.push(await prepareContext(await browser.newContext(), uncaughtErrors));
+      return contexts.at(-1).newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -11,8 +11,6 @@ import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
-const PDF_POLL_INTERVAL_MS = 750;
-
 /** @param {{tenancyId?: string, status?: string[], limit?: number}} params */
 export function useAgreements(params) {
   return usePagedQuery({ queryKey: ['agreements', 'list'], fetchPage: fetchAgreements, params });
@@ -24,13 +22,11 @@ export function useLatestAgreement(tenancyId) {
   return { ...query, agreement: query.items[0] };
 }
 
-/** Polls until the server has rendered the PDF. */
 export function useAgreement(agreementId) {
   const query = useQuery({
     queryKey: ['agreements', agreementId],
     queryFn: () => fetchAgreement(agreementId),
     enabled: Boolean(agreementId),
-    refetchInterval: ({ state }) => state.data?.pdfFileId === null && PDF_POLL_INTERVAL_MS,
   });
   useRefetchOnFocus(query);
   return query;

@@ -49,7 +49,7 @@ export function needsOwnSignature(agreement) {
 }
 
 function describeVoided({ voidReason, signers }) {
-  const decliner = signers.find((signer) => signer.declinedAt);
+  const decliner = signers.find((signer) => signer.declineReason);
   if (!decliner) return { label: 'Void', tone: 'neutral', message: VOID_MESSAGES[voidReason] };
   const name = decliner.isCurrentUser ? 'You' : decliner.name;
   return { label: 'Declined', tone: 'danger', message: `${name} declined: “${decliner.declineReason}”` };

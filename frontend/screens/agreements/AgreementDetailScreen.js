@@ -32,7 +32,7 @@ function AgreementDetail({ agreement, navigation, onRefresh }) {
   const canReplace =
     latestQuery.agreement?.id === agreement.id && agreement.voidReason !== 'tenancyCancelled';
   const nextStep = useNextStep(agreement, { canReplace });
-  const documentTitle = status === 'signed' ? 'Signed copy' : `Version ${agreement.versionNumber}`;
+  const documentTitle = status === 'signed' ? 'Signed copy' : `Agreement, version ${agreement.versionNumber}`;
 
   return (
     <Screen

@@ -52,7 +52,9 @@ function Signing({ agreement, navigation }) {
     signingSheet.open();
   }
 
-  function openDetail() {
+  // iOS cannot change screens while a sheet is presented, so this waits for `onClosed`.
+  function leaveIfAnswered() {
+    if (!signMutation.isSuccess && !declineMutation.isSuccess) return;
     allowLeaving();
     navigation.popTo('AgreementDetail', { agreementId: agreement.id });
   }
@@ -62,13 +64,11 @@ function Signing({ agreement, navigation }) {
     haptics.playLightImpact();
     showToast(status === 'signed' ? 'Everyone has now signed' : 'You’ve signed the agreement');
     signingSheet.close();
-    openDetail();
   }
 
   async function declineAgreement(reason) {
     await declineMutation.mutateAsync({ reason });
     showToast('We’ve told everyone that you declined');
-    openDetail();
   }
 
   function renderFooter() {
@@ -108,6 +108,7 @@ function Signing({ agreement, navigation }) {
         form={form}
         consentWording={agreement.consentWording}
         onSubmit={signAgreement}
+        onClosed={leaveIfAnswered}
       />
       <ReasonSheet
         {...declineSheet.sheetProps}
@@ -117,6 +118,7 @@ function Signing({ agreement, navigation }) {
         submitLabel="Decline to sign"
         isDestructive
         onSubmit={declineAgreement}
+        onClosed={leaveIfAnswered}
       />
     </>
   );

@@ -11,6 +11,7 @@ from fanlight.agreements.pdf import (
     append_signing_record,
     render_agreement_pdf,
 )
+from fanlight.agreements.services.events import emit_agreement_update, get_signer_membership_ids
 from fanlight.agreements.terms import Section
 from fanlight.core.database import db
 from fanlight.core.jobs import enqueue_job, register_job
@@ -37,6 +38,7 @@ def load_agreement_branding(agreement: Agreement) -> Branding:
 def store_agreement_pdf(agreement: Agreement, content: bytes, name: str) -> File:
     file = store_generated_file(content, name=name)
     attach_files([file.id], RecordType.AGREEMENT, agreement.id)
+    emit_agreement_update(agreement)
     return file
 
 
@@ -78,10 +80,19 @@ def render_completed_pdf(agreement_id: UUID) -> None:
         category=DocumentCategory.AGREEMENT,
         tenancy_ids=[agreement.tenancy_id],
     )
-    landlord = db.session.get_one(Contact, version.terms.landlord_id)
-    parties = [landlord, *(signer.contact for signer in version.signers)]
-    for party in {party.email: party for party in parties}.values():
+    for party in get_copy_recipients(agreement):
         enqueue_job("agreements.mail_completed_pdf", agreement.id, {"contact_id": str(party.id)})
+
+
+def get_copy_recipients(agreement: Agreement) -> list[Contact]:
+    """Return the landlord and the signers who still have access, one per email address."""
+    landlord_id = db.session.get_one(Property, agreement.property_id).landlord_id
+    parties = [db.session.get_one(Contact, landlord_id)] + [
+        signer.contact
+        for signer in agreement.current_version.signers
+        if get_signer_membership_ids(agreement, [signer])
+    ]
+    return list({party.email: party for party in parties}.values())
 
 
 def load_evidence(signer: AgreementSigner) -> SignatureEvidence:

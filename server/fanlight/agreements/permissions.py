@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, Select, and_, select
 
 from fanlight.agreements.loading import AGREEMENT_LOAD_OPTIONS, find_agreement
 from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion, SignerRole
@@ -15,22 +15,36 @@ from fanlight.properties.permissions import build_manager_filter
 from fanlight.tenancies.permissions import build_tenant_filter, get_visible_tenancy
 
 
-def build_agreement_filter(actor: Actor) -> ColumnElement[bool]:
-    if actor.is_manager:
-        return build_manager_filter(actor, Agreement.property_id)
-    received_agreement_ids = (
-        select(AgreementVersion.agreement_id)
+def select_received_version_ids(actor: Actor) -> Select[tuple[UUID]]:
+    """Select, for each agreement that was sent to the tenant `actor`, the last version sent."""
+    return (
+        select(AgreementVersion.id)
         .join(AgreementVersion.signers)
         .where(
             AgreementVersion.sent_at.is_not(None),
             AgreementSigner.role == SignerRole.TENANT,
             AgreementSigner.contact_id.in_(actor.contact_ids),
         )
+        .distinct(AgreementVersion.agreement_id)
+        .order_by(AgreementVersion.agreement_id, AgreementVersion.number.desc())
+        .correlate(None)
     )
-    return and_(
-        build_tenant_filter(actor, Agreement.tenancy_id),
-        Agreement.id.in_(received_agreement_ids.correlate(None)),
+
+
+def build_agreement_filter(actor: Actor) -> ColumnElement[bool]:
+    if actor.is_manager:
+        return build_manager_filter(actor, Agreement.property_id)
+    received_ids = select_received_version_ids(actor).with_only_columns(
+        AgreementVersion.agreement_id
     )
+    return and_(build_tenant_filter(actor, Agreement.tenancy_id), Agreement.id.in_(received_ids))
+
+
+def build_latest_version_filter(actor: Actor) -> ColumnElement[bool]:
+    """Return the condition that `AgreementVersion` is the last of `Agreement` that `actor` sees."""
+    if actor.is_manager:
+        return AgreementVersion.number == Agreement.version_number
+    return AgreementVersion.id.in_(select_received_version_ids(actor))
 
 
 def get_visible_agreement(actor: Actor, agreement_id: UUID) -> Agreement:
@@ -49,13 +63,16 @@ def lock_visible_agreement(actor: Actor, agreement_id: UUID) -> Agreement:
     return agreement
 
 
+def is_own_signer(actor: Actor, role: SignerRole, contact_id: UUID) -> bool:
+    """Return whether `actor`, in their active role, is the signer with `role` and `contact_id`."""
+    if role is SignerRole.TENANT:
+        return not actor.is_manager and contact_id in actor.contact_ids
+    return contact_id == actor.contact_id
+
+
 def find_own_signer(actor: Actor, version: AgreementVersion) -> AgreementSigner | None:
-    """Return the signer whom `actor` is in their active role."""
-    if actor.is_manager:
-        signer = version.landlord_signer
-        return signer if signer.contact_id == actor.contact_id else None
-    tenant_signers = (signer for signer in version.signers if signer.role is SignerRole.TENANT)
-    return next((item for item in tenant_signers if item.contact_id in actor.contact_ids), None)
+    signers = (item for item in version.signers if is_own_signer(actor, item.role, item.contact_id))
+    return next(signers, None)
 
 
 def get_own_signer(actor: Actor, agreement: Agreement) -> AgreementSigner:

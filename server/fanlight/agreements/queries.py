@@ -1,10 +1,5 @@
 """An agreement as one caller may see it."""
 
-from typing import Any
-
-from sqlalchemy import select
-
-from fanlight.agreements.loading import AGREEMENT_LOAD_OPTIONS
 from fanlight.agreements.models import (
     Agreement,
     AgreementSigner,
@@ -12,7 +7,6 @@ from fanlight.agreements.models import (
     AgreementVersion,
 )
 from fanlight.agreements.permissions import (
-    build_agreement_filter,
     find_own_signer,
     get_visible_versions,
 )
@@ -20,30 +14,20 @@ from fanlight.agreements.rules import build_consent_wording
 from fanlight.core.access import Actor
 from fanlight.core.audit import get_timeline
 from fanlight.core.database import JsonObject
-from fanlight.core.pagination import Page, fetch_page
 from fanlight.files.models import File
 
 
-def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
-    id_filters = {name: query[name] for name in ("property_id", "tenancy_id") if name in query}
-    statement = (
-        select(Agreement)
-        .filter_by(**id_filters)
-        .where(build_agreement_filter(actor))
-        .options(*AGREEMENT_LOAD_OPTIONS)
-    )
-    if query.get("status"):
-        statement = statement.where(Agreement.status.in_(query["status"]))
-    page = fetch_page(statement, query, [Agreement.created_at, Agreement.id])
-    return {**page, "items": [build_summary(actor, agreement) for agreement in page["items"]]}
-
-
-def build_summary(actor: Actor, agreement: Agreement) -> JsonObject:
-    version = get_visible_versions(actor, agreement)[-1]
+def build_detail(actor: Actor, agreement: Agreement) -> JsonObject:
+    versions = get_visible_versions(actor, agreement)
+    terms = versions[-1].terms
     is_signed = agreement.status is AgreementStatus.SIGNED
-    pdf_file = agreement.completed_file if is_signed else version.pdf_file
+    pdf_file = agreement.completed_file if is_signed else versions[-1].pdf_file
+    own_signer = find_own_signer(actor, versions[-1])
+    # A tenant who was added later does not see what happened before they were a signer.
+    visible_since = agreement.created_at if actor.is_manager else versions[0].sent_at
+    timeline = get_timeline(agreement.id, actor)
     return {
-        **build_version_view(actor, version, pdf_file),
+        **build_version_view(actor, versions[-1], pdf_file),
         "id": agreement.id,
         "created_at": agreement.created_at,
         "tenancy_id": agreement.tenancy_id,
@@ -51,19 +35,7 @@ def build_summary(actor: Actor, agreement: Agreement) -> JsonObject:
         "status": agreement.status,
         "void_reason": agreement.void_reason,
         "signed_at": agreement.signed_at,
-        "premises": version.terms.premises,
-    }
-
-
-def build_detail(actor: Actor, agreement: Agreement) -> JsonObject:
-    versions = get_visible_versions(actor, agreement)
-    terms = versions[-1].terms
-    own_signer = find_own_signer(actor, versions[-1])
-    # A tenant who was added later does not see what happened before they were a signer.
-    visible_since = agreement.created_at if actor.is_manager else versions[0].sent_at
-    timeline = get_timeline(agreement.id, actor)
-    return {
-        **build_summary(actor, agreement),
+        "premises": terms.premises,
         "terms": terms,
         "consent_wording": own_signer and build_consent_wording(own_signer.role, terms),
         "earlier_versions": [

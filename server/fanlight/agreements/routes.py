@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import request
 from flask_smorest import Blueprint
 
-from fanlight.agreements import queries
+from fanlight.agreements import list_queries, queries
 from fanlight.agreements.models import VoidReason
 from fanlight.agreements.permissions import (
     get_own_signer,
@@ -50,7 +50,7 @@ def authorize_uploaded_file(body: dict[str, Any]) -> None:
 @blueprint.response(200, build_page_schema(AgreementSummarySchema))
 def list_agreements(query: dict[str, Any]) -> Page:
     """List agreements, newest first. `status` may be repeated."""
-    return queries.fetch_agreement_page(get_actor(), query)
+    return list_queries.fetch_agreement_page(get_actor(), query)
 
 
 @blueprint.post("/agreements")

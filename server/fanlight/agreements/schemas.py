@@ -28,7 +28,14 @@ class AgreementQuerySchema(PageQuerySchema):
     status = fields.List(Choice(AgreementStatus))
 
 
-class AgreementSignerSchema(ApiSchema):
+class AgreementSignerSummarySchema(ApiSchema):
+    name = fields.String(required=True)
+    is_current_user = fields.Boolean(required=True)
+    signed_at = fields.DateTime(required=True, allow_none=True)
+    decline_reason = fields.String(required=True, allow_none=True)
+
+
+class AgreementSignerSchema(AgreementSignerSummarySchema):
     id = fields.UUID(required=True)
     contact_id = fields.UUID(required=True)
     user_id = fields.UUID(
@@ -36,25 +43,24 @@ class AgreementSignerSchema(ApiSchema):
         allow_none=True,
         metadata={"description": "Null until the invite is accepted"},
     )
-    name = fields.String(required=True)
     role = Choice(SignerRole, required=True)
-    is_current_user = fields.Boolean(required=True)
-    signed_at = fields.DateTime(required=True, allow_none=True)
     typed_name = fields.String(required=True, allow_none=True)
     signature_file_id = fields.UUID(required=True, allow_none=True)
     declined_at = fields.DateTime(required=True, allow_none=True)
-    decline_reason = fields.String(required=True, allow_none=True)
 
 
-class AgreementVersionSchema(ApiSchema):
-    version_number = fields.Integer(required=True)
+class VersionBaseSchema(ApiSchema):
     sent_at = fields.DateTime(required=True, allow_none=True)
     pdf_file_id = fields.UUID(required=True, allow_none=True)
     pdf_sha256 = fields.String(required=True, allow_none=True)
+
+
+class AgreementVersionSchema(VersionBaseSchema):
+    version_number = fields.Integer(required=True)
     signers = fields.Nested(AgreementSignerSchema, many=True, required=True)
 
 
-class AgreementSummarySchema(RecordSchema, AgreementVersionSchema):
+class AgreementBaseSchema(RecordSchema, VersionBaseSchema):
     """The latest version that the caller may see. Once signed, its PDF is the completed copy."""
 
     tenancy_id = fields.UUID(required=True)
@@ -65,7 +71,11 @@ class AgreementSummarySchema(RecordSchema, AgreementVersionSchema):
     premises = fields.String(required=True)
 
 
-class AgreementSchema(AgreementSummarySchema):
+class AgreementSummarySchema(AgreementBaseSchema):
+    signers = fields.Nested(AgreementSignerSummarySchema, many=True, required=True)
+
+
+class AgreementSchema(AgreementBaseSchema, AgreementVersionSchema):
     terms = fields.Nested(AgreementKeyTermsSchema, required=True)
     consent_wording = fields.String(
         required=True,

@@ -60,7 +60,8 @@ class Tenant:
 class Terms:
     """Two snapshots that compare unequal are different contracts."""
 
-    landlord_id: UUID
+    # Appointing an agency replaces the contact with a copy, which is no change of landlord.
+    landlord_id: UUID = field(compare=False)
     landlord_name: str
     tenants: list[Tenant]
     agency_name: str | None = field(compare=False)

@@ -14,7 +14,7 @@ from tests.factories.agreements import (
     sign_agreement,
 )
 from tests.factories.properties import PropertyFactory
-from tests.support.client import get_item_ids
+from tests.support.client import get_item_ids, run_jobs
 
 MAX_QUERY_COUNT = 8
 
@@ -59,6 +59,20 @@ def test_list_filters_by_any_of_several_statuses(letting):
     response = letting.landlord.get("/agreements?status=sent&status=partiallySigned")
 
     assert get_item_ids(response) == [sent["id"]]
+
+
+def test_list_row_agrees_with_the_record_for_each_party(letting):
+    agreement = create_sent_agreement(letting.landlord, letting.tenancy)
+    sign_agreement(letting.sian, agreement)
+    letting.landlord.patch(get_path(agreement), {"extraClauses": ["No candles."]})
+    run_jobs()
+
+    for client in letting.parties:
+        [row] = client.get("/agreements").json["items"]
+        record = client.get(get_path(agreement)).json
+        signer_pairs = zip(row.pop("signers"), record["signers"], strict=True)
+        assert row.items() <= record.items()
+        assert all(summary.items() <= signer.items() for summary, signer in signer_pairs)
 
 
 def test_reads_make_a_bounded_number_of_queries(letting, sql_statements):

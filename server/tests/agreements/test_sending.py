@@ -1,5 +1,6 @@
 import re
 
+from fanlight.appointments.handover import hand_over_property
 from fanlight.core.access import Role
 from tests.agreements.helpers import get_path, get_recipients, reload_agreement, sign_as_all
 from tests.factories.accounts import create_agent, create_landlord, create_tenant
@@ -98,6 +99,29 @@ def test_colleague_signs_only_after_taking_over(app):
 
     assert get_error(refusal) == (403, "notASigner")
     assert sign_agreement(colleague, agreement).json["status"] == "signed"
+
+
+def test_removed_agent_gets_no_copy_of_what_they_signed(app, clock, outbox):
+    agent, tenant = create_agent(email="agent@example.test"), create_tenant()
+    tenancy = create_draft_tenancy(create_property(agent), tenant)
+    agreement = create_sent_agreement(sign_in(agent), tenancy)
+    sign_agreement(sign_in(agent), agreement)
+    agent.removed_at = clock.get_now()
+
+    sign_as_all([sign_in(tenant)], agreement)
+
+    recipients = get_recipients(outbox, "Your signed tenancy agreement")
+    assert len(recipients) == 2
+    assert "agent@example.test" not in recipients
+
+
+def test_appointing_an_agency_keeps_the_signatures(letting):
+    agreement = create_sent_agreement(letting.landlord, letting.tenancy)
+    sign_agreement(letting.lukasz, agreement)
+
+    hand_over_property(letting.home, create_agent().agency_id)
+
+    assert sign_as_all([letting.sian, letting.landlord], agreement)["status"] == "signed"
 
 
 def test_landlord_signature_cannot_be_taken_over(letting):

@@ -7,7 +7,7 @@ import { AppText, Card, Chip, Row, Section } from '../../ui';
 const PAYMENT_OPTIONS = [
   { value: 'included', label: 'In the rent' },
   { value: 'fixed', label: 'Fixed extra' },
-  { value: 'variable', label: 'Extra, as billed' },
+  { value: 'variable', label: 'As billed' },
 ];
 
 export default function BillsField({ control, rentPeriod }) {

@@ -44,13 +44,13 @@ test('signing is disabled until the PDF has been shown', async () => {
 });
 
 test('the signature is sent with the hash of the PDF that was shown', async () => {
-  const { navigations } = await renderSigning({
+  await renderSigning({
     [SIGN_ROUTE]: createAgreement({ status: 'partiallySigned' }),
   });
 
   await drawAndSign();
 
-  await waitFor(() => expect(navigations[0]?.name).toBe('AgreementDetail'));
+  expect(await screen.findByText('You’ve signed the agreement')).toBeOnTheScreen();
   const { strokes, ...otherFields } = getRequests(SIGN_ROUTE)[0].body;
   expect(otherFields).toEqual({ typedName: 'Siân Ŵyn', pdfSha256: 'hash-1' });
   expect([strokes[0][0], strokes[0].at(-1)]).toEqual([

@@ -11,6 +11,7 @@ from fanlight.core.access import Actor, Role
 from fanlight.core.audit import record_event
 from fanlight.core.database import db
 from fanlight.core.mail import MailContent
+from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import RecordType
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import (
@@ -37,6 +38,21 @@ def record_agreement_event(
         tenancy_id=agreement.tenancy_id,
         is_internal=agreement.current_version.sent_at is None,
     )
+    emit_agreement_update(agreement)
+
+
+def emit_agreement_update(agreement: Agreement) -> None:
+    """Make the app of each manager and tenant refetch the agreement, if it is showing it."""
+    user_ids = select(Membership.user_id).where(Membership.id.in_(get_member_ids(agreement)))
+    emit_after_commit(db.session.scalars(user_ids), "record.updated", {"id": agreement.id})
+
+
+def get_member_ids(agreement: Agreement) -> set[UUID]:
+    """Return the memberships of the tenancy's tenants and of the property's managers."""
+    return {
+        *get_tenant_membership_ids(agreement.tenancy_id),
+        *get_manager_membership_ids(agreement.property_id),
+    }
 
 
 def get_signer_membership_ids(agreement: Agreement, signers: list[AgreementSigner]) -> set[UUID]:
@@ -48,10 +64,7 @@ def get_signer_membership_ids(agreement: Agreement, signers: list[AgreementSigne
             Membership.user_id.in_(tenant_user_ids) & (Membership.role == Role.TENANT),
         )
     )
-    return set(db.session.scalars(statement)) & {
-        *get_tenant_membership_ids(agreement.tenancy_id),
-        *get_manager_membership_ids(agreement.property_id),
-    }
+    return set(db.session.scalars(statement)) & get_member_ids(agreement)
 
 
 def notify_about_agreement(

@@ -1,0 +1,89 @@
+"""A page of agreements, selected as columns in two queries."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, case, func, select
+
+from fanlight.accounts.models import Contact
+from fanlight.agreements.models import (
+    Agreement,
+    AgreementSigner,
+    AgreementStatus,
+    AgreementVersion,
+)
+from fanlight.agreements.permissions import (
+    build_agreement_filter,
+    build_latest_version_filter,
+    is_own_signer,
+)
+from fanlight.core.access import Actor
+from fanlight.core.database import JsonObject, db
+from fanlight.core.pagination import Page, fetch_page
+from fanlight.files.models import File
+
+PDF_FILE_ID = case(
+    (Agreement.status == AgreementStatus.SIGNED, Agreement.completed_file_id),
+    else_=AgreementVersion.pdf_file_id,
+)
+PREMISES = func.concat_ws(
+    ", ",
+    AgreementVersion.terms_snapshot["roomName"].astext,
+    AgreementVersion.terms_snapshot["propertyAddress"].astext,
+)
+SUMMARY_SELECT: Select[Any] = (
+    select(
+        Agreement.id,
+        Agreement.created_at,
+        Agreement.tenancy_id,
+        Agreement.property_id,
+        Agreement.status,
+        Agreement.void_reason,
+        Agreement.signed_at,
+        AgreementVersion.id.label("version_id"),
+        AgreementVersion.sent_at,
+        File.id.label("pdf_file_id"),
+        File.sha256.label("pdf_sha256"),
+        PREMISES.label("premises"),
+    )
+    .join(Agreement.versions)
+    .outerjoin(File, File.id == PDF_FILE_ID)
+)
+SIGNER_SELECT: Select[Any] = (
+    select(
+        AgreementSigner.version_id,
+        AgreementSigner.contact_id,
+        AgreementSigner.role,
+        AgreementSigner.signed_at,
+        AgreementSigner.decline_reason,
+        Contact.name,
+    )
+    .join(AgreementSigner.contact)
+    .order_by(AgreementSigner.position)
+)
+
+
+def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
+    statement = SUMMARY_SELECT.where(
+        build_agreement_filter(actor), build_latest_version_filter(actor)
+    )
+    if "property_id" in query:
+        statement = statement.where(Agreement.property_id == query["property_id"])
+    if "tenancy_id" in query:
+        statement = statement.where(Agreement.tenancy_id == query["tenancy_id"])
+    if query.get("status"):
+        statement = statement.where(Agreement.status.in_(query["status"]))
+    page = fetch_page(statement, query, [Agreement.created_at, Agreement.id])
+    signers = fetch_signers(actor, [row.version_id for row in page["items"]])
+    items = [{**row._asdict(), "signers": signers[row.version_id]} for row in page["items"]]
+    return {**page, "items": items}
+
+
+def fetch_signers(actor: Actor, version_ids: Collection[UUID]) -> dict[UUID, list[JsonObject]]:
+    signers = defaultdict(list)
+    for row in db.session.execute(SIGNER_SELECT.where(AgreementSigner.version_id.in_(version_ids))):
+        is_current_user = is_own_signer(actor, row.role, row.contact_id)
+        signers[row.version_id].append({**row._asdict(), "is_current_user": is_current_user})
+    return signers
