@@ -44,7 +44,7 @@ export const sizes = { touchTarget: 44, button: 50, input: 52, tabBar: 64, tabBa
 
 export const durations = { fast: 180, normal: 240, slow: 300 };
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

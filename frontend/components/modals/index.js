@@ -1,4 +1,3 @@
 export { default as ActionSheet } from './ActionSheet';
 export { default as BottomSheet } from './BottomSheet';
-export { default as DialogProvider } from './DialogProvider';
 export { default as useDisclosure } from './useDisclosure';
