@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { useAuth } from '../../contexts/AuthContext';
 import { useReportableHomes } from '../../hooks/useMaintenance';
+import { spacing } from '../../styles/theme';
 import { isManager } from '../../utils/roles';
 import { AppText, Stack } from '../ui';
 import CallButton from './CallButton';
@@ -25,7 +28,7 @@ export default function EmergencyContacts({ propertyId, category }) {
     : `Phone ${managerName} on the number in your tenancy agreement.`;
 
   return (
-    <Stack>
+    <Stack style={styles.contacts}>
       {category === 'gas' && (
         <Contact
           label="Gas emergency line, free and open 24 hours"
@@ -41,3 +44,7 @@ export default function EmergencyContacts({ propertyId, category }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  contacts: { marginTop: spacing.sm },
+});

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { REPAIR_CATEGORIES } from '../../data/repairCategories';
 import { radius } from '../../styles/theme';
-import { formatRelativeDate, formatRelativeTime } from '../../utils/dates';
+import { formatRelativeTime, formatShortDate } from '../../utils/dates';
 import { STATUS_BADGES, URGENCIES, isOpen } from '../../utils/repairs';
 import { joinDetails } from '../../utils/text';
 import Photo from '../files/Photo';
@@ -18,7 +18,7 @@ export default function RepairCard({ repair, showsAddress, statusBadge, children
   const isPressing = isOpen(repair) && repair.urgency !== 'routine';
   const timeText =
     isOpen(repair) && repair.visitDate
-      ? `Visit: ${formatRelativeDate(repair.visitDate)}`
+      ? `Visit on ${formatShortDate(repair.visitDate)}`
       : formatRelativeTime(repair.createdAt);
 
   return (

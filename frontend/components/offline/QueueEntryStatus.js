@@ -2,6 +2,7 @@ import { useDialog } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useOfflineQueue } from '../../hooks/useOfflineQueue';
 import { getErrorMessage } from '../../services/errorMessages';
+import { hasUnusableFile } from '../../services/offlineQueue/queueErrors';
 import { AppText, Button, Row, Stack } from '../ui';
 import QueueBadge from './QueueBadge';
 
@@ -15,7 +16,7 @@ const DISCARD_DIALOG = {
 
 /** The badge of `entry` and, if it has failed, the cause with Retry and Discard. */
 export default function QueueEntryStatus({ entry, onDiscarded }) {
-  const { retryEntry, discardEntry } = useOfflineQueue();
+  const { retryEntry, skipUnusableFile, discardEntry } = useOfflineQueue();
   const { confirm } = useDialog();
   const { showToast } = useToast();
 
@@ -41,6 +42,14 @@ export default function QueueEntryStatus({ entry, onDiscarded }) {
             variant="secondary"
             isCompact
             onPress={() => retryEntry(entry.id).catch(showError)}
+          />
+        )}
+        {hasUnusableFile(entry) && (
+          <Button
+            title="Send without that file"
+            variant="secondary"
+            isCompact
+            onPress={() => skipUnusableFile(entry.id).catch(showError)}
           />
         )}
         <Button title="Discard" variant="destructiveOutline" isCompact onPress={confirmDiscard} />

@@ -1,7 +1,8 @@
 import { createEntryStore } from './entryStore';
 import { createQueuedFiles } from './queuedFiles';
+import { hasUnusableFile } from './queueErrors';
 import { createReplayer } from './replayer';
-import { listUploads } from './uploadReferences';
+import { findNextUpload, listUploads, replaceUploads } from './uploadReferences';
 
 // Keeps each write short, and a merged body far below the server's 1 MB limit.
 const MAX_MERGED_BODY_LENGTH = 100_000;
@@ -105,6 +106,17 @@ export function createOfflineQueue({
         if (entry?.status === 'failed' && !entry.isUnreadable) {
           await store.saveEntry({ ...entry, status: 'pending', error: undefined });
         }
+      }),
+
+    /** Retry `entryId` without the file that failed. Its request has never been sent, so its body may change. */
+    skipUnusableFile: (entryId) =>
+      changeEntries(async () => {
+        const entry = store.getEntry(entryId);
+        if (!entry || !hasUnusableFile(entry)) return;
+        const unusableUpload = findNextUpload(entry.body);
+        const body = replaceUploads(entry.body, (upload) => (upload === unusableUpload ? null : { upload }));
+        await store.saveEntry({ ...entry, body, status: 'pending', error: undefined });
+        await queuedFiles.releaseUploads([unusableUpload]);
       }),
 
     /** Only a failed entry can be discarded: a pending one may be in flight. */

@@ -24,3 +24,10 @@ export function isTransientError(error, failureCount) {
   const hasResponse = Boolean(error.status);
   return !hasResponse || TRANSIENT_STATUSES.has(error.status) || error.code === 'membershipChanged';
 }
+
+const REFUSED_FILE_STATUSES = new Set([413, 415]);
+
+/** Return whether `entry` failed on its next upload, which no retry can repair. */
+export function hasUnusableFile({ error, isSealed }) {
+  return !isSealed && (error?.code === 'localFileMissing' || REFUSED_FILE_STATUSES.has(error?.status));
+}

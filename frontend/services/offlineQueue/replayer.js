@@ -1,5 +1,5 @@
 import { isTransientError } from './queueErrors';
-import { listUploads, replaceUploads } from './uploadReferences';
+import { findNextUpload, listUploads, replaceUploads } from './uploadReferences';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -31,13 +31,13 @@ export function createReplayer({ store, queuedFiles, http, onConfirmed, onFailed
       return entry;
     }
     const body = queuedFiles.applyFileIds(entry.body);
-    const isSealed = listUploads(body).every(({ fileId }) => fileId);
+    const isSealed = !findNextUpload(body);
     await store.saveEntry({ ...entry, body, isSealed });
     return store.getEntry(entryId);
   }
 
   async function uploadNextFile(entry) {
-    const upload = listUploads(entry.body).find(({ fileId }) => !fileId);
+    const upload = findNextUpload(entry.body);
     await queuedFiles.requireFile(upload);
     if (isRunning) {
       const fileId = await http.uploadFile(upload.file, upload.id);

@@ -7,10 +7,16 @@ export function createUploadReference(file) {
   return { upload: { file } };
 }
 
-/** Return a deep copy of `value` with each upload reference replaced by `replace(upload)`. */
+/**
+ * Return a deep copy of `value` with each upload reference replaced by `replace(upload)`.
+ * A reference that is replaced by null is left out of an array.
+ */
 export function replaceUploads(value, replace) {
   if (Array.isArray(value)) {
-    return value.map((element) => replaceUploads(element, replace));
+    return value.flatMap((element) => {
+      const replacement = replaceUploads(element, replace);
+      return element?.upload && replacement === null ? [] : [replacement];
+    });
   }
   if (value === null || typeof value !== 'object') {
     return value;
@@ -28,4 +34,9 @@ export function listUploads(value) {
   const uploads = [];
   replaceUploads(value, (upload) => uploads.push(upload));
   return uploads;
+}
+
+/** Return the upload of `body` that is sent next, or undefined if all have been. */
+export function findNextUpload(body) {
+  return listUploads(body).find(({ fileId }) => !fileId);
 }

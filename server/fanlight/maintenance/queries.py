@@ -3,7 +3,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, case, func, null, select
+from sqlalchemy import ColumnElement, Row, Select, case, func, null, or_, select
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Agency, Contact, Membership, User
@@ -12,7 +12,7 @@ from fanlight.core.audit import get_timeline
 from fanlight.core.clock import LONDON
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
-from fanlight.core.search import build_search_filter
+from fanlight.core.search import MAX_TERM_COUNT, build_search_filter
 from fanlight.maintenance.models import (
     OPEN_STATUSES,
     MaintenanceComment,
@@ -63,6 +63,15 @@ def get_default_tenancy_ids(property_id: UUID) -> list[UUID]:
     return active_ids if len(active_ids) == 1 else []
 
 
+def build_term_filter(term: str) -> ColumnElement[bool]:
+    """Match the description or the address. The subquery runs once; a join would run per row."""
+    property_ids = select(Property.id).where(build_search_filter(Property.search_text, term))
+    return or_(
+        build_search_filter(MaintenanceRequest.search_text, term),
+        MaintenanceRequest.property_id.in_(property_ids.correlate(None)),
+    )
+
+
 def list_repairs(actor: Actor, query: Mapping[str, Any]) -> Page:
     visit_date: Any = MaintenanceRequest.visit_date
     if not actor.is_manager:
@@ -81,8 +90,9 @@ def list_repairs(actor: Actor, query: Mapping[str, Any]) -> Page:
     if query["is_assigned_to_me"]:
         statement = statement.where(MaintenanceRequest.assignee_id == actor.membership_id)
     if query.get("search"):
-        search_text = Property.search_text + " " + MaintenanceRequest.search_text
-        statement = statement.where(build_search_filter(search_text, query["search"]))
+        statement = statement.where(
+            *map(build_term_filter, query["search"].split()[:MAX_TERM_COUNT])
+        )
 
     age_key = [MaintenanceRequest.created_at, MaintenanceRequest.id]
     includes_open = any(status in OPEN_STATUSES for status in query.get("status", OPEN_STATUSES))

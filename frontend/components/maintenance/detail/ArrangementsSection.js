@@ -32,7 +32,16 @@ export default function ArrangementsSection({ repair }) {
   return (
     <Section title="Arrangements" action={isManager(user) && isOpen(repair) && editAction}>
       <RowGroup>
-        <KeyValueRow label="Visit" value={repair.visitDate ? formatDate(repair.visitDate) : 'Not booked'} />
+        <KeyValueRow
+          label="Visit"
+          value={
+            repair.visitDate
+              ? formatDate(repair.visitDate)
+              : isOpen(repair)
+                ? 'Not booked yet'
+                : 'None booked'
+          }
+        />
         {repair.contractorName && <KeyValueRow label="Contractor" value={repair.contractorName} />}
         {repair.contractorPhone && <PhoneRow label="Contractor’s phone" phone={repair.contractorPhone} />}
         {(isManager(user) || repair.assigneeName) && (

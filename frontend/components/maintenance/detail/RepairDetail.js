@@ -14,6 +14,7 @@ import RepairSummaryCard from './RepairSummaryCard';
 import useRepairActions from './useRepairActions';
 
 function TenantCallout({ repair }) {
+  const { user } = useAuth();
   if (isOpen(repair) && repair.urgency === 'emergency') {
     return (
       <Callout
@@ -25,7 +26,7 @@ function TenantCallout({ repair }) {
       </Callout>
     );
   }
-  if (repair.status === 'reported') {
+  if (repair.status === 'reported' && repair.reportedBy === user.id) {
     return (
       <Callout tone="success" title="Report sent" message="We’ll let you know each time there’s an update." />
     );

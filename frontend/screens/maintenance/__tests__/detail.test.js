@@ -2,11 +2,19 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
+import { chooseSheetAction } from '../../../../tests/support/sheets';
 import MaintenanceDetailScreen from '../MaintenanceDetailScreen';
 import MaintenanceEditScreen from '../MaintenanceEditScreen';
 import { REPAIR, pressButton } from './repairFixtures';
 
 const PATH = '/maintenance-requests/repair-1';
+const TENANCY = {
+  id: 'tenancy-1',
+  propertyId: REPAIR.propertyId,
+  status: 'active',
+  startDate: '2026-03-01',
+  tenantNames: ['Siân Evans'],
+};
 
 function renderRepair(Component, role, changes = {}) {
   return renderScreen(Component, {
@@ -15,6 +23,8 @@ function renderRepair(Component, role, changes = {}) {
     api: {
       [`GET ${PATH}`]: { ...REPAIR, ...changes },
       [`GET ${PATH}/assignees`]: createPage([]),
+      'GET /tenancies': createPage([TENANCY]),
+      [`POST ${PATH}/share`]: REPAIR,
       [`PATCH ${PATH}`]: REPAIR,
       [`POST ${PATH}/comments`]: {},
       [`POST ${PATH}/reopen`]: REPAIR,
@@ -53,6 +63,16 @@ test('a note on an unshared repair is internal by default', async () => {
   await pressButton('Save note');
 
   await expectBody(`POST ${PATH}/comments`, { id: expect.any(String), body: 'Quoted £95', isInternal: true });
+});
+
+test('a manager shares an unshared repair with a tenancy', async () => {
+  await renderRepair(MaintenanceDetailScreen, 'landlord', { tenancies: [] });
+  await pressButton('Repair options');
+  await chooseSheetAction('Share with tenants');
+  fireEvent.press(await screen.findByRole('radio', { name: /Siân Evans/ }));
+  await pressButton('Share');
+
+  await expectBody(`POST ${PATH}/share`, { tenancyId: TENANCY.id });
 });
 
 test('editing arrangements sends only the changed field', async () => {

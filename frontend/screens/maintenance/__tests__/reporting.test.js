@@ -51,6 +51,29 @@ test('a report is sent for the tenant’s own tenancy', async () => {
   });
 });
 
+test('a tenant with two homes reports for the chosen one', async () => {
+  const otherHome = {
+    ...HOME,
+    propertyId: 'property-2',
+    tenancyId: 'tenancy-2',
+    address1: '3 Orchard Close',
+  };
+  const api = { ...ONLINE.api, 'GET /maintenance-homes': createPage([HOME, otherHome]) };
+  await renderScreen(TenantRepairFormScreen, { ...ONLINE, api });
+  await pressButton(/Which home/);
+  fireEvent.press(await screen.findByRole('radio', { name: otherHome.address1 }));
+  await chooseOption('Plumbing');
+  await chooseOption(/Routine/);
+  await describeProblem();
+  await pressButton('Send report');
+
+  await waitFor(() =>
+    expect(getRequests('POST /maintenance-requests')).toMatchObject([
+      { body: { propertyId: 'property-2', tenancyId: 'tenancy-2' } },
+    ]),
+  );
+});
+
 test('a missing category is an error until one is chosen', async () => {
   await renderScreen(TenantRepairFormScreen, ONLINE);
   await pressButton('Continue');

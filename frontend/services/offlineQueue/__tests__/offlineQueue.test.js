@@ -182,6 +182,15 @@ describe('failed entries', () => {
     expectOneCompleteReport();
   });
 
+  test('skipUnusableFile sends the entry without the refused photo', async () => {
+    const entry = await queue.enqueue(buildReport('Leak', ['a.jpg', 'damaged.jpg', 'b.jpg']));
+    await connect([FAULTS.none, () => Promise.reject(createHttpError(415, 'fileCorrupt'))]);
+    await queue.skipUnusableFile(entry.id);
+    await flushPromises();
+
+    expectOneCompleteReport();
+  });
+
   test('discardEntry unblocks the record', async () => {
     const entry = await queue.enqueue(buildEdit({ rating: 1 }));
     await queue.enqueue(buildEdit({ rating: 2 }));
