@@ -32,7 +32,7 @@ test('properties: detail', async ({ page }) => {
   await capture(page, 'property-edit-owner', 'David Pryce');
   const [coveredProperty] = (await agent.get('/properties?search=albion')).items;
   await openApp(page, agent, `/properties/${coveredProperty.id}`);
-  await capture(page, 'property-cover', 'Monthly rent');
+  await capture(page, 'property-cover', page.locator('img'));
 });
 
 test('properties: vacant and archived on a small phone', async ({ page }) => {
@@ -64,7 +64,7 @@ test('properties: wizard', async ({ page }) => {
   await pressButton(page, 'Continue');
   await capture(page, 'property-wizard-certificates', 'Gas supply');
   await pressButton(page, 'Continue');
-  await expect(page.getByText('Who owns it?')).toBeVisible();
+  await expect(page.getByText('No owners yet')).toBeVisible();
   await captureOffline(page, 'property-wizard-owner-offline');
   await pressButton(page, 'Add a new owner');
   await capture(page, 'property-wizard-new-owner', 'Name or company');

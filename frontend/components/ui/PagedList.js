@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
 import Callout from './Callout';
 import EmptyState from './EmptyState';
+import PagedListCell from './PagedListCell';
 import QueryState, { hasVisibleData } from './QueryState';
 import ScrollContent from './ScrollContent';
 import { useBottomInset } from './useBottomInset';
@@ -43,6 +44,7 @@ export default function PagedList({ query, items, emptyState, header, ...listPro
     <FlashList
       data={visibleItems}
       keyExtractor={getItemId}
+      CellRendererComponent={PagedListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<ListFooter query={query} />}

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../../tests/support/render';
 import { AppText, Button, PagedList, QueryState } from '..';
+import PagedListCell from '../PagedListCell';
 
 const renderQueryState = (query) =>
   renderWithProviders(<QueryState query={query}>{(text) => <AppText>{text}</AppText>}</QueryState>);
@@ -70,4 +71,16 @@ describe('PagedList', () => {
     expect(screen.getByText('First row')).toBeOnTheScreen();
     expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a list cell drops a layout event that arrives after its row was removed', () => {
+  const onLayout = jest.fn();
+  render(<PagedListCell testID="cell" index={3} onLayout={onLayout} />);
+  const sendLayoutEvent = screen.getByTestId('cell').props.onLayout;
+  sendLayoutEvent('while mounted');
+
+  screen.unmount();
+  sendLayoutEvent('after removal');
+
+  expect(onLayout.mock.calls).toEqual([['while mounted']]);
 });
