@@ -53,6 +53,8 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     for module in feature_modules:
         if module.__name__.endswith("routes"):
             api.register_blueprint(module.blueprint)
+        elif module.__name__.endswith("commands"):
+            app.cli.add_command(module.command_group)
 
     register_error_handlers(app)
     register_request_logging(app)

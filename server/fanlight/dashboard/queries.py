@@ -11,6 +11,7 @@ from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.dashboard.task_queries import fetch_task_page
 from fanlight.maintenance.queries import select_open_repairs
+from fanlight.marketplace.order_queries import select_orders_awaiting_reply
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.permissions import build_property_filter
 from fanlight.tenancies.models import RentPeriod, Tenancy, TenancyStatus
@@ -26,6 +27,7 @@ def get_dashboard(actor: Actor) -> dict[str, Any]:
         properties,
         tenancies,
         count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
+        count_rows(select_orders_awaiting_reply(actor)).label("orders_awaiting_reply_count"),
         count_rows(select_agreements_awaiting_signature(actor)).label(
             "agreements_awaiting_signature_count"
         ),

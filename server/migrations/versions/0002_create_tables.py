@@ -203,6 +203,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
     )
     op.create_table(
+        "service_offerings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "service_type",
+            sa.Enum(
+                "inventory",
+                "checkIn",
+                "checkOut",
+                "epc",
+                "gasSafety",
+                "eicr",
+                "cleaning",
+                name="servicetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_pence > 0", name=op.f("ck_service_offerings_price")),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_service_offerings_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_offerings")),
+    )
+    op.create_index(
+        op.f("ix_service_offerings_supplier_id"), "service_offerings", ["supplier_id"], unique=False
+    )
+    op.create_table(
         "agencies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -834,6 +867,119 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "service_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("ordered_by", sa.Uuid(), nullable=False),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "service_type",
+            sa.Enum(
+                "inventory",
+                "checkIn",
+                "checkOut",
+                "epc",
+                "gasSafety",
+                "eicr",
+                "cleaning",
+                name="servicetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "dateProposed",
+                "accepted",
+                "declined",
+                "completed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_note", sa.Text(), nullable=True),
+        sa.Column("requested_date", sa.Date(), nullable=False),
+        sa.Column("proposed_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("access_contact_name", sa.Text(), nullable=True),
+        sa.Column("access_contact_phone", sa.Text(), nullable=True),
+        sa.Column("no_access_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("is_visit_missed", sa.Boolean(), nullable=False),
+        sa.Column("deliverable_file_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column("has_failed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'completed') = (cardinality(deliverable_file_ids) > 0)",
+            name=op.f("ck_service_orders_deliverable"),
+        ),
+        sa.CheckConstraint(
+            "status <> 'dateProposed' OR proposed_date IS NOT NULL",
+            name=op.f("ck_service_orders_proposal"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_service_orders_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["offering_id"], ["service_offerings.id"], name=op.f("fk_service_orders_offering_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ordered_by"], ["users.id"], name=op.f("fk_service_orders_ordered_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_service_orders_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_service_orders_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_orders")),
+    )
+    op.create_index(
+        op.f("ix_service_orders_completed_at"),
+        "service_orders",
+        ["completed_at"],
+        unique=False,
+        postgresql_where="has_failed",
+    )
+    op.create_index(
+        op.f("ix_service_orders_created_at_id"),
+        "service_orders",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_orders_ordered_by"), "service_orders", ["ordered_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_service_orders_property_id_created_at"),
+        "service_orders",
+        ["property_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_orders_status_requested_date_id"),
+        "service_orders",
+        ["status", "requested_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_orders_supplier_id_created_at_id"),
+        "service_orders",
+        ["supplier_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1622,6 +1768,7 @@ def downgrade() -> None:
     op.drop_table("document_openings")
     op.drop_table("agreements")
     op.drop_table("tenancies")
+    op.drop_table("service_orders")
     op.drop_table("notifications")
     op.drop_table("maintenance_requests")
     op.drop_table("documents")
@@ -1634,6 +1781,7 @@ def downgrade() -> None:
     op.drop_table("contacts")
     op.drop_table("file_attachments")
     op.drop_table("agencies")
+    op.drop_table("service_offerings")
     op.drop_table("notification_preferences")
     op.drop_table("idempotent_replies")
     op.drop_table("files")
