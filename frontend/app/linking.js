@@ -11,7 +11,7 @@ export function getRoutesForRole(role) {
 }
 
 /** Return the bottom route of the stack: the tabs, or the first route of a role that has none. */
-export function getRootRouteName(role) {
+function getRootRouteName(role) {
   return TABS_BY_ROLE[role] ? TABS_ROUTE_NAME : getRoutesForRole(role)[0].name;
 }
 

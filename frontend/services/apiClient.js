@@ -1,11 +1,11 @@
-import axios from 'axios';
+import axios, { create, isAxiosError, isCancel } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-const httpClient = axios.create({
+const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,
   paramsSerializer: { indexes: null },
   transitional: { clarifyTimeoutError: true },
@@ -36,7 +36,7 @@ export function getApiUrl(path = '') {
   return httpClient.getUri({ url: path });
 }
 
-export function getAuthorizationHeaders() {
+function getAuthorizationHeaders() {
   return activeSession ? { Authorization: `Bearer ${activeSession.token}` } : {};
 }
 
@@ -59,7 +59,7 @@ async function sendRequest(config) {
     const response = await httpClient.request({ ...config, headers });
     return response.data;
   } catch (error) {
-    if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+    if (!isAxiosError(error) || isCancel(error)) throw error;
     // A late 401 for an earlier session must not end the current one.
     if (error.response?.status === 401 && requestSession === activeSession) activeSession?.onUnauthorized();
     throw createApiError(error);
