@@ -1,3 +1,8 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+
 /** Return a one-page PDF that prints the ASCII `text`, in the form that Playwright's `setFiles` takes. */
 export function createPdfFile(name, text = name) {
   const stream = `BT /F1 24 Tf 72 760 Td (${text}) Tj ET`;
@@ -35,4 +40,24 @@ export async function chooseFiles(page, files, buttonName = 'Choose a file') {
 /** Return the locator of `text` on a page that the PDF viewer has drawn. */
 export function getPdfText(page, text) {
   return page.getByTitle('PDF document').filter({ visible: true }).contentFrame().getByText(text);
+}
+
+/** Return the app's icon as a PNG photo called `name`. */
+export function createImageFile(name) {
+  const buffer = fs.readFileSync(path.join(ROOT_DIRECTORY, 'frontend/assets/images/icon.png'));
+  return { name, mimeType: 'image/png', buffer };
+}
+
+/** Return the path of a new repair with two photos. */
+export async function createPhotoGalleryPath(manager, property) {
+  const photoFileIds = await Promise.all(
+    ['1.png', '2.png'].map((name) => uploadFile(manager, createImageFile(name))),
+  );
+  const details = { category: 'plumbing', urgency: 'routine', description: 'The tap drips.' };
+  const request = await manager.post('/maintenance-requests', {
+    propertyId: property.id,
+    photoFileIds,
+    ...details,
+  });
+  return `/maintenance-requests/${request.id}`;
 }

@@ -54,7 +54,7 @@ export default function ZoomableView({ onSwipe, children }) {
         onLayout={({ nativeEvent }) => layout.set(nativeEvent.layout)}
         style={styles.viewport}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, transformStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -62,4 +62,5 @@ export default function ZoomableView({ onSwipe, children }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
