@@ -5,7 +5,7 @@ import { useNetwork } from '../../contexts/NetworkContext';
 import { useAgreement } from '../../hooks/useAgreements';
 import { formatList } from '../../utils/text';
 
-const TITLE = 'Review agreement';
+const TITLE = 'Review';
 
 export default function AgreementReviewScreen({ route, navigation }) {
   const { agreementId } = route.params;

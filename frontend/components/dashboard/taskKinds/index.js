@@ -1,4 +1,5 @@
 import { accountsTaskKinds } from './accountsTaskKinds';
+import { agreementsTaskKinds } from './agreementsTaskKinds';
 import { complianceTaskKinds } from './complianceTaskKinds';
 import { maintenanceTaskKinds } from './maintenanceTaskKinds';
 import { propertiesTaskKinds } from './propertiesTaskKinds';
@@ -12,6 +13,7 @@ import { tenanciesTaskKinds } from './tenanciesTaskKinds';
  */
 export const TASK_KINDS = {
   ...accountsTaskKinds,
+  ...agreementsTaskKinds,
   ...complianceTaskKinds,
   ...maintenanceTaskKinds,
   ...propertiesTaskKinds,

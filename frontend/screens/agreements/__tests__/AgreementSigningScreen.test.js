@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
@@ -89,7 +89,7 @@ test('a new version must be shown before it can be signed, and the input is kept
 
   await drawAndSign();
 
-  await waitFor(() => expect(screen.queryByLabelText('Your full name')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Your full name'));
   expect(screen.getByText(/changed while you were reading/)).toBeOnTheScreen();
   expect(getButton('Continue to sign')).toBeDisabled();
 
