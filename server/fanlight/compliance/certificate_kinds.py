@@ -6,7 +6,7 @@ from datetime import date
 from sqlalchemy import ColumnElement, true
 from sqlalchemy.orm import QueryableAttribute
 
-from fanlight.compliance.models import CertificateKind, MoveInRecord
+from fanlight.compliance.models import CertificateKind
 from fanlight.compliance.rules import LICENSABLE_BEDROOM_COUNT
 from fanlight.documents.models import DocumentCategory
 from fanlight.properties.models import Property
@@ -18,8 +18,8 @@ class CertificateDefinition:
     category: DocumentCategory
     expiry_column: QueryableAttribute[date | None]
     is_required: ColumnElement[bool]
-    # None for a certificate of which tenants need no copy.
-    given_column: QueryableAttribute[date | None] | None = None
+    # The field of `MoveInRecord`, or None for a certificate of which tenants need no copy.
+    given_field_name: str | None = None
 
 
 NEEDS_LICENCE = Property.is_hmo & (
@@ -33,21 +33,21 @@ CERTIFICATES = {
         DocumentCategory.GAS_SAFETY,
         Property.gas_safety_expiry,
         Property.has_gas.is_(True),
-        MoveInRecord.gas_safety_given_date,
+        "gas_safety_given_date",
     ),
     CertificateKind.EPC: CertificateDefinition(
         "Energy performance certificate",
         DocumentCategory.EPC,
         Property.epc_expiry,
         true(),
-        MoveInRecord.epc_given_date,
+        "epc_given_date",
     ),
     CertificateKind.EICR: CertificateDefinition(
         "Electrical safety report",
         DocumentCategory.EICR,
         Property.eicr_expiry,
         true(),
-        MoveInRecord.eicr_given_date,
+        "eicr_given_date",
     ),
     CertificateKind.HMO_LICENCE: CertificateDefinition(
         "HMO licence", DocumentCategory.LICENCE, Property.hmo_licence_expiry, NEEDS_LICENCE

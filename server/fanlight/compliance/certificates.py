@@ -75,7 +75,7 @@ def record_certificate(
     record_event(
         actor, RecordType.PROPERTY, home.id, "certificate.recorded", title, property_id=home.id
     )
-    if definition.given_column is not None:
+    if definition.given_field_name is not None:
         current_tenancies = select(Tenancy.id).where(
             Tenancy.property_id == home.id, Tenancy.status.in_(CURRENT_STATUSES)
         )

@@ -50,8 +50,8 @@ def email_certificate(tenancy_id: UUID, kind: CertificateKind, document_id: str)
     for recipient in recipients:
         send_mail(recipient, content, [attachment])
 
-    if len(recipients) == len(tenancy.tenants) and definition.given_column is not None:
-        record, name = lock_move_in_record(tenancy), definition.given_column.key
+    if len(recipients) == len(tenancy.tenants) and definition.given_field_name is not None:
+        record, name = lock_move_in_record(tenancy), definition.given_field_name
         setattr(record, name, getattr(record, name) or get_today())
         record_event(
             None,

@@ -73,7 +73,8 @@ def build_given_date(definition: CertificateDefinition) -> ColumnElement[Any]:
             ~tenant_without_account.exists(),
         )
     )
-    return func.coalesce(definition.given_column, shared_date.scalar_subquery())
+    recorded_date = MoveInRecord.__table__.c[str(definition.given_field_name)]
+    return func.coalesce(recorded_date, shared_date.scalar_subquery())
 
 
 SIGNED_DATE = case(
@@ -88,7 +89,7 @@ SAFETY_DUTIES = {
             f"{item.label} given", item.is_required, build_given_date(item), Tenancy.start_date
         )
         for kind, item in CERTIFICATES.items()
-        if item.given_column is not None
+        if item.given_field_name is not None
     },
     "alarmsTested": Duty(
         "Smoke and carbon monoxide alarms tested",
