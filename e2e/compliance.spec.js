@@ -12,6 +12,7 @@ test('uploading a certificate from its task clears the task', async ({ page }) =
 
   await task.click();
   await page.getByRole('button', { name: 'Upload certificate' }).click();
+  await page.getByRole('button', { name: /Add a file/ }).click();
   await chooseFiles(page, createPdfFile('gas.pdf'));
   await chooseDate(page, 'Date of the check', getToday());
   await page.getByRole('button', { name: 'Save certificate' }).click();
