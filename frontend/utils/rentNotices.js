@@ -17,7 +17,7 @@ export const WITHDRAW_DIALOG = {
 
 const PHASE_BADGES = {
   sending: { label: 'Sending', tone: 'warning' },
-  toDeliver: { label: 'To be delivered', tone: 'warning' },
+  toDeliver: { label: 'Being delivered', tone: 'warning' },
   served: { label: 'Served', tone: 'info' },
   accepted: { label: 'Accepted', tone: 'success' },
   challenged: { label: 'Challenged', tone: 'warning' },
@@ -28,14 +28,18 @@ const PHASE_BADGES = {
   lapsed: { label: 'Lapsed', tone: 'neutral' },
 };
 
+/** Returns whether the day on which the tenants must receive an open paper notice is not yet over. */
+export function isPaperDue({ isOpen, serviceMethod, servedDate }) {
+  return isOpen && serviceMethod !== 'email' && servedDate >= getToday();
+}
+
 /** Returns the status, refined by whether the notice has been delivered, settled or applied. */
 export function getNoticePhase(notice) {
   if (notice.appliedAt) return 'applied';
   if (!notice.isOpen) return ['withdrawn', 'notServed'].includes(notice.status) ? notice.status : 'lapsed';
   if (notice.isAwaitingEmail) return 'sending';
   if (notice.outcome) return 'settled';
-  const isUndelivered = notice.serviceMethod !== 'email' && notice.servedDate > getToday();
-  return isUndelivered && notice.status === 'served' ? 'toDeliver' : notice.status;
+  return isPaperDue(notice) && notice.status === 'served' ? 'toDeliver' : notice.status;
 }
 
 export function getNoticeBadge(notice) {

@@ -11,7 +11,8 @@ const NO_RESPONSE_BADGE = { label: 'No reply', tone: 'neutral' };
 function describeService(notice, { email, emailedAt }) {
   if (notice.serviceMethod !== 'email') return `Service ${formatService(notice)}`;
   const address = email ? ` to ${email}` : '';
-  return emailedAt ? `Emailed${address} on ${formatDateTime(emailedAt)}` : `Not emailed${address}`;
+  if (emailedAt) return `Emailed${address} on ${formatDateTime(emailedAt)}`;
+  return `${notice.isAwaitingEmail ? 'Sending' : 'Not emailed'}${address}`;
 }
 
 export default function RecipientsSection({ notice }) {

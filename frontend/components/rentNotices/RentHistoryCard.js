@@ -2,7 +2,7 @@ import { formatDate, getLondonDate } from '../../utils/dates';
 import { formatRent } from '../../utils/money';
 import { formatRentDifference } from '../../utils/rentNotices';
 import { joinDetails } from '../../utils/text';
-import { Card, Timeline } from '../ui';
+import { AppText, Card, Timeline } from '../ui';
 
 function describeChange({ id, noticeId, previousRentPence, rentPence, startDate, appliedAt }, rentPeriod) {
   return {
@@ -20,14 +20,14 @@ function describeCorrection({ id, summary, createdAt }) {
   return { id, recordedAt: createdAt, icon: 'pencil', tone: 'neutral', title: summary, caption };
 }
 
-/** The rents that have applied, newest first. It renders nothing until the rent has changed. */
+/** The rents that have applied, newest first. */
 export default function RentHistoryCard({ tenancy, history }) {
   const changes = history.changes.filter(({ appliedAt }) => appliedAt);
   const items = [
     ...changes.map((change) => describeChange(change, tenancy.rentPeriod)),
     ...history.corrections.map(describeCorrection),
   ].sort((first, second) => new Date(second.recordedAt) - new Date(first.recordedAt));
-  if (items.length === 0) return null;
+  if (items.length === 0) return <AppText>No change of rent has been recorded.</AppText>;
 
   const firstChange = changes.at(-1);
   const previousRent = firstChange && {

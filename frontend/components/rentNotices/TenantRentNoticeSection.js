@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useOpenRentNotices, useRentNotice } from '../../hooks/useRentNotices';
-import { Button, ErrorState, QueryState, Section } from '../ui';
+import { AppText, Button, ErrorState, QueryState, Section } from '../ui';
 import CopyDisclaimer from './CopyDisclaimer';
 import NoticeListCard from './NoticeListCard';
 import NoticeSummaryCard from './NoticeSummaryCard';
@@ -33,6 +33,7 @@ function TenantNoticeCard({ noticeId }) {
       <>
         {notice.actions.includes('respond') ? (
           <NoticeSummaryCard notice={notice} tone="warning">
+            <AppText color="textPrimary">If you do nothing, the new rent starts on its date.</AppText>
             <CopyDisclaimer notice={notice} />
             <Button title="Read the notice" icon="document-text-outline" variant="tinted" onPress={openPdf} />
           </NoticeSummaryCard>

@@ -9,8 +9,8 @@ import ResponseButtons from '../../components/rentNotices/ResponseButtons';
 import { Button, Callout, Card, ListCard, QueryScreen, Screen, Section, Timeline } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useRentNotice } from '../../hooks/useRentNotices';
-import { formatDate, formatDateTime, getToday } from '../../utils/dates';
-import { describeNotice, getNoticeBadge } from '../../utils/rentNotices';
+import { formatDate, formatDateTime } from '../../utils/dates';
+import { describeNotice, getNoticeBadge, isPaperDue } from '../../utils/rentNotices';
 import { isManager } from '../../utils/roles';
 import { joinDetails } from '../../utils/text';
 
@@ -50,8 +50,6 @@ export default function RentNoticeDetailScreen({ route, navigation }) {
 
   function renderNotice(notice) {
     const managerAction = !isTenant && getManagerAction(notice, navigation);
-    const needsPrinting =
-      notice.isOpen && notice.serviceMethod !== 'email' && notice.servedDate >= getToday();
     const openPdf = () => navigation.navigate('FileViewer', { fileId: notice.pdfFileId, title: 'Form 4A' });
 
     return (
@@ -61,7 +59,7 @@ export default function RentNoticeDetailScreen({ route, navigation }) {
         onRefresh={noticeQuery.refetch}
         footer={managerAction && <Button {...managerAction} />}
       >
-        {!isTenant && needsPrinting && (
+        {!isTenant && isPaperDue(notice) && (
           <Callout
             tone="warning"
             icon="print-outline"

@@ -158,3 +158,13 @@ def test_next_notice_starts_from_the_charges_that_took_effect(clock, landlord, t
     run_jobs_on(clock, "2027-03-10")
     defaults = sign_in(landlord).get(f"/tenancies/{tenancy.id}/rent-notice-defaults").json
     assert defaults["charges"] == [{"type": "water", "existingPence": 2550, "proposedPence": 2550}]
+
+
+@pytest.mark.parametrize("path_template", ["/rent-notices", "{notice}", "{tenancy}/rent-history"])
+def test_read_makes_few_queries(sql_statements, manager, tenancy, notice_path, path_template):
+    sql_statements.clear()
+    response = manager.get(
+        path_template.format(notice=notice_path, tenancy=f"/tenancies/{tenancy.id}")
+    )
+    assert response.status_code == 200
+    assert len(sql_statements) <= 6
