@@ -168,3 +168,21 @@ def test_server_does_not_start_with_an_unrecognised_template(tmp_path):
         check=False,
     )
     assert "ConfigError: FORM_4A_TEMPLATE_PATH" in result.stderr
+
+
+def test_concurrent_renders_finish_in_a_gevent_process():
+    script = """
+from gevent import monkey; monkey.patch_all()
+import gevent
+from fanlight.core import pdf
+from fanlight.files.thread_pool import run_cpu_bound
+
+def render_document():
+    blocks = [pdf.build_paragraph("Rent " * 400)]
+    return pdf.render_pdf(title="Notice", branding=pdf.Branding(), blocks=blocks)
+
+greenlets = [gevent.spawn(run_cpu_bound, render_document) for _ in range(12)]
+print(len(gevent.joinall(greenlets, timeout=60, raise_error=True)))
+"""
+    output = subprocess.check_output([sys.executable, "-c", script], cwd=Path(__file__).parents[2])
+    assert int(output) == 12

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
-from threading import Lock
 
+from gevent.monkey import get_original
 from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, HRFlowable, PageTemplate
@@ -27,7 +27,8 @@ _PAGE_NUMBER_WIDTH = 76
 _CONTENT_RIGHT = theme.PAGE_MARGIN + theme.CONTENT_WIDTH
 
 # Registered fonts are process-wide, and ReportLab's font subsetting is not thread-safe.
-RENDER_LOCK = Lock()
+# The lock is a native one, because gevent's replacement can lose a wake-up between native threads.
+RENDER_LOCK = get_original("threading", "Lock")()
 
 
 @dataclass(frozen=True)
