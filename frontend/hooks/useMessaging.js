@@ -69,14 +69,14 @@ export function useChatRows(threadId) {
 }
 
 /** Return `sendMessage({body, file})`, which resolves once the message is stored in the offline queue. */
-export function useSendMessage(threadId, recipientName) {
+export function useSendMessage({ id: threadId, address1 }) {
   const { enqueue } = useOfflineQueue();
 
   return ({ body, file }) =>
     enqueue({
       kind: 'message',
       recordKey: getRecordKey(threadId),
-      title: `Message: ${recipientName}`,
+      title: `Message about ${address1}`,
       method: 'POST',
       path: getMessagesPath(threadId),
       body: { body, clientId: randomUUID(), attachmentFileId: file && createUploadReference(file) },

@@ -32,7 +32,7 @@ export default function MessageAttachment({ attachment, fileId }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 210, height: 158, marginVertical: spacing.xs, borderRadius: radius.iconBox },
+  photo: { minWidth: 210, height: 180, marginVertical: spacing.xs, borderRadius: radius.iconBox },
   document: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -26,7 +26,7 @@ export default function ThreadCard({ thread }) {
   const { user } = useAuth();
   const [queuedEntry] = useQueuedMessages(thread.id);
   const { title, subtitle } = getThreadLabels(thread, user);
-  const { lastMessage, lastMessageAt, unreadCount } = thread;
+  const { lastMessage, unreadCount } = thread;
   const isUnread = unreadCount > 0;
 
   return (
@@ -37,9 +37,9 @@ export default function ThreadCard({ thread }) {
           <AppText variant="row" numberOfLines={1}>
             {title}
           </AppText>
-          {Boolean(lastMessageAt) && (
+          {lastMessage && (
             <AppText variant="caption" color={isUnread ? 'primary' : 'textMuted'} style={styles.time}>
-              {formatActivityTime(lastMessageAt)}
+              {formatActivityTime(lastMessage.sentAt)}
             </AppText>
           )}
         </Row>

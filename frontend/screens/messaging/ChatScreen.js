@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 
+import ChatHeader from '../../components/messaging/ChatHeader';
 import MessageComposer from '../../components/messaging/MessageComposer';
 import MessageList from '../../components/messaging/MessageList';
 import ThreadDetailsSheet from '../../components/messaging/ThreadDetailsSheet';
 import { useDisclosure } from '../../components/modals';
-import { Callout, IconButton, QueryScreen, Screen } from '../../components/ui';
+import { Callout, QueryScreen, Screen } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useSendMessage, useThread } from '../../hooks/useMessaging';
 import { isManager } from '../../utils/roles';
@@ -31,7 +32,7 @@ function getAudienceNotice(thread, user) {
 function Chat({ thread }) {
   const { user } = useAuth();
   const { title, subtitle } = getThreadLabels(thread, user);
-  const sendMessage = useSendMessage(thread.id, title);
+  const sendMessage = useSendMessage(thread);
   const detailsSheet = useDisclosure();
   const listRef = useRef(null);
   const notice = getAudienceNotice(thread, user);
@@ -43,10 +44,8 @@ function Chat({ thread }) {
 
   return (
     <Screen
-      title={title}
-      subtitle={subtitle}
+      header={<ChatHeader title={title} subtitle={subtitle} onOpenDetails={detailsSheet.open} />}
       isScrollable={false}
-      actions={<IconButton icon="people-outline" label="Conversation details" onPress={detailsSheet.open} />}
       footer={
         <>
           {notice && <Callout tone="info" message={notice} />}

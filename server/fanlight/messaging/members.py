@@ -1,48 +1,94 @@
-"""SQL expressions for the current members of a thread. Each correlates to `Thread`."""
+"""Derives the current members of threads."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, union
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, case, func, or_, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Contact, Membership, User
+from fanlight.accounts.sessions import IS_ENABLED
 from fanlight.core.access import Role
+from fanlight.core.database import db
 from fanlight.messaging.models import Thread
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 
-FINAL_TENANCY_STATUSES = (TenancyStatus.ENDED, TenancyStatus.CANCELLED)
+Landlord = aliased(Contact, name="landlord")
 
-SELECT_CURRENT_TENANT_CONTACT_IDS = (
-    select(TenancyTenant.contact_id)
-    .join(Tenancy)
-    .where(Tenancy.id == Thread.tenancy_id, Tenancy.status.not_in(FINAL_TENANCY_STATUSES))
+IS_CLOSED = Tenancy.status.in_([TenancyStatus.ENDED, TenancyStatus.CANCELLED]).is_(True)
+TENANTS = (
+    select(
+        func.array_agg(Contact.id).label("contact_ids"),
+        func.array_agg(Contact.user_id).label("user_ids"),
+        func.array_agg(aggregate_order_by(Contact.name, TenancyTenant.position)).label("names"),
+    )
+    .join_from(TenancyTenant, Contact)
+    .where(TenancyTenant.tenancy_id == Thread.tenancy_id)
     .correlate(Thread)
+    .lateral("tenants")
+)
+# Each thread with its parties. `find_members` takes these rows.
+SELECT_THREAD_PARTIES = (
+    select(
+        Thread.id,
+        Thread.supplier_id,
+        Property.agency_id,
+        Property.address1,
+        Landlord.user_id.label("landlord_user_id"),
+        case((~IS_CLOSED, TENANTS.c.user_ids)).label("current_tenant_user_ids"),
+    )
+    .join_from(Thread, Property)
+    .outerjoin(Landlord, Landlord.id == Property.landlord_id)
+    .outerjoin(Tenancy, Tenancy.id == Thread.tenancy_id)
+    .join(TENANTS, true())
+)
+CURRENT_TENANT_CONTACT_IDS = case((~IS_CLOSED, TENANTS.c.contact_ids))
+
+PARTY_IDS = bindparam("party_ids", type_=ARRAY(Uuid))
+SELECT_MEMBERSHIPS = (
+    select(
+        Membership.id,
+        Membership.user_id,
+        Membership.role,
+        User.name,
+        func.coalesce(Membership.agency_id, Membership.supplier_id, User.id).label("party_id"),
+    )
+    .join_from(Membership, User)
+    .where(
+        IS_ENABLED,
+        or_(
+            Membership.agency_id == any_(PARTY_IDS),
+            Membership.supplier_id == any_(PARTY_IDS),
+            Membership.user_id == any_(PARTY_IDS),
+        ),
+    )
 )
 
 
-def build_member_array(column: SQLColumnExpression[Any]) -> ColumnElement[list[UUID]]:
-    """Return the distinct values of `column`, a column of `Membership`, among the members."""
-    memberships = (
-        select(column)
-        .join_from(Membership, User)
-        .where(Membership.removed_at.is_(None), User.deletion_requested_at.is_(None))
-        .correlate(Thread)
-    )
-    linked_memberships = memberships.join(Contact, Contact.user_id == Membership.user_id)
-    staff = memberships.join(Property, Property.agency_id == Membership.agency_id).where(
-        Property.id == Thread.property_id
-    )
-    landlord = linked_memberships.join(Property, Property.landlord_id == Contact.id).where(
-        Property.id == Thread.property_id, Membership.role == Role.LANDLORD
-    )
-    tenants = linked_memberships.where(
-        Contact.id.in_(SELECT_CURRENT_TENANT_CONTACT_IDS), Membership.role == Role.TENANT
-    )
-    supplier_staff = memberships.where(Membership.supplier_id == Thread.supplier_id)
-    return func.array(union(staff, landlord, tenants, supplier_staff).scalar_subquery())
+def get_parties(thread: Row[Any]) -> list[tuple[UUID, Role]]:
+    """Return each agency, supplier or user of `thread`, with a role that makes a member."""
+    parties = [
+        (thread.agency_id, Role.AGENT_ADMIN),
+        (thread.agency_id, Role.AGENT_STAFF),
+        (thread.supplier_id, Role.SUPPLIER),
+        (thread.landlord_user_id, Role.LANDLORD),
+        *((user_id, Role.TENANT) for user_id in set(thread.current_tenant_user_ids or ())),
+    ]
+    return [(party_id, role) for party_id, role in parties if party_id is not None]
 
 
-MEMBERSHIP_IDS = build_member_array(Membership.id)
-MEMBER_USER_IDS = build_member_array(Membership.user_id)
-TENANT_CONTACT_IDS = func.array(SELECT_CURRENT_TENANT_CONTACT_IDS.scalar_subquery())
+def find_members(threads: Sequence[Row[Any]]) -> dict[UUID, list[Row[Any]]]:
+    """Return the memberships of each of `threads` by thread id, in one query."""
+    parties_by_thread = {thread.id: get_parties(thread) for thread in threads}
+    party_ids = {party_id for parties in parties_by_thread.values() for party_id, _ in parties}
+    memberships_by_party = defaultdict(list)
+    for membership in db.session.execute(SELECT_MEMBERSHIPS, {"party_ids": list(party_ids)}):
+        memberships_by_party[membership.party_id, membership.role].append(membership)
+    return {
+        thread_id: [member for party in parties for member in memberships_by_party[party]]
+        for thread_id, parties in parties_by_thread.items()
+    }

@@ -30,6 +30,7 @@ class Thread(Record):
         CheckConstraint("(context_type = 'tenancy') = (tenancy_id IS NOT NULL)", name="tenancy"),
         CheckConstraint("(context_type = 'order') = (supplier_id IS NOT NULL)", name="supplier"),
         Index(None, "last_activity_at", "id"),
+        Index(None, "context_type", "last_activity_at", "id"),
         Index(
             "ix_threads_with_messages",
             "last_activity_at",

@@ -1,5 +1,6 @@
 """A thread is visible to its property's managers, and to its own tenants or supplier."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, true
@@ -24,10 +25,16 @@ def build_thread_filter(actor: Actor) -> ColumnElement[bool]:
     return build_manager_filter(actor, Thread.property_id)
 
 
+def build_tenant_audience_filter(
+    contact_ids: list[UUID] | ColumnElement[Any],
+) -> ColumnElement[bool]:
+    return Message.tenant_contact_ids.bool_op("&&")(contact_ids)
+
+
 def build_audience_filter(actor: Actor) -> ColumnElement[bool]:
     """Return the condition that `actor` may read a `Message` of a visible thread."""
     if actor.role == Role.TENANT:
-        return Message.tenant_contact_ids.bool_op("&&")(actor.contact_ids)
+        return build_tenant_audience_filter(actor.contact_ids)
     return true()
 
 

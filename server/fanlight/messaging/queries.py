@@ -2,19 +2,37 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, func, select, true, union
-from sqlalchemy.orm import aliased
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+    true,
+)
 
-from fanlight.accounts.models import Agency, Contact, Membership, Supplier, User
-from fanlight.core.access import Actor
+from fanlight.accounts.models import Agency, Contact, Supplier, User
+from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.search import build_search_filter, fold_text
-from fanlight.messaging.members import FINAL_TENANCY_STATUSES, MEMBER_USER_IDS, MEMBERSHIP_IDS
+from fanlight.messaging.members import (
+    IS_CLOSED,
+    SELECT_THREAD_PARTIES,
+    TENANTS,
+    Landlord,
+    find_members,
+)
 from fanlight.messaging.models import Message, Thread, UnreadCounter
 from fanlight.messaging.permissions import (
     MESSAGE_LOAD_OPTIONS,
     build_audience_filter,
+    build_tenant_audience_filter,
     build_thread_filter,
     get_thread_message,
 )
@@ -24,87 +42,95 @@ from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyTenant
 
 
-def select_thread_details(actor: Actor, thread_ids: list[UUID]) -> Select[Any]:
+def select_thread_details() -> Select[Any]:
+    """Select `thread_ids` for `membership_id`. `contact_ids` is set only for a tenant."""
+    contact_ids = bindparam("contact_ids", type_=ARRAY(Uuid))
     last_message = (
         select(
-            func.jsonb_build_object(
-                *("body", func.left(Message.body, PREVIEW_LENGTH)),
-                *("sender_id", Message.sender_id),
-                *("sender_name", User.name),
-                *("has_attachment", Message.attachment_file_id.is_not(None)),
-            ).label("preview"),
-            Message.created_at,
+            func.left(Message.body, PREVIEW_LENGTH).label("body"),
+            Message.sender_id,
+            User.name.label("sender_name"),
+            Message.created_at.label("sent_at"),
         )
         .join(User)
-        .where(Message.thread_id == Thread.id, build_audience_filter(actor))
+        .where(
+            Message.thread_id == Thread.id,
+            or_(contact_ids.is_(None), build_tenant_audience_filter(contact_ids)),
+        )
         .order_by(Message.sequence_number.desc())
         .limit(1)
         .correlate(Thread)
         .lateral()
     )
-    is_own_counter = (UnreadCounter.thread_id == Thread.id) & (
-        UnreadCounter.membership_id == actor.membership_id
+    unread_count = select(UnreadCounter.message_count).where(
+        UnreadCounter.thread_id == Thread.id,
+        UnreadCounter.membership_id == bindparam("membership_id"),
     )
+    agency_name = select(Agency.name).where(Agency.id == Property.agency_id)
+    supplier_name = select(Supplier.name).where(Supplier.id == Thread.supplier_id)
     return (
-        SELECT_THREAD_CONTEXTS.add_columns(
-            last_message.c.preview.label("last_message"),
-            last_message.c.created_at.label("last_message_at"),
-            func.coalesce(UnreadCounter.message_count, 0).label("unread_count"),
+        SELECT_THREAD_PARTIES.add_columns(
+            Thread.context_type,
+            Thread.property_id,
+            Thread.subject,
+            Tenancy.room_name,
+            IS_CLOSED.label("is_closed"),
+            func.coalesce(agency_name.scalar_subquery(), Landlord.name).label("manager_name"),
+            supplier_name.scalar_subquery().label("supplier_name"),
+            TENANTS.c.names.label("tenant_names"),
+            func.coalesce(unread_count.scalar_subquery(), 0).label("unread_count"),
+            *last_message.c,
         )
-        .outerjoin_from(Thread, last_message, true())
-        .outerjoin_from(Thread, UnreadCounter, is_own_counter)
-        .where(Thread.id.in_(thread_ids))
+        .outerjoin(last_message, true())
+        .where(Thread.id == any_(bindparam("thread_ids", type_=ARRAY(Uuid))))
         .order_by(Thread.last_activity_at.desc(), Thread.id.desc())
     )
 
 
-def select_thread_contexts() -> Select[Any]:
-    """Select each thread with the columns that are the same for every member."""
-    landlord = aliased(Contact)
-    tenant_names = (
-        select(Contact.name)
-        .join(TenancyTenant)
-        .where(TenancyTenant.tenancy_id == Thread.tenancy_id)
-        .order_by(TenancyTenant.position)
-        .correlate(Thread)
-    )
-    return (
-        select(
-            Thread.id,
-            Thread.context_type,
-            Thread.property_id,
-            Thread.subject,
-            Property.address1,
-            Property.town,
-            Tenancy.room_name,
-            func.coalesce(Tenancy.status.in_(FINAL_TENANCY_STATUSES), False).label("is_closed"),
-            func.coalesce(Agency.name, landlord.name).label("manager_name"),
-            Supplier.name.label("supplier_name"),
-            func.array(tenant_names.scalar_subquery()).label("tenant_names"),
-            MEMBER_USER_IDS.label("member_ids"),
-        )
-        .join_from(Thread, Property)
-        .outerjoin(Agency, Agency.id == Property.agency_id)
-        .outerjoin(landlord, landlord.id == Property.landlord_id)
-        .outerjoin(Tenancy, Tenancy.id == Thread.tenancy_id)
-        .outerjoin(Supplier, Supplier.id == Thread.supplier_id)
-    )
+SELECT_THREAD_DETAILS = select_thread_details()
 
 
-SELECT_THREAD_CONTEXTS = select_thread_contexts()
+def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, Any]]:
+    """Return the visible threads `thread_ids`, most recently active first."""
+    if not thread_ids:
+        return []
+    parameters = {
+        "thread_ids": thread_ids,
+        "membership_id": actor.membership_id,
+        "contact_ids": actor.contact_ids if actor.role == Role.TENANT else None,
+    }
+    rows = db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
+    members_by_thread = find_members(rows)
+    return [
+        {
+            **row._asdict(),
+            "tenant_names": row.tenant_names or [],
+            "last_message": row._asdict() if row.sent_at else None,
+            "members": members_by_thread[row.id],
+            "member_ids": list(
+                dict.fromkeys(member.user_id for member in members_by_thread[row.id])
+            ),
+        }
+        for row in rows
+    ]
 
 
 def build_thread_search_filter(search: str) -> ColumnElement[bool]:
     """Match the address, a tenant's name, or an order's supplier and subject."""
+    property_ids = select(Property.id).where(build_search_filter(Property.search_text, search))
+    tenancy_ids = (
+        select(TenancyTenant.tenancy_id)
+        .join(Contact)
+        .where(build_search_filter(Contact.search_text, search))
+    )
     order_text = fold_text(func.concat_ws(" ", Supplier.name, Thread.subject))
-    thread_ids = select(Thread.id).correlate(None)
-    tenancy_ids = select(TenancyTenant.tenancy_id).join(Contact)
-    return Thread.id.in_(
-        union(
-            thread_ids.join(Property).where(build_search_filter(Property.search_text, search)),
-            tenancy_ids.where(build_search_filter(Contact.search_text, search)),
-            thread_ids.join(Supplier).where(build_search_filter(order_text, search)),
-        )
+    supplier = select(Supplier.id).where(
+        Supplier.id == Thread.supplier_id, build_search_filter(order_text, search)
+    )
+    return or_(
+        Thread.property_id.in_(property_ids),
+        Thread.tenancy_id.in_(tenancy_ids),
+        and_(Thread.supplier_id.is_not(None), supplier.exists()),
     )
 
 
@@ -124,20 +150,11 @@ def fetch_thread_page(actor: Actor, query: Mapping[str, Any]) -> Page:
     if query.get("search"):
         statement = statement.where(build_thread_search_filter(query["search"]))
     page = fetch_page(statement, query, [Thread.last_activity_at, Thread.id])
-    rows = db.session.execute(select_thread_details(actor, page["items"])).mappings()
-    return {**page, "items": [dict(row) for row in rows]}
+    return {**page, "items": get_thread_details(actor, page["items"])}
 
 
 def get_thread_detail(actor: Actor, thread: Thread) -> dict[str, Any]:
-    row = db.session.execute(select_thread_details(actor, [thread.id])).mappings().one()
-    membership_ids = select(func.unnest(MEMBERSHIP_IDS)).select_from(Thread).filter_by(id=thread.id)
-    members = db.session.execute(
-        select(User.id, User.name, Membership.role)
-        .join_from(Membership, User)
-        .where(Membership.id == any_(func.array(membership_ids.scalar_subquery())))
-        .order_by(User.name)
-    )
-    return {**row, "members": members.mappings().all()}
+    return get_thread_details(actor, [thread.id])[0]
 
 
 def fetch_message_page(actor: Actor, thread: Thread, query: Mapping[str, Any]) -> Page:

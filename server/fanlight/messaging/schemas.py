@@ -12,7 +12,7 @@ class MessagePreviewSchema(ApiSchema):
     body = fields.String(required=True)
     sender_id = fields.UUID(required=True)
     sender_name = fields.String(required=True)
-    has_attachment = fields.Boolean(required=True)
+    sent_at = fields.DateTime(required=True)
 
 
 class ThreadSchema(ApiSchema):
@@ -22,7 +22,6 @@ class ThreadSchema(ApiSchema):
     property_id = fields.UUID(required=True)
     member_ids = fields.List(fields.UUID(), required=True)
     address1 = fields.String(required=True)
-    town = fields.String(required=True)
     room_name = fields.String(required=True, allow_none=True)
     subject = fields.String(required=True, allow_none=True)
     manager_name = fields.String(required=True, allow_none=True)
@@ -32,12 +31,11 @@ class ThreadSchema(ApiSchema):
         required=True, metadata={"description": "The tenancy has ended, so its tenants have left"}
     )
     last_message = fields.Nested(MessagePreviewSchema, required=True, allow_none=True)
-    last_message_at = fields.DateTime(required=True, allow_none=True)
     unread_count = fields.Integer(required=True)
 
 
 class ThreadMemberSchema(ApiSchema):
-    id = fields.UUID(required=True)
+    id = fields.UUID(attribute="user_id", required=True)
     name = fields.String(required=True)
     role = Choice(Role, required=True)
 

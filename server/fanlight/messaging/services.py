@@ -11,7 +11,11 @@ from fanlight.core.errors import ConflictError
 from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import RecordType, add_record
 from fanlight.files.attachments import attach_files, authorize_files
-from fanlight.messaging.members import MEMBER_USER_IDS, MEMBERSHIP_IDS, TENANT_CONTACT_IDS
+from fanlight.messaging.members import (
+    CURRENT_TENANT_CONTACT_IDS,
+    SELECT_THREAD_PARTIES,
+    find_members,
+)
 from fanlight.messaging.models import Message, Thread, UnreadCounter
 from fanlight.messaging.permissions import build_audience_filter
 from fanlight.messaging.rules import build_preview
@@ -22,18 +26,14 @@ from fanlight.notifications.services import (
     mark_record_notifications_read,
     notify_members,
 )
-from fanlight.properties.models import Property
 
 NOTIFICATION_KIND = "messageReceived"
 # A message that is read or followed by another within this time causes no email.
 EMAIL_DELAY = timedelta(minutes=10)
 
-SELECT_AUDIENCE = select(
-    MEMBERSHIP_IDS.label("membership_ids"),
-    MEMBER_USER_IDS.label("user_ids"),
-    TENANT_CONTACT_IDS.label("tenant_contact_ids"),
-    Property.address1,
-).join_from(Thread, Property)
+SELECT_AUDIENCE = SELECT_THREAD_PARTIES.add_columns(
+    CURRENT_TENANT_CONTACT_IDS.label("tenant_contact_ids")
+)
 
 
 def send_message(
@@ -48,7 +48,8 @@ def send_message(
     file_ids = [attachment_file_id] if attachment_file_id else []
     authorize_files(actor, file_ids)
     audience = db.session.execute(SELECT_AUDIENCE.where(Thread.id == thread.id)).one()
-    if actor.role == Role.TENANT and actor.membership_id not in audience.membership_ids:
+    members = find_members([audience])[thread.id]
+    if actor.role == Role.TENANT and not audience.tenant_contact_ids:
         raise ConflictError("threadClosed", f"The tenancy of thread {thread.id} has ended")
 
     thread.message_count += 1
@@ -60,15 +61,16 @@ def send_message(
             sender_role=actor.role,
             body=body,
             attachment_file_id=attachment_file_id,
-            tenant_contact_ids=audience.tenant_contact_ids,
+            tenant_contact_ids=audience.tenant_contact_ids or [],
             client_id=client_id,
         )
     )
     thread.last_activity_at = message.created_at
     attach_files(file_ids, RecordType.MESSAGE, message.id)
-    emit_after_commit(audience.user_ids, "message.new", {"id": message.id, "threadId": thread.id})
+    user_ids = [member.user_id for member in members]
+    emit_after_commit(user_ids, "message.new", {"id": message.id, "threadId": thread.id})
 
-    recipient_ids = [value for value in audience.membership_ids if value != actor.membership_id]
+    recipient_ids = [member.id for member in members if member.id != actor.membership_id]
     if recipient_ids:
         increment_unread_counters(thread, recipient_ids)
         content = NotificationContent(

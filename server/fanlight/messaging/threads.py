@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import event, literal, null, select, union_all
+from sqlalchemy import ARRAY, Uuid, any_, event, literal, null, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, UOWTransaction
 
@@ -29,6 +29,7 @@ def create_missing_threads(property_ids: Collection[UUID]) -> None:
 
     A flush calls this by itself. A bulk INSERT bypasses the flush, so its caller must.
     """
+    id_array = literal(list(property_ids), ARRAY(Uuid))
     property_threads = select(
         Property.id,
         literal(ThreadContextType.PROPERTY.value),
@@ -36,7 +37,7 @@ def create_missing_threads(property_ids: Collection[UUID]) -> None:
         null(),
         Property.created_at,
         Property.created_at,
-    ).where(Property.id.in_(property_ids))
+    ).where(Property.id == any_(id_array))
     tenancy_threads = select(
         Tenancy.id,
         literal(ThreadContextType.TENANCY.value),
@@ -44,7 +45,7 @@ def create_missing_threads(property_ids: Collection[UUID]) -> None:
         Tenancy.id,
         Tenancy.created_at,
         Tenancy.created_at,
-    ).where(Tenancy.property_id.in_(property_ids))
+    ).where(Tenancy.property_id == any_(id_array))
     statement = insert(Thread).from_select(
         THREAD_COLUMN_NAMES, union_all(property_threads, tenancy_threads)
     )

@@ -28,7 +28,7 @@ class Notification(Record):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "user_id", "created_at", postgresql_where=text("read_at IS NULL")),
         Index(None, "ref_id"),
     )
 

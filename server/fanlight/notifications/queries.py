@@ -34,6 +34,8 @@ def count_unread_notifications(actor: Actor) -> int:
     unread_ids = (
         select(Notification.id)
         .where(build_notification_filter(actor), Notification.read_at.is_(None))
+        # The ordering makes PostgreSQL scan the index and stop at the limit.
+        .order_by(Notification.created_at.desc())
         .limit(MAX_UNREAD_COUNT)
     )
     return db.session.execute(select(func.count()).select_from(unread_ids.subquery())).scalar_one()
