@@ -8,7 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('socket.io-client', () => require('./fakeSocketClient'));
+jest.mock('socket.io-client', () => {
+  const { io } = require('./fakeSocketClient');
+  return { io };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-linking', () => ({

@@ -857,9 +857,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_ref_id"), "notifications", ["ref_id"], unique=False)
     op.create_index(
-        op.f("ix_notifications_user_id"),
+        op.f("ix_notifications_user_id_created_at"),
         "notifications",
-        ["user_id"],
+        ["user_id", "created_at"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )
@@ -1534,6 +1534,12 @@ def upgrade() -> None:
             ["tenancy_id"], ["tenancies.id"], name=op.f("fk_threads_tenancy_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_context_type_last_activity_at_id"),
+        "threads",
+        ["context_type", "last_activity_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_threads_last_activity_at_id"), "threads", ["last_activity_at", "id"], unique=False
