@@ -8,6 +8,8 @@ export const CERTIFICATE_KINDS = Object.fromEntries(
   [...CERTIFICATES, HMO_LICENCE].map((certificate) => [certificate.key, certificate]),
 );
 
+export const EPC_RATING_OPTIONS = [...'ABCDEFG'].map((rating) => ({ value: rating, label: rating }));
+
 export const DEPOSIT_SCHEME_NAMES = {
   dps: 'Deposit Protection Service',
   mydeposits: 'mydeposits',

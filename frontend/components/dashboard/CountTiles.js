@@ -15,7 +15,7 @@ const COUNTS = [
     label: 'Orders awaiting a reply',
     icon: 'cube-outline',
     tone: 'info',
-    path: 'services',
+    path: 'services?segment=orders',
   },
   {
     field: 'agreementsAwaitingSignatureCount',

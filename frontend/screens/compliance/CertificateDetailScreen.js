@@ -1,4 +1,5 @@
 import FileCard from '../../components/files/FileCard';
+import CertificateBookingSection from '../../components/marketplace/CertificateBookingSection';
 import {
   AppText,
   Badge,
@@ -14,6 +15,7 @@ import {
 } from '../../components/ui';
 import { usePropertyCertificates } from '../../hooks/useCompliance';
 import { CERTIFICATE_KINDS, formatCertificateExpiry } from '../../utils/compliance';
+import { isCertificateService } from '../../utils/marketplace';
 import { CERTIFICATE_STATUS_BADGES } from '../../utils/properties';
 
 const DUTY_DESCRIPTIONS = {
@@ -64,6 +66,9 @@ export default function CertificateDetailScreen({ navigation, route }) {
                 title="This rating is too low to let"
                 message="Improve the home to E or better, or register an exemption, before you let it."
               />
+            )}
+            {isCertificateService(kind) && certificate.status !== 'notApplicable' && (
+              <CertificateBookingSection propertyId={propertyId} serviceType={kind} />
             )}
             <Section title="Copy on file">
               {certificate.fileId ? (

@@ -5,11 +5,9 @@ import { ChipsField, DateField, FormScreen, useZodForm } from '../../components/
 import { Callout } from '../../components/ui';
 import { useToast } from '../../contexts/ToastContext';
 import { useCreateCertificate } from '../../hooks/useCompliance';
-import { CERTIFICATE_KINDS } from '../../utils/compliance';
+import { CERTIFICATE_KINDS, EPC_RATING_OPTIONS } from '../../utils/compliance';
 import { formatDate, getToday } from '../../utils/dates';
 import { createChoiceSchema } from '../../utils/fieldSchemas';
-
-const RATING_OPTIONS = [...'ABCDEFG'].map((rating) => ({ value: rating, label: rating }));
 
 function createCertificateSchema(kind) {
   return z.object({
@@ -62,7 +60,7 @@ export default function CertificateUploadScreen({ route }) {
         isOptional
       />
       {kind === 'epc' && (
-        <ChipsField control={control} name="epcRating" label="Rating" options={RATING_OPTIONS} />
+        <ChipsField control={control} name="epcRating" label="Rating" options={EPC_RATING_OPTIONS} />
       )}
       {!isLicence && (
         <Callout

@@ -1,3 +1,40 @@
-export default function ServicesScreen() {
-  return null;
+import MarketplaceTab from '../../components/marketplace/MarketplaceTab';
+import OrderBrowser from '../../components/marketplace/OrderBrowser';
+import { Button, Screen, SegmentedTabs } from '../../components/ui';
+
+const SEGMENTS = [
+  { value: 'marketplace', label: 'Marketplace' },
+  { value: 'orders', label: 'Orders' },
+];
+
+export default function ServicesScreen({ navigation, route }) {
+  const { value: segment } = SEGMENTS.find(({ value }) => value === route.params?.segment) ?? SEGMENTS[0];
+  const openSegment = (value) => navigation.setParams({ segment: value });
+
+  return (
+    <Screen
+      title="Services"
+      isScrollable={false}
+      actions={
+        <Button
+          title="Suppliers"
+          icon="people-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('SupplierList')}
+        />
+      }
+      toolbar={<SegmentedTabs options={SEGMENTS} value={segment} onChange={openSegment} />}
+    >
+      {segment === 'marketplace' && <MarketplaceTab />}
+      {segment === 'orders' && (
+        <OrderBrowser
+          emptyState={{
+            message: 'Order safety checks, inventories and cleaning at a fixed price.',
+            action: { title: 'Browse the marketplace', onPress: () => openSegment('marketplace') },
+          }}
+        />
+      )}
+    </Screen>
+  );
 }

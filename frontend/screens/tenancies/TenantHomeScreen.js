@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import TenantAgreementSection from '../../components/agreements/TenantAgreementSection';
 import TenantRepairsSection from '../../components/maintenance/TenantRepairsSection';
+import TenantVisitsSection from '../../components/marketplace/TenantVisitsSection';
 import TenantMessagesSection from '../../components/messaging/TenantMessagesSection';
 import TenantRentNoticeSection from '../../components/rentNotices/TenantRentNoticeSection';
 import TenancyListCard from '../../components/tenancies/TenancyListCard';
@@ -63,6 +64,7 @@ function TenantHome({ tenancies, openDocuments }) {
       )}
       <TenantAgreementSection />
       <TenantRentNoticeSection />
+      <TenantVisitsSection />
       {currentTenancies.some(({ status }) => status === 'active') && <TenantRepairsSection />}
       {currentTenancies.length > 0 && <TenantMessagesSection />}
       {pastTenancies.length > 0 && (

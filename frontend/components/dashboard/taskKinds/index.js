@@ -2,6 +2,7 @@ import { accountsTaskKinds } from './accountsTaskKinds';
 import { agreementsTaskKinds } from './agreementsTaskKinds';
 import { complianceTaskKinds } from './complianceTaskKinds';
 import { maintenanceTaskKinds } from './maintenanceTaskKinds';
+import { marketplaceTaskKinds } from './marketplaceTaskKinds';
 import { propertiesTaskKinds } from './propertiesTaskKinds';
 import { rentNoticesTaskKinds } from './rentNoticesTaskKinds';
 import { tenanciesTaskKinds } from './tenanciesTaskKinds';
@@ -16,6 +17,7 @@ export const TASK_KINDS = {
   ...agreementsTaskKinds,
   ...complianceTaskKinds,
   ...maintenanceTaskKinds,
+  ...marketplaceTaskKinds,
   ...propertiesTaskKinds,
   ...rentNoticesTaskKinds,
   ...tenanciesTaskKinds,

@@ -1,0 +1,76 @@
+import { openApp, test } from '../support/app';
+import { registerLandlord, signInAsDemo } from '../support/factories';
+import { createMarketplace, createOrder, getFutureDate, inviteSupplier } from '../support/marketplace';
+import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+async function findOrder(session, status) {
+  return (await session.get(`/orders?status=${status}`)).items[0];
+}
+
+test('ordering', async ({ page }) => {
+  const agent = await signInAsDemo('agentAdmin');
+  await openApp(page, agent, '/services');
+  await capture(page, 'marketplace-offerings', '£75.00');
+  await pressButton(page, /£75.00/);
+  await capture(page, 'marketplace-order-form', 'Preferred date');
+  await openApp(page, agent, '/services?segment=orders');
+  await capture(page, 'marketplace-orders', 'Waiting for supplier');
+  await pressButton(page, /New date proposed/);
+  await capture(page, 'marketplace-order-proposed', 'Accept proposal');
+  await captureOffline(page, 'marketplace-order-offline');
+  await openApp(page, agent, `/orders/${(await findOrder(agent, 'completed')).id}`);
+  await capture(page, 'marketplace-order-completed', 'Inventory.pdf');
+  await openApp(page, agent, '/suppliers');
+  await capture(page, 'marketplace-suppliers', 'Riding Safety Services');
+});
+
+test('the supplier’s app', async ({ page }) => {
+  const supplier = await signInAsDemo('supplier');
+  await openApp(page, supplier, '/orders');
+  await capture(page, 'marketplace-supplier-orders', 'Needs your reply');
+  await pressButton(page, /Needs your reply/);
+  await capture(page, 'marketplace-supplier-request', 'Decline');
+  await pressButton(page, 'Propose a date');
+  await capture(page, 'marketplace-supplier-propose', 'Send new date');
+  await openApp(page, supplier, '/offerings');
+  await capture(page, 'marketplace-supplier-prices', '£75.00');
+  await pressButton(page, /£75.00/);
+  await capture(page, 'marketplace-supplier-price-form', 'Taking orders');
+  await openApp(page, supplier, '/supplier');
+  await capture(page, 'marketplace-supplier-profile', 'Postcode areas');
+});
+
+test('a visit', async ({ page }) => {
+  const marketplace = await createMarketplace();
+  const { landlord, supplier, property } = marketplace;
+  const orderPath = `/orders/${(await createOrder(marketplace, getFutureDate(0))).id}`;
+  await supplier.post(`${orderPath}/accept`);
+  await openApp(page, supplier, orderPath);
+  await pressButton(page, 'Upload certificate');
+  await capture(page, 'marketplace-supplier-complete', 'Passed');
+  await supplier.post(`${orderPath}/no-access`, { note: 'Rang twice at 10 am and left a card.' });
+  await openApp(page, landlord, `/properties/${property.id}/certificates/gasSafety`);
+  await capture(page, 'marketplace-certificate-order', 'No access');
+  await pressButton(page, /No access/);
+  await capture(page, 'marketplace-order-no-access', 'Change date');
+  await page.getByRole('button', { name: 'Cancel order' }).scrollIntoViewIfNeeded();
+  await capture(page, 'marketplace-order-timeline');
+  await openApp(page, await signInAsDemo('tenant'), '/home');
+  await page.getByText('EPC assessment').scrollIntoViewIfNeeded();
+  await capture(page, 'marketplace-tenant-visit');
+});
+
+test('marketplace states', async ({ page }) => {
+  const landlord = await registerLandlord();
+  const target = { session: landlord, screenPath: '/services', apiPath: '/offerings' };
+  await captureLoading(page, 'marketplace-loading', target);
+  await captureError(page, 'marketplace-error', target);
+  await openApp(page, landlord, '/services');
+  await capture(page, 'marketplace-empty', 'No suppliers yet');
+  await pressButton(page, 'Invite your supplier');
+  await capture(page, 'marketplace-invite', 'Business name');
+  await openApp(page, await inviteSupplier(landlord), '/orders');
+  await capture(page, 'marketplace-supplier-empty', 'Add your areas');
+});

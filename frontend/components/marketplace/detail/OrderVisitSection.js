@@ -1,0 +1,33 @@
+import { formatAddress } from '../../../utils/addresses';
+import { formatDate } from '../../../utils/dates';
+import { formatPropertyKind } from '../../../utils/properties';
+import CallButton from '../../maintenance/CallButton';
+import { AppText, Card, KeyValueRow, RowGroup, Section } from '../../ui';
+
+export default function OrderVisitSection({ order, isSupplier }) {
+  const isAgreed = ['accepted', 'completed'].includes(order.status);
+  const rows = [
+    [isAgreed ? 'Date' : 'Requested date', formatDate(order.requestedDate)],
+    ['Address', formatAddress(order.address)],
+    ['Home', isSupplier && formatPropertyKind({ type: order.propertyType, bedrooms: order.bedrooms })],
+    isSupplier ? ['Customer', order.customerName] : ['Supplier', order.supplierName],
+    ['Registration', !isSupplier && order.registrationNumber],
+    ['Access contact', order.accessContactName],
+  ].filter(([, value]) => value);
+
+  return (
+    <Section title="The visit">
+      <RowGroup>
+        {rows.map(([label, value]) => (
+          <KeyValueRow key={label} label={label} value={value} />
+        ))}
+      </RowGroup>
+      {Boolean(order.accessContactPhone) && <CallButton phone={order.accessContactPhone} />}
+      {Boolean(order.notes) && (
+        <Card title="Notes">
+          <AppText selectable>{order.notes}</AppText>
+        </Card>
+      )}
+    </Section>
+  );
+}
