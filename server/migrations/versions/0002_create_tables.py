@@ -1226,6 +1226,86 @@ def upgrade() -> None:
         op.f("ix_evidence_packs_tenancy_id"), "evidence_packs", ["tenancy_id"], unique=False
     )
     op.create_table(
+        "inspections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=True),
+        sa.Column("inspector_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_inspection_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum("midTerm", "hmo", "hhsrs", name="inspectiontype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("inProgress", "final", name="inspectionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("inspected_date", sa.Date(), nullable=False),
+        sa.Column("finalised_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shared_with_tenant", sa.Boolean(), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=True),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("inspected_count", sa.Integer(), nullable=False),
+        sa.Column("action_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'final') = (finalised_at IS NOT NULL)",
+            name=op.f("ck_inspections_finalised_at"),
+        ),
+        sa.CheckConstraint(
+            "status = 'final' OR NOT shared_with_tenant",
+            name=op.f("ck_inspections_shared_when_final"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspector_id"], ["users.id"], name=op.f("fk_inspections_inspector_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_file_id"], ["files.id"], name=op.f("fk_inspections_pdf_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["previous_inspection_id"],
+            ["inspections.id"],
+            name=op.f("fk_inspections_previous_inspection_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"], ["properties.id"], name=op.f("fk_inspections_property_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_inspections_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspections")),
+    )
+    op.create_index(
+        op.f("ix_inspections_created_at_id"), "inspections", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspections_inspector_id"), "inspections", ["inspector_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspections_pdf_file_id"), "inspections", ["pdf_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspections_property_id_created_at_id"),
+        "inspections",
+        ["property_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspections_status_created_at_id"),
+        "inspections",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspections_status_inspected_date"),
+        "inspections",
+        ["status", "inspected_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_inspections_tenancy_id"), "inspections", ["tenancy_id"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1580,6 +1660,93 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "inspection_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("inspection_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("tenancy_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_inspection_comments_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspection_id"], ["inspections.id"], name=op.f("fk_inspection_comments_inspection_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_comments")),
+    )
+    op.create_index(
+        op.f("ix_inspection_comments_author_id"), "inspection_comments", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspection_comments_inspection_id_created_at"),
+        "inspection_comments",
+        ["inspection_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "inspection_items",
+        sa.Column("inspection_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "condition",
+                "alarm",
+                "meter",
+                "occupancy",
+                "bedroomSize",
+                "hazard",
+                name="itemkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("item", sa.Text(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("photo_file_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("meter_reading", sa.Text(), nullable=True),
+        sa.Column("occupier_count", sa.Integer(), nullable=True),
+        sa.Column("area_square_metres", sa.Float(), nullable=True),
+        sa.Column(
+            "hazard", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("previous_rating", sa.Integer(), nullable=True),
+        sa.Column("previous_photo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("repair_id", sa.Uuid(), nullable=True),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_inspection_items_rating")),
+        sa.ForeignKeyConstraint(
+            ["inspection_id"],
+            ["inspections.id"],
+            name=op.f("fk_inspection_items_inspection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["repair_id"], ["maintenance_requests.id"], name=op.f("fk_inspection_items_repair_id")
+        ),
+        sa.PrimaryKeyConstraint("inspection_id", "id", name=op.f("pk_inspection_items")),
+    )
+    op.create_table(
+        "inspection_shares",
+        sa.Column("inspection_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inspection_id"], ["inspections.id"], name=op.f("fk_inspection_shares_inspection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_inspection_shares_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("inspection_id", "tenancy_id", name=op.f("pk_inspection_shares")),
+    )
+    op.create_index(
+        op.f("ix_inspection_shares_tenancy_id"), "inspection_shares", ["tenancy_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1761,6 +1928,9 @@ def downgrade() -> None:
     op.drop_table("rent_notice_recipients")
     op.drop_table("rent_changes")
     op.drop_table("messages")
+    op.drop_table("inspection_shares")
+    op.drop_table("inspection_items")
+    op.drop_table("inspection_comments")
     op.drop_table("agreement_versions")
     op.drop_table("threads")
     op.drop_table("tenancy_tenants")
@@ -1769,6 +1939,7 @@ def downgrade() -> None:
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")
     op.drop_table("invites")
+    op.drop_table("inspections")
     op.drop_table("evidence_packs")
     op.drop_table("document_shares")
     op.drop_table("document_openings")
