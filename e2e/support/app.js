@@ -35,8 +35,13 @@ export const test = baseTest.extend({
 
 /** Load the app at `path` as the user of `session`, or signed out if it is null. Stored data is cleared. */
 export async function openApp(page, session, path = '/') {
+  const user = await session?.get('/me');
   const entries = session
-    ? { sessionToken: session.token, currentUser: JSON.stringify(await session.get('/me')) }
+    ? {
+        sessionToken: session.token,
+        currentUser: JSON.stringify(user),
+        [`introductionSeen/${user.role}`]: 'true',
+      }
     : {};
   // A static file of the same origin gives access to its storage without starting the app.
   await page.goto('/source-hash.txt');

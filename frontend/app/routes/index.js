@@ -5,6 +5,7 @@ import { dashboardRoutes } from './dashboardRoutes';
 import { documentsRoutes } from './documentsRoutes';
 import { evidenceRoutes } from './evidenceRoutes';
 import { filesRoutes } from './filesRoutes';
+import { helpRoutes } from './helpRoutes';
 import { importsRoutes } from './importsRoutes';
 import { inspectionsRoutes } from './inspectionsRoutes';
 import { maintenanceRoutes } from './maintenanceRoutes';
@@ -31,6 +32,7 @@ export const routes = [
   ...documentsRoutes,
   ...evidenceRoutes,
   ...filesRoutes,
+  ...helpRoutes,
   ...importsRoutes,
   ...inspectionsRoutes,
   ...maintenanceRoutes,

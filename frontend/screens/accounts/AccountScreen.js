@@ -1,6 +1,6 @@
 import RolesSection from '../../components/accounts/RolesSection';
 import UnsentItemsCallout from '../../components/offline/UnsentItemsCallout';
-import { Avatar, Button, ListRow, RowGroup, Screen, Section } from '../../components/ui';
+import { Avatar, Button, ListCard, ListRow, RowGroup, Screen, Section } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useConfirmSignOut } from '../../hooks/useOfflineQueue';
 import { formatAddress } from '../../utils/addresses';
@@ -56,6 +56,13 @@ export default function AccountScreen({ navigation }) {
         </Section>
       )}
       <RolesSection />
+      <ListCard
+        icon="help-circle-outline"
+        tone="info"
+        title="Help"
+        subtitle="Answers, and a short tour"
+        onPress={() => navigation.navigate('Help')}
+      />
       <Button title="Sign out" icon="log-out-outline" variant="destructiveOutline" onPress={requestSignOut} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import AttentionSection from '../../components/dashboard/AttentionSection';
 import CountTiles from '../../components/dashboard/CountTiles';
 import PortfolioCard from '../../components/dashboard/PortfolioCard';
 import QuickActions from '../../components/dashboard/QuickActions';
+import IntroductionCard from '../../components/help/IntroductionCard';
 import UnsentItemsCallout from '../../components/offline/UnsentItemsCallout';
 import { EmptyState, QueryState, Screen } from '../../components/ui';
 import HomeHeader from '../../components/ui/HomeHeader';
@@ -38,6 +39,7 @@ export default function DashboardScreen({ navigation }) {
       onRefresh={dashboardQuery.refetch}
     >
       <UnsentItemsCallout />
+      <IntroductionCard />
       <QueryState query={dashboardQuery} skeleton="detail">
         {(dashboard) =>
           dashboard.propertyCount === 0 ? (

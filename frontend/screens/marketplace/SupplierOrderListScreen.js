@@ -1,3 +1,4 @@
+import IntroductionCard from '../../components/help/IntroductionCard';
 import OrderBrowser from '../../components/marketplace/OrderBrowser';
 import SupplierSetupCallout from '../../components/marketplace/SupplierSetupCallout';
 import { Screen } from '../../components/ui';
@@ -14,7 +15,15 @@ export default function SupplierOrderListScreen() {
       header={<HomeHeader name={user.name} title="Orders" subtitle={user.supplierName} />}
       isScrollable={false}
     >
-      <OrderBrowser header={<SupplierSetupCallout />} emptyState={EMPTY_STATE} />
+      <OrderBrowser
+        header={
+          <>
+            <IntroductionCard />
+            <SupplierSetupCallout />
+          </>
+        }
+        emptyState={EMPTY_STATE}
+      />
     </Screen>
   );
 }

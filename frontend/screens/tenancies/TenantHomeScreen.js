@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import TenantAgreementSection from '../../components/agreements/TenantAgreementSection';
+import IntroductionCard from '../../components/help/IntroductionCard';
 import TenantRepairsSection from '../../components/maintenance/TenantRepairsSection';
 import TenantVisitsSection from '../../components/marketplace/TenantVisitsSection';
 import TenantMessagesSection from '../../components/messaging/TenantMessagesSection';
@@ -23,6 +24,7 @@ export default function TenantHomeScreen({ navigation }) {
       header={<HomeHeader name={user.name} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <IntroductionCard />
       <QueryState query={tenanciesQuery}>
         {() => (
           <TenantHome
