@@ -10,7 +10,7 @@ from sqlalchemy import exists, func, select
 from webargs.flaskparser import parser
 
 from dev.demo_data.accounts import DEMO_ACCOUNTS
-from dev.stand_ins import clock, inbox
+from dev.stand_ins import clock, inbox, payment_gateway, referencing_provider
 from fanlight.core.access import allow_anonymous
 from fanlight.core.clock import get_now
 from fanlight.core.database import commit_transaction, db
@@ -30,6 +30,26 @@ def list_mail() -> dict[str, Any]:
 @allow_anonymous
 def list_demo_accounts() -> dict[str, Any]:
     return {"items": DEMO_ACCOUNTS}
+
+
+@blueprint.get("/payments/charges")
+@allow_anonymous
+def list_charges() -> dict[str, Any]:
+    return {"items": payment_gateway.list_charges()}
+
+
+@blueprint.get("/referencing/submissions")
+@allow_anonymous
+def list_submissions() -> dict[str, Any]:
+    return {"items": referencing_provider.submissions.list_items()}
+
+
+@blueprint.put("/referencing")
+@allow_anonymous
+def set_provider_reachability() -> dict[str, Any]:
+    body = parser.parse({"isReachable": fields.Boolean(required=True)}, request, location="json")
+    referencing_provider.set_reachable(body["isReachable"])
+    return dict(body)
 
 
 @blueprint.put("/clock")

@@ -5,6 +5,7 @@ import pkgutil
 from dataclasses import dataclass, field
 from pathlib import Path
 from types import ModuleType
+from typing import Any
 
 from flask import Flask
 from flask_migrate import Migrate
@@ -22,6 +23,8 @@ from fanlight.core.idempotency import replay_idempotent_request
 from fanlight.core.logs import register_request_logging
 from fanlight.core.mail import mail
 from fanlight.core.realtime import init_realtime
+from fanlight.referencing.payment_gateway import PaymentGateway
+from fanlight.referencing.provider import ReferencingProvider
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -32,13 +35,29 @@ class Adapters:
     """The dependencies that an entry point hands in."""
 
     clock: Clock = field(default_factory=SystemClock)
+    # Without both, referencing is reported as unavailable.
+    payment_gateway: PaymentGateway | None = None
+    referencing_provider: ReferencingProvider | None = None
+
+
+def load_adapters(config: Config) -> Adapters:
+    """Create the adapters whose import paths `config` names."""
+    return Adapters(
+        payment_gateway=create_adapter(config.payment_gateway),
+        referencing_provider=create_adapter(config.referencing_provider),
+    )
+
+
+def create_adapter(import_path: str | None) -> Any:
+    """Call the class or function at `import_path`, written `package.module:name`."""
+    return pkgutil.resolve_name(import_path)() if import_path else None
 
 
 def create_app(config: Config, adapters: Adapters) -> Flask:
     app = Flask(__name__, static_folder=None, template_folder="core/templates")
     app.config.update(build_flask_settings(config))
     app.json.sort_keys = False  # type: ignore[attr-defined]
-    app.extensions.update(config=config, clock=adapters.clock)
+    app.extensions.update(config=config, **vars(adapters))
 
     feature_modules = import_feature_modules()
     db.init_app(app)

@@ -2,9 +2,10 @@
 
 import os
 
-from fanlight.app import Adapters, create_app
+from fanlight.app import create_app, load_adapters
 from fanlight.core.config import load_config
 from fanlight.core.logs import configure_logging
 
 configure_logging()
-app = create_app(load_config(os.environ), Adapters())
+config = load_config(os.environ)
+app = create_app(config, load_adapters(config))

@@ -13,6 +13,8 @@ from fanlight.app import Adapters, create_app
 from fanlight.core.config import Config
 from fanlight.core.database import db
 from fanlight.core.mail import mail
+from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.fakes.referencing_provider import FakeReferencingProvider
 from tests.support.clock import ManualClock
 
 settings.register_profile(
@@ -57,9 +59,14 @@ def migrated_app(config):
 
 
 @pytest.fixture
-def app(migrated_app):
+def app(migrated_app, tmp_path):
     """The application, with empty tables, the clock at `START_TIME` and a context pushed."""
-    migrated_app.extensions["clock"].move_to(START_TIME)
+    clock = migrated_app.extensions["clock"]
+    clock.move_to(START_TIME)
+    migrated_app.extensions.update(
+        payment_gateway=FakePaymentGateway(tmp_path / "payments", clock),
+        referencing_provider=FakeReferencingProvider(tmp_path / "referencing", clock),
+    )
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()

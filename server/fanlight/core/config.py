@@ -39,6 +39,11 @@ class Config:
     android_app_url: str | None = None
     push_endpoint_url: str | None = None
     form_4a_template_path: Path | None = None
+    payment_gateway: str | None = None
+    referencing_provider: str | None = None
+    full_report_price_pence: int = 2_500
+    credit_only_price_pence: int = 1_200
+    open_banking_price_pence: int = 1_800
     hourly_code_limit_per_email: int = 5
     hourly_code_limit_per_ip_address: int = 100
 
@@ -72,6 +77,17 @@ def load_config(environment: Mapping[str, str]) -> Config:
         android_app_url=environment.get("ANDROID_APP_URL") or None,
         push_endpoint_url=environment.get("PUSH_ENDPOINT_URL") or None,
         form_4a_template_path=Path(template_path) if template_path else None,
+        payment_gateway=environment.get("PAYMENT_GATEWAY") or None,
+        referencing_provider=environment.get("REFERENCING_PROVIDER") or None,
+        full_report_price_pence=read_integer(
+            environment, "FULL_REPORT_PRICE_PENCE", Config.full_report_price_pence
+        ),
+        credit_only_price_pence=read_integer(
+            environment, "CREDIT_ONLY_PRICE_PENCE", Config.credit_only_price_pence
+        ),
+        open_banking_price_pence=read_integer(
+            environment, "OPEN_BANKING_PRICE_PENCE", Config.open_banking_price_pence
+        ),
     )
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fanlight.core.access import get_actor
 from fanlight.core.clock import get_now
-from fanlight.core.database import Base, acquire_transaction_lock, db
+from fanlight.core.database import Base, acquire_transaction_lock, commit_transaction, db
 from fanlight.core.errors import InvalidInputError
 
 MAX_KEY_LENGTH = 200
@@ -28,7 +28,7 @@ class IdempotentReply(Base):
 
 
 def replay_idempotent_request() -> Response | None:
-    """Return the stored reply for this request's key. A concurrent duplicate waits for the first."""
+    """Return the stored reply for this request's key. A duplicate waits for the first."""
     key = request.headers.get("Idempotency-Key")
     if request.method != "POST" or not key or not current_user.is_authenticated:
         return None
@@ -46,6 +46,16 @@ def replay_idempotent_request() -> Response | None:
         message = f"Idempotency-Key {key} was first sent to endpoint {reply.endpoint}"
         raise InvalidInputError("idempotencyKeyReused", message)
     return Response(reply.body, reply.status_code, mimetype="application/json")
+
+
+def commit_partial_request() -> Response | None:
+    """Commit the request's work so far, and lock its key again.
+
+    Return the reply of a concurrent duplicate that finished while the key was unlocked.
+    """
+    commit_transaction()
+    g.pop("idempotent_reply", None)
+    return replay_idempotent_request()
 
 
 def store_idempotent_reply(response: Response) -> None:

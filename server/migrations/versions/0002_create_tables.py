@@ -1449,6 +1449,138 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reference_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agency_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=True),
+        sa.Column("orderer_membership_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=True),
+        sa.Column("applicant_name", sa.Text(), nullable=False),
+        sa.Column("applicant_email", sa.Text(), nullable=False),
+        sa.Column("monthly_rent_share_pence", sa.Integer(), nullable=True),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "fullReport",
+                "creditOnly",
+                "openBanking",
+                name="referenceproduct",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaitingPayment",
+                "submitted",
+                "inProgress",
+                "completed",
+                "failed",
+                name="referencestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "pending",
+                "paid",
+                "failed",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("payment_attempt_number", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Text(), nullable=True),
+        sa.Column("paid_date", sa.Date(), nullable=True),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("provider_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "acceptable",
+                "guarantorAdvised",
+                "needsReview",
+                name="referenceoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("result_file_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "product IS NULL OR (status = 'awaitingPayment') = (payment_id IS NULL)",
+            name=op.f("ck_reference_requests_submitted_if_paid"),
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(agency_id, owner_user_id) = 1",
+            name=op.f("ck_reference_requests_one_owner"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_reference_requests_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["orderer_membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_reference_requests_orderer_membership_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_reference_requests_owner_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_reference_requests_property_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["result_file_id"], ["files.id"], name=op.f("fk_reference_requests_result_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_reference_requests_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reference_requests")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_reference_requests_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_reference_requests_agency_id_created_at_id"),
+        "reference_requests",
+        ["agency_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reference_requests_owner_user_id_created_at_id"),
+        "reference_requests",
+        ["owner_user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reference_requests_paid_date"),
+        "reference_requests",
+        ["paid_date"],
+        unique=False,
+        postgresql_where=sa.text("payment_status = 'paid' AND status <> 'completed'"),
+    )
+    op.create_index(
+        op.f("ix_reference_requests_property_id"),
+        "reference_requests",
+        ["property_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reference_requests_tenancy_id"), "reference_requests", ["tenancy_id"], unique=False
+    )
+    op.create_table(
         "rent_notices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1935,6 +2067,7 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_table("tenancy_tenants")
     op.drop_table("rent_notices")
+    op.drop_table("reference_requests")
     op.drop_table("move_in_records")
     op.drop_table("maintenance_shares")
     op.drop_table("maintenance_comments")

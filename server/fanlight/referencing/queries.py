@@ -1,0 +1,74 @@
+from collections.abc import Mapping, Sequence
+from datetime import date
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import joinedload
+
+from fanlight.accounts.models import Contact
+from fanlight.core.access import Actor
+from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
+from fanlight.properties.models import Property
+from fanlight.referencing.models import (
+    OPEN_STATUSES,
+    PaymentStatus,
+    ReferenceRequest,
+    ReferenceStatus,
+)
+from fanlight.referencing.permissions import build_reference_filter
+from fanlight.referencing.rules import RESULT_TIMEOUT
+from fanlight.tenancies.models import Tenancy, TenancyTenant
+
+
+def fetch_reference_page(actor: Actor, query: Mapping[str, Any]) -> Page:
+    statement = (
+        select(ReferenceRequest)
+        .where(build_reference_filter(actor))
+        .filter_by(**{name: query[name] for name in ("property_id", "status") if name in query})
+        .options(joinedload(ReferenceRequest.property).load_only(Property.address1))
+    )
+    if "tenancy_id" in query:
+        statement = statement.where(build_tenancy_reference_filter(query["tenancy_id"]))
+    if "search" in query:
+        statement = statement.where(
+            ReferenceRequest.applicant_name.icontains(query["search"], autoescape=True)
+            | ReferenceRequest.applicant_email.icontains(query["search"], autoescape=True)
+        )
+    return fetch_page(statement, query, [ReferenceRequest.created_at, ReferenceRequest.id])
+
+
+def build_tenancy_reference_filter(tenancy_id: UUID) -> ColumnElement[bool]:
+    """Match the tenancy's own references, and any other of one of its tenants at its property.
+
+    The onboarding wizard orders references before the tenancy exists.
+    """
+    property_id = select(Tenancy.property_id).filter_by(id=tenancy_id).scalar_subquery()
+    emails = select(Contact.email).join(TenancyTenant).filter_by(tenancy_id=tenancy_id)
+    return (ReferenceRequest.property_id == property_id) & (
+        (ReferenceRequest.tenancy_id == tenancy_id) | ReferenceRequest.applicant_email.in_(emails)
+    )
+
+
+@register_task_query
+def select_reference_tasks(actor: Actor, today: date) -> Sequence[Select[Any]]:
+    select_references = partial(
+        select_tasks,
+        ref_id=ReferenceRequest.id,
+        property_id=ReferenceRequest.property_id,
+        due_date=ReferenceRequest.paid_date,
+    )
+    statements = [
+        select_references("referenceRefundOffered", TaskPriority.DUE_SOON).where(
+            ReferenceRequest.status == ReferenceStatus.FAILED
+        ),
+        select_references("referenceOverdue", TaskPriority.DUE_SOON).where(
+            ReferenceRequest.status.in_(OPEN_STATUSES),
+            ReferenceRequest.provider_ref.is_not(None),
+            ReferenceRequest.paid_date <= today - RESULT_TIMEOUT,
+        ),
+    ]
+    is_paid = ReferenceRequest.payment_status == PaymentStatus.PAID
+    return [statement.where(is_paid, build_reference_filter(actor)) for statement in statements]
