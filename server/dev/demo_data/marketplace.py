@@ -2,12 +2,13 @@
 
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from dev.demo_data.client import DemoClient
 from dev.demo_data.documents import render_sample
 from dev.demo_data.portfolio import DemoPortfolio
 from fanlight.accounts.memberships import get_or_create_user
-from fanlight.accounts.models import Membership, Supplier
+from fanlight.accounts.models import Membership, Supplier, SupplierApproval
 from fanlight.core.access import Role
 from fanlight.core.clock import get_today
 from fanlight.core.database import commit_transaction
@@ -32,9 +33,11 @@ DEMO_OFFERINGS = [
 
 def create_supplier_client(portfolio: DemoPortfolio, key: str) -> DemoClient:
     user_name, name, areas = OTHER_SUPPLIERS[key]
+    agency_id = UUID(portfolio.clients["priya"].get("/me")["agencyId"])
     with portfolio.app.app_context():
         user = get_or_create_user(f"{key}@suppliers.test", user_name)
-        supplier = add_record(Supplier(name=name, coverage_areas=areas, approved=True))
+        supplier = add_record(Supplier(name=name, coverage_areas=areas))
+        add_record(SupplierApproval(supplier_id=supplier.id, agency_id=agency_id))
         membership = add_record(
             Membership(user_id=user.id, role=Role.SUPPLIER, supplier_id=supplier.id)
         )
