@@ -17,7 +17,7 @@ test('acceptance check 5: the orderer accepts the date that the supplier propose
 
   await openApp(page, supplier, '/orders');
   await pressButton(page, /Gas safety check/);
-  await pressButton(page, 'Propose a date');
+  await pressButton(page, 'Propose date');
   await chooseDate(page, 'New date', newDate);
   await pressButton(page, 'Send new date');
   await expectText(page, 'Waiting for customer');

@@ -32,7 +32,7 @@ test('the supplier’s app', async ({ page }) => {
   await capture(page, 'marketplace-supplier-orders', 'Needs your reply');
   await pressButton(page, /Needs your reply/);
   await capture(page, 'marketplace-supplier-request', 'Decline');
-  await pressButton(page, 'Propose a date');
+  await pressButton(page, 'Propose date');
   await capture(page, 'marketplace-supplier-propose', 'Send new date');
   await openApp(page, supplier, '/offerings');
   await capture(page, 'marketplace-supplier-prices', '£75.00');
@@ -73,4 +73,13 @@ test('marketplace states', async ({ page }) => {
   await capture(page, 'marketplace-invite', 'Business name');
   await openApp(page, await inviteSupplier(landlord), '/orders');
   await capture(page, 'marketplace-supplier-empty', 'Add your areas');
+});
+
+test('a small phone', async ({ page }) => {
+  const agent = await signInAsDemo('agentAdmin');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, agent, '/services');
+  await capture(page, 'marketplace-small-offerings', '£75.00');
+  await openApp(page, await signInAsDemo('supplier'), `/orders/${(await findOrder(agent, 'requested')).id}`);
+  await capture(page, 'marketplace-small-request', 'Decline');
 });

@@ -37,7 +37,7 @@ export default function OfferingBrowser({ propertyId, initialServiceType = ALL_S
   const noSuppliersState = {
     illustration: 'orders',
     isCompact: true,
-    title: propertyId ? 'No supplier for this property yet' : 'No suppliers yet',
+    title: propertyId || serviceType !== ALL_SERVICES ? 'No supplier covers this yet' : 'No suppliers yet',
     ...(canInviteSupplier(user)
       ? {
           message: 'Invite someone you already use. Once they add their areas and prices, order here.',

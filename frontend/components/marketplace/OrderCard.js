@@ -20,8 +20,8 @@ export default function OrderCard({ order, showsAddress }) {
         <IconBox icon={icon} tone={badge.tone} size={44} />
         <Stack gap="none" flex={1}>
           <AppText variant="cardTitle">{label}</AppText>
-          {showsAddress && <AppText numberOfLines={2}>{`${order.address1}, ${order.postcode}`}</AppText>}
-          {isManager(user) && <AppText variant="caption">{order.supplierName}</AppText>}
+          {showsAddress && <AppText numberOfLines={2}>{order.address1}</AppText>}
+          <AppText variant="caption">{isManager(user) ? order.supplierName : order.postcode}</AppText>
         </Stack>
         <AppText variant="bodyStrong">{formatPence(order.pricePence)}</AppText>
       </Row>

@@ -13,6 +13,7 @@ import { ChipsField, DateField, FormScreen, OptionCardsField, TextField, useZodF
 import { Button } from '../ui';
 
 const MAX_EXTRA_FILE_COUNT = 9;
+const CERTIFICATE_HINT = 'Every page in one PDF or photo. This is the only file that tenants get.';
 const RESULT_OPTIONS = [
   { value: false, label: 'Passed', description: 'Renews the certificate. Tenants get a copy.' },
   { value: true, label: 'Failed', description: 'Leaves the date alone, and alerts the customer.' },
@@ -72,6 +73,7 @@ export default function OrderCompletionForm({ order }) {
         control={control}
         name="fileId"
         label={isCertificate && !hasFailed ? 'Certificate' : 'Report or photo'}
+        hint={isCertificate && !hasFailed ? CERTIFICATE_HINT : undefined}
       />
       {extraFields.map(({ id }, index) => (
         <FileField

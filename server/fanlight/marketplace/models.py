@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, Date, ForeignKey, Index, Uuid
+from sqlalchemy import ARRAY, CheckConstraint, Date, ForeignKey, Index, Uuid, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fanlight.accounts.models import Supplier
@@ -57,6 +57,12 @@ class ServiceOrder(Record):
         ),
         Index(None, "created_at", "id"),
         Index(None, "status", "requested_date", "id"),
+        Index(
+            "ix_service_orders_open",
+            text("coalesce(proposed_date, requested_date)"),
+            "id",
+            postgresql_where=text("status IN ('requested', 'dateProposed', 'accepted')"),
+        ),
         Index(None, "property_id", "created_at"),
         Index(None, "supplier_id", "created_at", "id"),
         Index(None, "completed_at", postgresql_where="has_failed"),
@@ -92,3 +98,6 @@ class ServiceOrder(Record):
 
     property: Mapped[Property] = relationship(lazy="raise")
     supplier: Mapped[Supplier] = relationship(lazy="raise")
+
+
+LATEST_DATE = func.coalesce(ServiceOrder.proposed_date, ServiceOrder.requested_date)

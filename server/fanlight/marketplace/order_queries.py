@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select, union_all
 
 from fanlight.accounts.models import Agency, Supplier, User
 from fanlight.core.access import Actor
@@ -12,6 +12,7 @@ from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.search import build_search_filter, fold_text
 from fanlight.marketplace.models import (
     AWAITING_REPLY_STATUSES,
+    LATEST_DATE,
     OPEN_STATUSES,
     OrderStatus,
     ServiceOrder,
@@ -44,12 +45,23 @@ SELECT_ORDER_SUMMARIES = (
     .join(ServiceOrder.property)
     .join(ServiceOrder.supplier)
 )
-VISIT_SORT_KEY = (ServiceOrder.requested_date, ServiceOrder.id)
+VISIT_SORT_KEY = (LATEST_DATE, ServiceOrder.id)
 
 
 def select_orders_awaiting_reply(actor: Actor) -> Select[Any]:
     return select(ServiceOrder.id).where(
         ServiceOrder.status.in_(AWAITING_REPLY_STATUSES), build_order_filter(actor)
+    )
+
+
+def build_order_search_filter(search: str) -> ColumnElement[bool]:
+    """Match the address or the supplier's name, each in its own table, which is far smaller."""
+    order_ids = select(ServiceOrder.id).correlate(None)
+    return ServiceOrder.id.in_(
+        union_all(
+            order_ids.join(Property).where(build_search_filter(Property.search_text, search)),
+            order_ids.join(Supplier).where(build_search_filter(fold_text(Supplier.name), search)),
+        )
     )
 
 
@@ -61,8 +73,7 @@ def list_orders(actor: Actor, query: Mapping[str, Any]) -> Page:
     if "status" in query:
         statement = statement.where(ServiceOrder.status.in_(query["status"]))
     if query.get("search"):
-        search_text = Property.search_text + " " + fold_text(Supplier.name)
-        statement = statement.where(build_search_filter(search_text, query["search"]))
+        statement = statement.where(build_order_search_filter(query["search"]))
 
     if set(query.get("status", OrderStatus)) <= set(OPEN_STATUSES):
         return fetch_page(statement, query, VISIT_SORT_KEY, is_descending=False)

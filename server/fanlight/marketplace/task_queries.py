@@ -3,13 +3,13 @@ from datetime import date
 from functools import partial
 from typing import Any
 
-from sqlalchemy import Select, case, func, or_, select
+from sqlalchemy import Select, case, or_, select
 from sqlalchemy.orm import aliased
 
 from fanlight.core.access import Actor
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.documents.models import Document
-from fanlight.marketplace.models import OPEN_STATUSES, OrderStatus, ServiceOrder
+from fanlight.marketplace.models import LATEST_DATE, OPEN_STATUSES, OrderStatus, ServiceOrder
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.permissions import build_property_filter
 
@@ -49,7 +49,7 @@ def select_order_tasks(actor: Actor, today: date) -> Sequence[Select[Any]]:
         select_tasks,
         ref_id=ServiceOrder.id,
         property_id=ServiceOrder.property_id,
-        due_date=func.coalesce(ServiceOrder.proposed_date, ServiceOrder.requested_date),
+        due_date=LATEST_DATE,
     )
     statements = [
         select_orders(OPEN_ORDER_TASK_KIND, TaskPriority.DUE_SOON).where(

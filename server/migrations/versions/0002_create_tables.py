@@ -962,6 +962,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_service_orders_open",
+        "service_orders",
+        [sa.literal_column("coalesce(proposed_date, requested_date)"), "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('requested', 'dateProposed', 'accepted')"),
+    )
+    op.create_index(
         op.f("ix_service_orders_ordered_by"), "service_orders", ["ordered_by"], unique=False
     )
     op.create_index(

@@ -17,7 +17,7 @@ function describeProposal({ proposedDate, requestedDate, supplierName, customerN
 function describeRequest({ requestedDate, supplierName }, isSupplier) {
   if (requestedDate < getToday()) return { message: 'The requested date has passed. Choose a new one.' };
   return isSupplier
-    ? { message: `Can you do ${formatDate(requestedDate)}? Accept to see who will let you in.` }
+    ? { message: `Can you do ${formatDate(requestedDate)}? Any access contact appears once you accept.` }
     : { message: `We’ve asked ${supplierName}, and will tell you when they answer.` };
 }
 

@@ -76,7 +76,7 @@ export default function useOrderActions(order, isSupplier) {
       isNextStep: true,
       onPress: () => bookVisit({ action: 'acceptProposal', proposedDate }),
     },
-    proposeDate: { title: 'Propose a date', isNextStep: true, onPress: dateSheet.open },
+    proposeDate: { title: 'Propose date', isNextStep: true, onPress: dateSheet.open },
     decline: {
       title: 'Decline',
       isNextStep: true,
