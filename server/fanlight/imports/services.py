@@ -1,0 +1,64 @@
+from datetime import timedelta
+from functools import partial
+
+from sqlalchemy import ColumnElement, delete
+
+from fanlight.core.access import Actor
+from fanlight.core.database import db
+from fanlight.core.errors import ConflictError, InvalidInputError
+from fanlight.core.jobs import enqueue_job
+from fanlight.core.records import add_record, check_transition, update_record
+from fanlight.files.rules import normalize_file_name, remove_directories
+from fanlight.files.thread_pool import run_cpu_bound
+from fanlight.imports.columns import LANDLORD_COLUMNS, Column
+from fanlight.imports.models import ImportStatus, PortfolioImport
+from fanlight.imports.reading import check_upload
+
+# The user is watching, so a job that keeps failing is reported soon.
+RETRY_PERIOD = timedelta(minutes=2)
+TRANSITIONS = {ImportStatus.READY: {ImportStatus.PARSING, ImportStatus.IMPORTING}}
+
+
+def create_import(actor: Actor, content: bytes, name: str) -> PortfolioImport:
+    run_cpu_bound(partial(check_upload, content))
+    file_name = normalize_file_name(remove_directories(name), mime="")
+    record = add_record(
+        PortfolioImport(membership_id=actor.membership_id, file_name=file_name, content=content)
+    )
+    enqueue_job("imports.preview", record.id, retry_period=RETRY_PERIOD)
+    return record
+
+
+def choose_column(
+    actor: Actor, record: PortfolioImport, column_index: int, field: Column | None
+) -> None:
+    """Read `field` from `column_index` and from no other column, then preview again."""
+    check_transition(TRANSITIONS, record.status, ImportStatus.PARSING)
+    if all(column["index"] != column_index for column in record.columns):
+        message = f"`columnIndex` {column_index} is not a column of import {record.id}"
+        raise InvalidInputError("unknownColumn", message, {"field": "columnIndex"})
+    if field in LANDLORD_COLUMNS and not actor.is_agent:
+        message = f"`field` {field} is not read for a landlord, who owns whatever they import"
+        raise InvalidInputError("landlordColumnNotUsed", message, {"field": "field"})
+    chosen_indexes = {
+        column["field"]: column["index"]
+        for column in record.columns
+        if column["field"] and column["index"] != column_index
+    }
+    if field is not None:
+        chosen_indexes[field] = column_index
+    update_record(record, {"status": ImportStatus.PARSING, "chosen_indexes": chosen_indexes})
+    enqueue_job("imports.preview", record.id, retry_period=RETRY_PERIOD)
+
+
+def confirm_import(record: PortfolioImport) -> None:
+    check_transition(TRANSITIONS, record.status, ImportStatus.IMPORTING)
+    if record.error_count and not record.rejected_row_count:
+        raise ConflictError("columnsUnmatched", f"The header of import {record.id} has errors")
+    update_record(record, {"status": ImportStatus.IMPORTING})
+    enqueue_job("imports.run", record.id, retry_period=RETRY_PERIOD)
+
+
+def delete_imports(condition: ColumnElement[bool]) -> None:
+    """Delete the imports that satisfy `condition`, with their sheets. What they added stays."""
+    db.session.execute(delete(PortfolioImport).where(condition))
