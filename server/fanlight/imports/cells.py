@@ -26,6 +26,8 @@ NO_GAS = "No gas"
 NO_GAS_KEYWORDS = {"nogas", "nogassupply", "notapplicable", "notrequired", "allelectric", "na"}
 EMPTY_TEXTS = {"", "-", "–", "—", "n/a", "none", "null", "tbc", "unknown"}
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|#+)")
+# A symbol inside a word, where a file in a foreign code page had an accented letter.
+GARBLED_LETTER = re.compile(r"[£¥¯³¹¿¾¢‰\ufffd][a-z]|[a-zÃÅ][£¥¯³¹¿¾¢‰«\ufffd]")
 
 # Each pattern matches a cell as `normalize_keyword` spells it.
 BOOLEANS = {"y|yes|true|1": True, "n|no|false|0": False}
@@ -93,6 +95,8 @@ def validate_value(schema: Schema, field_name: str, code: str, value: object) ->
 def parse_text(schema: Schema, field_name: str, text: str) -> Any:
     if SPREADSHEET_ERROR.fullmatch(text):
         raise CellError("invalidText")
+    if GARBLED_LETTER.search(text):
+        raise CellError("garbledText")
     return validate_value(schema, field_name, "invalidText", text)
 
 

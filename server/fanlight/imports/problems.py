@@ -10,6 +10,7 @@ EXPLANATIONS = {
     "extraCells": "This row has more cells than the headings. Look for a stray comma.",
     "valueMissing": "This can’t be left empty.",
     "invalidText": "This is too long, or holds a spreadsheet error or unreadable characters.",
+    "garbledText": "Accents were garbled in saving. Save the file as XLSX or CSV UTF-8.",
     "invalidPostcode": "Enter the whole postcode, such as LS6 2AB.",
     "invalidEmail": "Enter one email address, such as name@example.com.",
     "invalidDate": "This isn’t a real date. Enter the day first, such as 03/04/2025 for 3 April.",

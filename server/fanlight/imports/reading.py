@@ -30,7 +30,7 @@ MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 200
 HEADER_SEARCH_ROW_COUNT = 30
 MIN_HEADING_COUNT = 3
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1250"]
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 # PDF, and the container of XLS and password-protected workbooks.
@@ -111,7 +111,8 @@ def _check_workbook_size(content: bytes) -> None:
 
 
 def _read_text(content: bytes) -> Table:
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    # Scoring the whole text reads some valid UTF-8 as cp1252; a short sample selects by validity.
+    match = from_bytes(content, cp_isolation=ENCODINGS, steps=1, chunk_size=1).best()
     if match is None or content.startswith(UNSUPPORTED_SIGNATURES):
         raise _create_type_error()
     text = str(match)

@@ -12,7 +12,8 @@ from fanlight.core.errors import ConflictError
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.schemas import PageQuerySchema, build_page_schema
 from fanlight.downloads.routes import DOWNLOAD_HEADERS
-from fanlight.files.routes import parse_multipart_body
+from fanlight.files.routes import MULTIPART_OVERHEAD_BYTES, parse_multipart_body
+from fanlight.files.rules import create_size_error
 from fanlight.files.schemas import FileNameSchema, FileUploadSchema
 from fanlight.files.thread_pool import run_cpu_bound
 from fanlight.imports import services
@@ -31,8 +32,11 @@ BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 @blueprint.before_request
 def parse_upload() -> None:
-    if request.endpoint == "imports.create_import":
-        parse_multipart_body(MAX_SHEET_BYTES)
+    if request.endpoint != "imports.create_import":
+        return
+    if (request.content_length or 0) > MAX_SHEET_BYTES + MULTIPART_OVERHEAD_BYTES:
+        raise create_size_error(MAX_SHEET_BYTES)
+    parse_multipart_body()
 
 
 def send_workbook(content: bytes, name: str) -> Response:

@@ -870,6 +870,66 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "portfolio_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "parsing",
+                "ready",
+                "importing",
+                "completed",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "chosen_indexes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "failure", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("progress", sa.Float(), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=True),
+        sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("errors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("rejected_content", sa.LargeBinary(), nullable=True),
+        sa.Column("error_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_row_count", sa.Integer(), nullable=False),
+        sa.Column("property_count", sa.Integer(), nullable=False),
+        sa.Column("draft_count", sa.Integer(), nullable=False),
+        sa.Column("tenancy_count", sa.Integer(), nullable=False),
+        sa.Column("tenant_count", sa.Integer(), nullable=False),
+        sa.Column("landlord_count", sa.Integer(), nullable=False),
+        sa.Column("existing_property_count", sa.Integer(), nullable=False),
+        sa.Column("existing_tenancy_count", sa.Integer(), nullable=False),
+        sa.Column("tenancy_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("landlord_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("invitable_tenant_count", sa.Integer(), nullable=False),
+        sa.Column("invitable_landlord_count", sa.Integer(), nullable=False),
+        sa.Column("tenants_invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("landlords_invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_portfolio_imports_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portfolio_imports")),
+    )
+    op.create_index(
+        op.f("ix_portfolio_imports_membership_id_created_at_id"),
+        "portfolio_imports",
+        ["membership_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "service_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -2086,6 +2146,7 @@ def downgrade() -> None:
     op.drop_table("agreements")
     op.drop_table("tenancies")
     op.drop_table("service_orders")
+    op.drop_table("portfolio_imports")
     op.drop_table("notifications")
     op.drop_table("maintenance_requests")
     op.drop_table("documents")

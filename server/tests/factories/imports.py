@@ -1,7 +1,11 @@
 import csv
+from datetime import date
 from io import BytesIO, StringIO
 from pathlib import Path
 
+from fanlight.imports.planning import build_plan
+from fanlight.imports.reading import read_table
+from fanlight.imports.records import Portfolio
 from tests.support.client import run_jobs
 
 SAMPLE_DIRECTORY = Path(__file__).parents[1] / "imports" / "samples"
@@ -26,6 +30,11 @@ def build_csv(*changes):
     writer.writeheader()
     writer.writerows(rows)
     return stream.getvalue().encode()
+
+
+def plan_sheet(content):
+    """Plan `content` for an agency that has no properties."""
+    return build_plan(read_table(content), None, Portfolio({}, [], True), date(2027, 1, 10))
 
 
 def upload_sheet(client, content):

@@ -151,7 +151,9 @@ def test_unknown_heading_can_be_matched_by_the_user(agent):
 
 
 def test_import_sends_no_email(agent, outbox):
-    import_sheet(agent)
+    import_sheet(
+        agent, build_csv({"Tenant email": "s@example.test", "Landlord email": "m@example.test"})
+    )
 
     assert outbox == []
 
@@ -166,6 +168,8 @@ def test_import_sends_no_email(agent, outbox):
 def test_bulk_invites_are_sent_once(agent, outbox, monkeypatch, role, expected_names):
     monkeypatch.setattr(invites, "BATCH_SIZE", 2)
     record = import_sheet(agent)
+    # The agent is reminded of the sample's gas safety record, which expires soon.
+    outbox.clear()
 
     for _ in range(2):
         agent.post(f"/imports/{record['id']}/invite-{role.lower()}s")
