@@ -2,7 +2,7 @@ import { signThroughApp } from './support/agreements';
 import { createEmail, readMail, readSignInCode, runJobs } from './support/api';
 import { expect, openApp, test } from './support/app';
 import { enterCode, requestCode } from './support/signInSteps';
-import { fillTenant, fillTerms, pressButton } from './support/tenancyWizard';
+import { fillTenant, fillTerms, pressButton, skipReferencing } from './support/tenancyWizard';
 
 const PAST_START_DATE = '2026-06-01';
 
@@ -32,7 +32,7 @@ async function addTenants(page, [firstTenant, secondTenant]) {
   await fillTenant(page, firstTenant);
   await pressButton(page, 'Add a joint tenant');
   await fillTenant(page, secondTenant);
-  await pressButton(page, 'Continue');
+  await skipReferencing(page);
   await fillTerms(page, { startDate: PAST_START_DATE, rent: '1300', deposit: '1500' });
   await pressButton(page, 'Save and continue');
 }

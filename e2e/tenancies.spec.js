@@ -1,7 +1,14 @@
 import { createEmail, readInviteToken } from './support/api';
 import { expect, openApp, test } from './support/app';
 import { createActiveTenancy, createProperty, registerLandlord } from './support/factories';
-import { chooseDate, fillTenant, fillTerms, openWizard, pressButton } from './support/tenancyWizard';
+import {
+  chooseDate,
+  fillTenant,
+  fillTerms,
+  openWizard,
+  pressButton,
+  skipReferencing,
+} from './support/tenancyWizard';
 
 let landlord;
 let property;
@@ -16,7 +23,7 @@ test.beforeEach(async () => {
 test('acceptance check 3: a deposit above the cap blocks saving and shows the cap', async ({ page }) => {
   await openWizard(page, landlord, property);
   await fillTenant(page, { name: 'Sam Reed', email: createEmail('tenant') });
-  await pressButton(page, 'Continue');
+  await skipReferencing(page);
 
   await fillTerms(page, { startDate: '2027-02-01', rent: '1300', deposit: '1501' });
   await expect(page.getByText('Maximum deposit £1,500.00')).toBeVisible();
@@ -31,13 +38,13 @@ test('the wizard resumes after a restart and saves a joint draft', async ({ page
   await fillTenant(page, { name: 'Łukasz Żak', email: createEmail('tenant') });
   await pressButton(page, 'Add a joint tenant');
   await fillTenant(page, { name: 'Siân Ŵyn', email: createEmail('tenant') });
-  await pressButton(page, 'Continue');
+  await skipReferencing(page);
   await fillTerms(page, { startDate: '2027-02-01', rent: '£1,024.10', deposit: '1000' });
 
   await page.goto(`/tenancies/wizard?propertyId=${property.id}`);
   await pressButton(page, 'Save and continue');
 
-  await expect(page.getByText('Step 3 of')).toBeVisible();
+  await expect(page.getByText('Step 4 of')).toBeVisible();
   expect(await getTenancies()).toMatchObject([
     { status: 'draft', rentPence: 102_410, tenantNames: ['Łukasz Żak', 'Siân Ŵyn'] },
   ]);

@@ -2,7 +2,14 @@ import { createEmail, signIn } from '../support/api';
 import { openApp, test } from '../support/app';
 import { createActiveTenancy, createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { capture, captureError, captureLoading } from '../support/screenshots';
-import { chooseDate, fillTenant, fillTerms, openWizard, pressButton } from '../support/tenancyWizard';
+import {
+  chooseDate,
+  fillTenant,
+  fillTerms,
+  openWizard,
+  pressButton,
+  skipReferencing,
+} from '../support/tenancyWizard';
 
 async function findDemoTenancy(agent, address1) {
   return (await agent.get('/tenancies')).items.find((tenancy) => tenancy.address1 === address1);
@@ -26,7 +33,7 @@ test('wizard for a new tenancy', async ({ page }) => {
   await pressButton(page, /12 Albion Street/);
   await capture(page, 'tenancy-wizard-tenants', 'Who are the tenants?');
   await fillTenant(page, { name: 'Noor Rahman', email: createEmail('noor') });
-  await pressButton(page, 'Continue');
+  await skipReferencing(page);
   await fillTerms(page, { startDate: '2027-03-01', rent: '1,300', deposit: '1,501' });
   await capture(page, 'tenancy-wizard-deposit-above-cap', 'too high');
   await pressButton(page, 'Use the maximum');

@@ -20,6 +20,13 @@ export async function fillTenant(page, { name, email }) {
   await page.getByRole('textbox', { name: 'Email' }).last().fill(email);
 }
 
+/** Go from a new tenancy's tenants to its rent, past the optional referencing step. */
+export async function skipReferencing(page) {
+  await pressButton(page, 'Continue');
+  await page.getByText('Check your tenants').waitFor();
+  await pressButton(page, 'Continue');
+}
+
 export async function fillTerms(page, { startDate, rent, deposit }) {
   await chooseDate(page, '(Original )?start date', startDate);
   await page.getByRole('textbox', { name: 'Rent', exact: true }).fill(rent);

@@ -23,6 +23,11 @@ export function toTenantValues(tenant) {
   return { name: tenant?.name ?? '', email: tenant?.email ?? '', phone: tenant?.phone ?? '' };
 }
 
+export const RENT_PERIOD_OPTIONS = [
+  { value: 'monthly', label: 'Monthly' },
+  { value: 'weekly', label: 'Weekly' },
+];
+
 export const termsShape = {
   startDate: createChoiceSchema('Choose the start date.'),
   periodStartDate: z.string().nullable(),

@@ -9,11 +9,12 @@ export default function OptionCardsField({ control, name, label, hint, options }
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <Stack role="radiogroup" aria-label={label}>
-        {options.map(({ value, label: title, ...cardProps }) => (
+        {options.map(({ value, label: title, price, ...cardProps }) => (
           <OptionCard
             key={String(value)}
             {...cardProps}
             title={title}
+            value={price}
             isSelected={value === field.value}
             onPress={() => field.onChange(value)}
           />

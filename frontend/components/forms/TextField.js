@@ -3,14 +3,23 @@ import { useController } from 'react-hook-form';
 import FieldFrame from './FieldFrame';
 import TextBox from './TextBox';
 
-export default function TextField({ control, name, label, hint, isOptional, onChangeText, ...boxProps }) {
+export default function TextField({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+  formatText,
+  onChangeText,
+  ...boxProps
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
 
   function handleChangeText(text) {
-    onChange(text);
+    onChange(formatText ? formatText(text) : text);
     onChangeText?.(text);
   }
 

@@ -1,10 +1,6 @@
+import { RENT_PERIOD_OPTIONS } from '../../utils/tenancySchemas';
 import { ChipsField, DateField, MoneyField } from '../forms';
 import DepositField from './DepositField';
-
-const RENT_PERIOD_OPTIONS = [
-  { value: 'monthly', label: 'Monthly' },
-  { value: 'weekly', label: 'Weekly' },
-];
 
 /** The fields of `termsShape`. */
 export default function TermsFields({ control, nation, isAlreadySigned }) {

@@ -1,10 +1,12 @@
 import MarketplaceTab from '../../components/marketplace/MarketplaceTab';
 import OrderBrowser from '../../components/marketplace/OrderBrowser';
+import ReferenceListTab from '../../components/referencing/ReferenceListTab';
 import { Button, Screen, SegmentedTabs } from '../../components/ui';
 
 const SEGMENTS = [
   { value: 'marketplace', label: 'Marketplace' },
   { value: 'orders', label: 'Orders' },
+  { value: 'referencing', label: 'Referencing' },
 ];
 
 export default function ServicesScreen({ navigation, route }) {
@@ -35,6 +37,7 @@ export default function ServicesScreen({ navigation, route }) {
           }}
         />
       )}
+      {segment === 'referencing' && <ReferenceListTab />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import TenancyAgreementSection from '../../components/agreements/TenancyAgreementSection';
 import TenancyComplianceSection from '../../components/compliance/TenancyComplianceSection';
 import OpenThreadButton from '../../components/messaging/OpenThreadButton';
+import TenancyReferencesSection from '../../components/referencing/TenancyReferencesSection';
 import TenancyRentSection from '../../components/rentNotices/TenancyRentSection';
 import SignedAgreementSection from '../../components/tenancies/SignedAgreementSection';
 import TenancyActionsSection from '../../components/tenancies/TenancyActionsSection';
@@ -61,6 +62,7 @@ function TenancyDetail({ tenancy, navigation }) {
       )}
       <TenancyRentSection tenancy={tenancy} />
       {isManagerView && tenancy.status !== 'cancelled' && <TenancyComplianceSection tenancy={tenancy} />}
+      {isManagerView && <TenancyReferencesSection tenancy={tenancy} />}
       <TenancyDetailsSection tenancy={tenancy} />
       {isManagerView && <TenancyActionsSection tenancy={tenancy} />}
       {!isManagerView && tenancy.earliestEndDate && (

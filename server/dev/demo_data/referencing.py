@@ -1,6 +1,7 @@
 """A reference in each state. The clock is moved back, so that the provider has had time."""
 
 from datetime import UTC, datetime, timedelta
+from typing import Any
 
 from dev.demo_data.client import DemoClient
 from dev.demo_data.portfolio import DemoPortfolio
@@ -25,7 +26,10 @@ def order_reference(
 
 def seed_feature(portfolio: DemoPortfolio) -> None:
     agent = portfolio.clients["priya"]
-    vacant_home = {"propertyId": portfolio.property_ids["orchard"], "rentPence": 105_000}
+    vacant_home: dict[str, Any] = {
+        "propertyId": portfolio.property_ids["orchard"],
+        "rentPence": 105_000,
+    }
     clock.move_to(datetime.now(UTC) - timedelta(days=1))
     paths = [
         order_reference(agent, "creditOnly", "Jonas Weber", ABANDONED_TAG, **vacant_home),

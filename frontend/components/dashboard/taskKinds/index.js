@@ -4,6 +4,7 @@ import { complianceTaskKinds } from './complianceTaskKinds';
 import { maintenanceTaskKinds } from './maintenanceTaskKinds';
 import { marketplaceTaskKinds } from './marketplaceTaskKinds';
 import { propertiesTaskKinds } from './propertiesTaskKinds';
+import { referencingTaskKinds } from './referencingTaskKinds';
 import { rentNoticesTaskKinds } from './rentNoticesTaskKinds';
 import { tenanciesTaskKinds } from './tenanciesTaskKinds';
 
@@ -19,6 +20,7 @@ export const TASK_KINDS = {
   ...maintenanceTaskKinds,
   ...marketplaceTaskKinds,
   ...propertiesTaskKinds,
+  ...referencingTaskKinds,
   ...rentNoticesTaskKinds,
   ...tenanciesTaskKinds,
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createOptionalTextSchema } from '../../../utils/fieldSchemas';
 import { createTenantSchema, termsShape, toTenantValues, toTermsValues } from '../../../utils/tenancySchemas';
+import ReferencingStep from '../../referencing/ReferencingStep';
 import AgreementStep from './AgreementStep';
 import ExistingAgreementStep from './ExistingAgreementStep';
 import InviteStep from './InviteStep';
@@ -25,6 +26,7 @@ export function getWizardSteps({ isAlreadySigned }) {
 
   return [
     { key: 'tenants', name: 'Tenant details', Body: TenantsStep, shape: tenantsShape },
+    ...(isAlreadySigned ? [] : [{ key: 'referencing', name: 'Referencing', Body: ReferencingStep }]),
     {
       key: 'terms',
       name: 'Rent and deposit',

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
+import { createPage, failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import TenancyWizardScreen from '../TenancyWizardScreen';
 import { createTenancy } from './createTenancy';
@@ -14,14 +14,18 @@ function renderNewWizard(api) {
     api: {
       'GET /properties/property-1': { id: 'property-1', address1: '14 Albion Terrace', nation: 'england' },
       'GET /deposit-cap': { capPence: 150_000 },
+      'GET /references': createPage([]),
+      'GET /reference-products': { isAvailable: true, items: [] },
       ...api,
     },
   });
 }
 
-async function fillFirstTwoSteps() {
+async function fillTenantAndTerms() {
   await fillField('Full name', 'Sam Reed');
   await fillField('Email', 'sam@example.test');
+  await pressButton('Continue');
+  await screen.findByText('No reference yet');
   await pressButton('Continue');
   await fillField('Rent', '1,300');
   await act(async () => screen.getAllByTestId('date-picker')[0].props.onSelect('2027-02-01'));
@@ -40,7 +44,7 @@ async function editRentOfSentTenancy() {
 
 test('the cap can be adopted as the deposit', async () => {
   await renderNewWizard();
-  await fillFirstTwoSteps();
+  await fillTenantAndTerms();
 
   await pressButton('Use the maximum');
 
@@ -49,7 +53,7 @@ test('the cap can be adopted as the deposit', async () => {
 
 test('a failed save keeps the typed values', async () => {
   await renderNewWizard({ 'POST /tenancies': failWithNetworkError });
-  await fillFirstTwoSteps();
+  await fillTenantAndTerms();
 
   await pressButton('Save and continue');
 
@@ -61,7 +65,7 @@ test('a server error opens the step of its field', async () => {
   await renderNewWizard({
     'POST /tenancies': failWith(422, 'duplicateTenantEmail', { field: 'tenants.0.email' }),
   });
-  await fillFirstTwoSteps();
+  await fillTenantAndTerms();
 
   await pressButton('Save and continue');
 
