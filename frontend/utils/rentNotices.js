@@ -34,7 +34,7 @@ export function isPaperDue({ isOpen, serviceMethod, servedDate }) {
 }
 
 /** Returns the status, refined by whether the notice has been delivered, settled or applied. */
-export function getNoticePhase(notice) {
+function getNoticePhase(notice) {
   if (notice.appliedAt) return 'applied';
   if (!notice.isOpen) return ['withdrawn', 'notServed'].includes(notice.status) ? notice.status : 'lapsed';
   if (notice.isAwaitingEmail) return 'sending';

@@ -13,7 +13,7 @@ from fanlight.core.jobs import run_due_jobs
 
 
 class DemoClient:
-    """One signed-in user. Each method returns the reply's JSON, after running the jobs it caused."""
+    """One signed-in user. Each method runs the jobs it causes and returns the reply's JSON."""
 
     def __init__(self, app: Flask, membership_id: UUID) -> None:
         self.app = app

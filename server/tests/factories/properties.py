@@ -20,7 +20,7 @@ class PropertyFactory(ModelFactory):
 
 
 def create_property(manager, owner=None, **values):
-    """Create an active property of `manager`. For an agent, `owner` is the landlord's membership."""
+    """Create an active property of `manager`. For an agent, `owner` is a landlord membership."""
     if manager.agency_id is None:
         return PropertyFactory(landlord_id=manager.contact_id, **values)
     landlord = ContactFactory(
