@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   activateProperty,
@@ -18,6 +19,19 @@ const collection = 'properties';
 /** @param {{status?: string, filter?: string, search?: string, landlordId?: string}} [params] */
 export function useProperties(params) {
   return usePagedQuery({ queryKey: [collection, 'list'], fetchPage: fetchProperties, params });
+}
+
+/** Return each active property that a cached list or detail held when the component mounted. */
+export function useCachedActiveProperties() {
+  const queryClient = useQueryClient();
+  const [properties] = useState(() => {
+    const records = queryClient
+      .getQueriesData({ queryKey: [collection] })
+      .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? data ?? []);
+    const activeRecords = records.filter((record) => record.status === 'active' && record.address1);
+    return [...new Map(activeRecords.map((record) => [record.id, record])).values()];
+  });
+  return properties;
 }
 
 /** The query is disabled while `propertyId` is unset. */

@@ -25,6 +25,13 @@ const ACTIONS = [
     tone: 'warning',
   },
   {
+    screen: 'InspectionList',
+    title: 'Inspections',
+    description: 'Mid-term, HMO or HHSRS',
+    icon: 'clipboard-outline',
+    tone: 'info',
+  },
+  {
     screen: 'CertificateList',
     title: 'Certificates',
     description: 'Renew or upload',

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useProperties } from '../../hooks/useProperties';
+import { useNetwork } from '../../contexts/NetworkContext';
+import { useCachedActiveProperties, useProperties } from '../../hooks/useProperties';
 import useSearchText from '../../hooks/useSearchText';
 import { spacing } from '../../styles/theme';
-import { formatLocality, formatStreet } from '../../utils/addresses';
+import { formatAddress, formatLocality, formatStreet } from '../../utils/addresses';
 import { BottomSheet } from '../modals';
 import { ListCard, PagedList, SearchBox } from '../ui';
 import PropertyThumbnail from './PropertyThumbnail';
@@ -32,6 +33,10 @@ export default function PropertyPickerSheet({ title = 'Choose a property', onSel
 function PropertyChoices({ onSelect }) {
   const { search, searchBoxProps } = useSearchText();
   const propertiesQuery = useProperties({ status: 'active', search });
+  const { isOnline } = useNetwork();
+  const cachedProperties = useCachedActiveProperties();
+  const terms = search?.toLowerCase().split(/\s+/) ?? [];
+  const isMatch = (property) => terms.every((term) => formatAddress(property).toLowerCase().includes(term));
 
   return (
     <>
@@ -40,6 +45,7 @@ function PropertyChoices({ onSelect }) {
       </View>
       <PagedList
         query={propertiesQuery}
+        items={isOnline && !propertiesQuery.isError ? undefined : cachedProperties.filter(isMatch)}
         emptyState={search ? NO_MATCHES_STATE : NO_PROPERTIES_STATE}
         renderItem={({ item }) => (
           <ListCard

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import TenantAgreementSection from '../../components/agreements/TenantAgreementSection';
 import IntroductionCard from '../../components/help/IntroductionCard';
+import TenantReportsSection from '../../components/inspections/TenantReportsSection';
 import TenantRepairsSection from '../../components/maintenance/TenantRepairsSection';
 import TenantVisitsSection from '../../components/marketplace/TenantVisitsSection';
 import TenantMessagesSection from '../../components/messaging/TenantMessagesSection';
@@ -68,6 +69,7 @@ function TenantHome({ tenancies, openDocuments }) {
       <TenantRentNoticeSection />
       <TenantVisitsSection />
       {currentTenancies.some(({ status }) => status === 'active') && <TenantRepairsSection />}
+      <TenantReportsSection />
       {currentTenancies.length > 0 && <TenantMessagesSection />}
       {pastTenancies.length > 0 && (
         <Section title="Past tenancies">

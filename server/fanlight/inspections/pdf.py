@@ -14,7 +14,7 @@ from fanlight.core import pdf
 from fanlight.core.formatting import format_date
 from fanlight.core.pdf import theme
 from fanlight.core.pdf.blocks import Cell
-from fanlight.core.pdf.text import create_paragraph
+from fanlight.core.pdf.text import Text, create_paragraph
 from fanlight.inspections import rules
 from fanlight.inspections.hazards import (
     OUTCOME_WEIGHTS,
@@ -25,6 +25,11 @@ from fanlight.inspections.hazards import (
 from fanlight.inspections.models import InspectionItem, InspectionType, ItemKind
 
 Items = Sequence[InspectionItem]
+
+# A longer finding is set across the page, below its table.
+MAX_CELL_LENGTH = 600
+MAX_CELL_LINE_COUNT = 12
+EXCERPT_LENGTH = 200
 
 BAND_LABELS = {
     HazardBand.HIGH: "High (category 1)",
@@ -95,22 +100,33 @@ def build_result(item: InspectionItem) -> Flowable:
     return create_paragraph(text, RESULT_STYLES[get_result_tone(item)])
 
 
-def describe_score(hazard: Mapping[str, object]) -> pdf.Bold:
-    score = float(calculate_hazard_score(hazard))
-    return pdf.Bold(f"Score {score:,.2f}: {BAND_LABELS[get_hazard_band(hazard)]}\n")
+def is_long_finding(finding: str) -> bool:
+    return len(finding) > MAX_CELL_LENGTH or finding.count("\n") >= MAX_CELL_LINE_COUNT
 
 
-def build_finding(item: InspectionItem, *, has_working: bool) -> list[str | pdf.Bold]:
+def build_finding(item: InspectionItem, *, has_working: bool) -> Text:
     """With `has_working`, a hazard's score is followed by the values that it came from."""
-    spans: list[str | pdf.Bold] = []
-    if item.hazard:
-        spans.append(describe_score(item.hazard))
-    if item.hazard and has_working:
+    finding = rules.describe_finding(item)
+    if is_long_finding(finding):
+        excerpt = " ".join(finding.split())[:EXCERPT_LENGTH].rsplit(" ", 1)[0]
+        finding = f"{excerpt}… (in full under {item.room})"
+    if not item.hazard:
+        return finding
+    if has_working:
         outcomes = zip(OUTCOME_WEIGHTS, item.hazard["outcome_percentages"], strict=True)
         spread = ", ".join(f"{name} {percentage:g}%" for name, percentage in outcomes)
         denominator = item.hazard["likelihood_denominator"]
-        spans.append(f"Chance of harm in a year: 1 in {denominator:,}. Outcomes: {spread}.\n")
-    return [*spans, rules.describe_finding(item)]
+        finding = f"Chance of harm in a year: 1 in {denominator:,}. Outcomes: {spread}.\n{finding}"
+    score, band = float(calculate_hazard_score(item.hazard)), get_hazard_band(item.hazard)
+    return [pdf.Bold(f"Score {score:,.2f}: {BAND_LABELS[band]}"), f"\n{finding}"]
+
+
+def build_long_findings(items: Items) -> pdf.Block:
+    return [
+        [pdf.build_subheading(f"{item.item}: full note"), pdf.build_paragraph(finding)]
+        for item in items
+        if is_long_finding(finding := rules.describe_finding(item))
+    ]
 
 
 def count_inspected(items: Items) -> str:
@@ -147,7 +163,7 @@ def build_cover(report: Report, rooms: Mapping[str, Items]) -> pdf.Block:
     ]
 
 
-def build_item_name(item: InspectionItem) -> list[str | pdf.Bold]:
+def build_item_name(item: InspectionItem) -> Text:
     return [pdf.Bold(item.item), f"\n{item.room}"]
 
 
@@ -198,6 +214,7 @@ def build_rooms(rooms: Mapping[str, Items], contents: Mapping[UUID, bytes]) -> p
         blocks += [
             pdf.build_heading(room),
             pdf.build_data_table(headers, rows, column_weights=(3, 1.7, 5.3)),
+            build_long_findings(items),
             pdf.build_photo_grid(photos),
         ]
     return blocks

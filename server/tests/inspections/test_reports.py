@@ -162,3 +162,9 @@ def test_an_item_becomes_one_repair_with_its_photos(agent, path, photo_id):
     assert repair["id"] == report["items"][0]["repairId"]
     assert (repair["urgency"], repair["photoFileIds"]) == ("urgent", [photo_id])
     assert "No sound" in repair["description"]
+
+
+def test_a_long_note_is_printed_in_full_once(agent, path):
+    report = finalise(agent, path, build_item(rating=1, note="Mould. " * 500 + "Last words."))
+
+    assert " ".join(read_pages(agent, report)).count("Last words.") == 1

@@ -1,6 +1,7 @@
 import { accountsTaskKinds } from './accountsTaskKinds';
 import { agreementsTaskKinds } from './agreementsTaskKinds';
 import { complianceTaskKinds } from './complianceTaskKinds';
+import { inspectionsTaskKinds } from './inspectionsTaskKinds';
 import { maintenanceTaskKinds } from './maintenanceTaskKinds';
 import { marketplaceTaskKinds } from './marketplaceTaskKinds';
 import { propertiesTaskKinds } from './propertiesTaskKinds';
@@ -17,6 +18,7 @@ export const TASK_KINDS = {
   ...accountsTaskKinds,
   ...agreementsTaskKinds,
   ...complianceTaskKinds,
+  ...inspectionsTaskKinds,
   ...maintenanceTaskKinds,
   ...marketplaceTaskKinds,
   ...propertiesTaskKinds,

@@ -1,30 +1,9 @@
 import { useAuth } from '../../../contexts/AuthContext';
 import { useQueuedComments } from '../../../hooks/useMaintenance';
-import { formatRelativeTime } from '../../../utils/dates';
 import QueueEntryStatus from '../../offline/QueueEntryStatus';
-import { AppText, Avatar, Badge, Card, Row, Section, Stack } from '../../ui';
+import { AppText, Section } from '../../ui';
+import CommentCard from './CommentCard';
 import CommentForm from './CommentForm';
-
-function CommentCard({ authorName, createdAt, body, isInternal, children }) {
-  return (
-    <Card tone={isInternal ? 'warning' : undefined}>
-      <Row gap="md" wrap>
-        <Avatar name={authorName} size={32} />
-        <Stack gap="none" flex={1}>
-          <AppText variant="bodyStrong">{authorName}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatRelativeTime(createdAt)}
-          </AppText>
-        </Stack>
-        {isInternal && <Badge label="Internal" tone="warning" icon="lock-closed" />}
-      </Row>
-      <AppText color="textPrimary" selectable>
-        {body}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
 
 export default function CommentsSection({ repair }) {
   const { user } = useAuth();

@@ -1,0 +1,38 @@
+import { useEffect, useRef, useState } from 'react';
+
+const SAVE_DELAY_MS = 400;
+// The server refuses these, which would fail every edit that is merged with this one.
+const UNPRINTABLE_CHARACTERS = /[^\P{Cc}\n\t]|\p{Cs}/gu;
+
+/**
+ * Return TextBox props that call `saveText(text)` when typing pauses, on blur and on unmount.
+ * `saveText` resolves to whether the text was stored; until it is, the box keeps what was typed.
+ */
+export default function useAutosavedText(savedText, saveText) {
+  const [draft, setDraft] = useState(null);
+  const pendingSaveRef = useRef(null);
+
+  useEffect(() => () => void pendingSaveRef.current?.run(), []);
+
+  function onChangeText(typedText) {
+    const text = typedText.replace(UNPRINTABLE_CHARACTERS, '');
+    setDraft(text);
+    clearTimeout(pendingSaveRef.current?.timer);
+    const timer = setTimeout(run, SAVE_DELAY_MS);
+    let result;
+    function run() {
+      clearTimeout(timer);
+      result = result ?? saveText(text);
+      return result;
+    }
+    pendingSaveRef.current = { timer, run };
+  }
+
+  async function onBlur() {
+    const pendingSave = pendingSaveRef.current;
+    const isSaved = await pendingSave?.run();
+    if (isSaved && pendingSaveRef.current === pendingSave) setDraft(null);
+  }
+
+  return { value: draft ?? savedText ?? '', onChangeText, onBlur };
+}
