@@ -46,6 +46,9 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // eslint-config-expo leaves these two to a type checker, which this project does not have.
+      'import/default': 'error',
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     },
