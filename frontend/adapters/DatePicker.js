@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../components/modals';
@@ -22,17 +22,32 @@ export function DatePicker({ isVisible, title, value, minimumDate, maximumDate, 
       </BottomSheet>
     );
   }
-  if (!isVisible) return null;
-
   return (
-    <DateTimePicker
-      {...rangeProps}
-      mode="date"
-      value={toLocalDate(initialDate)}
-      onValueChange={(_, localDate) => onSelect(toIsoDate(localDate))}
-      onDismiss={onClose}
-    />
+    isVisible && (
+      <AndroidDialog initialDate={initialDate} onSelect={onSelect} onClose={onClose} {...rangeProps} />
+    )
   );
+}
+
+// The library's component reopens its dialog when a handler changes, which resets the user's selection.
+function AndroidDialog({ initialDate, onSelect, onClose, ...rangeProps }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...rangeProps,
+      mode: 'date',
+      value: toLocalDate(initialDate),
+      onValueChange: (_, localDate) => onSelect(toIsoDate(localDate)),
+      onDismiss: onClose,
+      onError: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
 }
 
 // The inline calendar also emits a change for each turn of its month and year wheels, so it needs Done.

@@ -20,13 +20,19 @@ import { Platform } from 'react-native';
 const TOKEN_STORAGE_KEY = 'fanlight.pushToken';
 const ANDROID_CHANNEL = { id: 'updates', name: 'Updates', importance: AndroidImportance.HIGH };
 
+// A drawable that the expo-asset plugin copies from `frontend/assets/images/`; see app.json.
+const ANDROID_SMALL_ICON = 'notification_icon';
+
 const listeners = new Set();
+// The press that launches the app arrives before the session is restored and a listener subscribes.
+let unhandledPress = null;
 
 function publishEvent({ type, detail }) {
   if (type !== EventType.PRESS && type !== EventType.DELIVERED) {
     return;
   }
   const event = { notificationId: detail.notification.id, isPressed: type === EventType.PRESS };
+  if (event.isPressed && listeners.size === 0) unhandledPress = event;
   listeners.forEach((listener) => listener(event));
 }
 
@@ -34,12 +40,11 @@ function publishEvent({ type, detail }) {
 notifee.onBackgroundEvent(async (event) => publishEvent(event));
 notifee.onForegroundEvent(publishEvent);
 
-/** Android reports the press that launched the app only on request; iOS emits an event. */
-async function publishLaunchEvent() {
-  const detail = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-  if (detail) {
-    publishEvent({ type: EventType.PRESS, detail });
-  }
+// Android reports the press that launched the app on request, and again on every later request.
+if (Platform.OS === 'android') {
+  notifee
+    .getInitialNotification()
+    .then((detail) => detail && publishEvent({ type: EventType.PRESS, detail }));
 }
 
 async function getOrCreateToken() {
@@ -62,7 +67,8 @@ export const pushService = {
 
   onReceive(listener) {
     listeners.add(listener);
-    publishLaunchEvent();
+    if (unhandledPress) listener(unhandledPress);
+    unhandledPress = null;
     return () => listeners.delete(listener);
   },
 
@@ -72,7 +78,7 @@ export const pushService = {
       id,
       title: encodeText(title),
       body: encodeText(body),
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: ANDROID_SMALL_ICON, pressAction: { id: 'default' } },
     });
   },
 
