@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fanlight.accounts.models import Contact, User
 from fanlight.agreements.loading import find_agreement
-from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion
+from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion, SignerRole
 from fanlight.agreements.pdf import (
     SignatureEvidence,
     SigningRecord,
@@ -124,10 +124,15 @@ def mail_completed_pdf(agreement_id: UUID, contact_id: str) -> None:
         attachments = []
         location = "Your copy is too large to attach. Open it in the app, or ask the agent for it."
     premises = agreement.current_version.terms.premises
+    is_tenant = any(
+        signer.contact_id == contact.id and signer.role is SignerRole.TENANT
+        for signer in agreement.current_version.signers
+    )
+    query = "?role=tenant" if is_tenant else ""
     content = MailContent(
         subject=f"Your signed tenancy agreement for {premises}",
         heading="Your signed tenancy agreement",
         paragraphs=[f"Everyone has signed the tenancy agreement for {premises}.", location],
-        action_path=f"/agreements/{agreement.id}" if contact.user_id else None,
+        action_path=f"/agreements/{agreement.id}{query}" if contact.user_id else None,
     )
     send_mail(contact.email, content, attachments)

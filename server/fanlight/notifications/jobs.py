@@ -4,7 +4,7 @@ from uuid import UUID
 import requests
 from sqlalchemy import select
 
-from fanlight.accounts.models import Contact, User
+from fanlight.accounts.models import Contact, Membership, User
 from fanlight.core.config import get_config
 from fanlight.core.database import db
 from fanlight.core.jobs import register_job
@@ -26,8 +26,11 @@ def send_notification_email(notification_id: UUID, *, is_skipped_if_read: bool) 
     notification = find_deliverable_notification(notification_id)
     if notification is None or (is_skipped_if_read and notification.read_at):
         return
+    role = db.session.get_one(Membership, notification.membership_id).role
     content = MailContent(
-        subject=notification.title, paragraphs=[notification.body], action_path=notification.path
+        subject=notification.title,
+        paragraphs=[notification.body],
+        action_path=f"{notification.path}?role={role}",
     )
     send_mail(db.session.get_one(User, notification.user_id).email, content)
 

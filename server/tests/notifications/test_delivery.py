@@ -53,12 +53,12 @@ def test_a_notification_is_posted_with_the_push_token(tenant, push_endpoint):
     ]
 
 
-def test_the_email_links_to_the_record(tenant, outbox):
+def test_the_email_links_to_the_record_in_the_recipients_role(tenant, outbox):
     create_notification(tenant, path="/agreements/1")
 
     run_jobs()
 
-    assert "https://fanlight.test/app/agreements/1" in outbox[0].body
+    assert "https://fanlight.test/app/agreements/1?role=tenant" in outbox[0].body
 
 
 def test_a_failed_push_leaves_the_notification_in_the_list(tenant, push_endpoint):

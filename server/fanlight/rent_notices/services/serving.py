@@ -177,5 +177,5 @@ def _build_mail_content(notice: RentNotice, recipient: RentNoticeRecipient) -> M
             f"the rent, it must receive your application before {effective_date}. Section 5 of "
             "the form explains how, and where to get advice.",
         ],
-        action_path=f"/rent-notices/{notice.id}" if has_account else None,
+        action_path=f"/rent-notices/{notice.id}?role=tenant" if has_account else None,
     )
