@@ -20,5 +20,6 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as TextBox } from './TextBox';
 export { default as TextField } from './TextField';
 export { default as TextListField } from './TextListField';
+export { default as useStepBack } from './useStepBack';
 export { default as useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { default as useZodForm } from './useZodForm';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, spacing } from '../../styles/theme';
 import { AppText, IconButton, Row, Stack } from '../ui';
+import SheetScrollView from './SheetScrollView';
 
 const CLOSE_DRAG_DISTANCE = 80;
 const SHEET_RADIUS = 28;
@@ -97,13 +98,7 @@ export default function BottomSheet({
               </View>
             </GestureDetector>
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
             ) : (
               children
             )}

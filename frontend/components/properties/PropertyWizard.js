@@ -11,7 +11,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useActivateProperty, useCreateProperty, useUpdateProperty } from '../../hooks/useProperties';
 import { hasPropertyAt } from '../../services/propertiesService';
 import { getResumeStep, getWizardSectionNames } from '../../utils/properties';
-import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../forms';
+import { FormErrorBanner, useStepBack, useUnsavedChangesGuard, useZodForm } from '../forms';
 import { Button, Heading, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
 import DiscardDraftButton from './DiscardDraftButton';
 import { PROPERTY_SECTIONS } from './propertySections';
@@ -77,6 +77,7 @@ export default function PropertyWizard({ draft }) {
     form.clearErrors();
     setStep(step - 1);
   }
+  useStepBack(step > 1, showPreviousStep);
 
   return (
     <Screen

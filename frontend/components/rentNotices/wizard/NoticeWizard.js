@@ -23,7 +23,7 @@ import {
 import { explainViolations, FIELD_VIOLATIONS } from '../../../utils/rentNoticeViolations';
 import { formatHomeName } from '../../../utils/tenancies';
 import LandlordAddressSheet from '../../accounts/LandlordAddressSheet';
-import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../../forms';
+import { FormErrorBanner, useStepBack, useUnsavedChangesGuard, useZodForm } from '../../forms';
 import { Button, OfflineNotice, Row, Screen, WizardHeader } from '../../ui';
 import ChargesStep from './ChargesStep';
 import DateStep from './DateStep';
@@ -69,6 +69,7 @@ export default function NoticeWizard({ tenancy, defaults }) {
     form.clearErrors();
     setStepIndex(index);
   }
+  useStepBack(stepIndex > 0, () => showStep(stepIndex - 1));
 
   function applyFix(fix) {
     form.clearErrors();

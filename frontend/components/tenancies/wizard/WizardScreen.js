@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { FormErrorBanner } from '../../forms';
+import { FormErrorBanner, useStepBack } from '../../forms';
 import { Button, Screen, WizardHeader } from '../../ui';
 import InviteButtons from './InviteButtons';
 
@@ -10,6 +10,7 @@ export default function WizardScreen({ wizard, nation, tenancy, saveLabel, ...sc
   const { form, steps, stepIndex, isSaveStep } = wizard;
   const { key, name, Body } = steps[stepIndex];
   const canEditPreviousStep = stepIndex > 0 && !tenancy?.signedAt;
+  useStepBack(canEditPreviousStep, wizard.showPreviousStep);
 
   const footer =
     key === 'invite' ? (
