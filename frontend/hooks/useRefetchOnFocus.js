@@ -6,7 +6,18 @@ export function useRefetchOnFocus({ refetch, isEnabled }) {
   const navigation = use(NavigationContext);
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
-    return navigation?.addListener('focus', () => refetch({ cancelRefetch: false }));
+    if (!isEnabled || !navigation) return undefined;
+    // A screen that opens also gets a focus event, and its query is already fetching.
+    let hasBeenHidden = !navigation.isFocused();
+    const removeBlurListener = navigation.addListener('blur', () => {
+      hasBeenHidden = true;
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (hasBeenHidden) refetch({ cancelRefetch: false });
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
   }, [navigation, isEnabled, refetch]);
 }

@@ -44,6 +44,11 @@ export function getRequests(route) {
   return requests.filter((request) => request.route === route);
 }
 
+/** Return the route of every request, oldest first. */
+export function getRequestedRoutes() {
+  return requests.map(({ route }) => route);
+}
+
 export function createPage(items, nextCursor = null) {
   return { items, nextCursor };
 }
