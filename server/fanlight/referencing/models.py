@@ -50,8 +50,7 @@ class ReferenceRequest(Record):
             "product IS NULL OR (status = 'awaitingPayment') = (payment_id IS NULL)",
             name="submitted_if_paid",
         ),
-        Index(None, "agency_id", "created_at", "id"),
-        Index(None, "owner_user_id", "created_at", "id"),
+        Index(None, "created_at", "id"),
         Index(
             None,
             "paid_date",
@@ -60,8 +59,8 @@ class ReferenceRequest(Record):
     )
 
     # The agency or the landlord that ordered it, which alone sees it if it has no property.
-    agency_id: Mapped[UUID | None] = mapped_column(ForeignKey("agencies.id"))
-    owner_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    agency_id: Mapped[UUID | None] = mapped_column(ForeignKey("agencies.id"), index=True)
+    owner_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     orderer_membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     property_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("properties.id", ondelete="SET NULL"), index=True

@@ -100,15 +100,15 @@ class ReferenceSummarySchema(RecordSchema):
     price_pence = fields.Integer(required=True)
     status = Choice(ReferenceStatus, required=True)
     payment_status = Choice(PaymentStatus, required=True, allow_none=True)
+    payment_id = fields.String(required=True, allow_none=True)
+    provider_ref = fields.String(required=True, allow_none=True)
     outcome = Choice(ReferenceOutcome, required=True, allow_none=True)
     result_file_id = fields.UUID(required=True, allow_none=True)
 
 
 class ReferenceSchema(ReferenceSummarySchema):
     monthly_rent_share_pence = fields.Integer(required=True, allow_none=True)
-    payment_id = fields.String(required=True, allow_none=True)
     paid_date = fields.Date(required=True, allow_none=True)
-    provider_ref = fields.String(required=True, allow_none=True)
     is_overdue = fields.Boolean(required=True)
     is_refundable = fields.Boolean(required=True)
     timeline = fields.Nested(AuditEventSchema, many=True, required=True)

@@ -1620,15 +1620,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("payment_id", name=op.f("uq_reference_requests_payment_id")),
     )
     op.create_index(
-        op.f("ix_reference_requests_agency_id_created_at_id"),
+        op.f("ix_reference_requests_agency_id"), "reference_requests", ["agency_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reference_requests_created_at_id"),
         "reference_requests",
-        ["agency_id", "created_at", "id"],
+        ["created_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_reference_requests_owner_user_id_created_at_id"),
+        op.f("ix_reference_requests_owner_user_id"),
         "reference_requests",
-        ["owner_user_id", "created_at", "id"],
+        ["owner_user_id"],
         unique=False,
     )
     op.create_index(
