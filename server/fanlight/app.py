@@ -28,6 +28,8 @@ from fanlight.referencing.provider import ReferencingProvider
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1024 * 1024
+# The default `random_page_cost` assumes a spinning disk, and prefers table scans to index lookups.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -103,7 +105,7 @@ def build_flask_settings(config: Config) -> dict[str, object]:
             "pool_pre_ping": True,
             # Parameters hold personal data, which must stay out of logged exceptions.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+            "connect_args": {"options": CONNECTION_OPTIONS, "connect_timeout": 5},
         },
         "MAIL_SERVER": config.mail_server,
         "MAIL_PORT": config.mail_port,

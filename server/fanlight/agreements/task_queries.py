@@ -19,6 +19,9 @@ from fanlight.core.access import Actor
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.tenancies.models import Tenancy, TenancyStatus
 
+# With a join, PostgreSQL would scan every tenancy in date order to find the few open agreements.
+START_DATE = select(Tenancy.start_date).where(Tenancy.id == Agreement.tenancy_id).scalar_subquery()
+
 
 def select_agreements_awaiting_signature(actor: Actor) -> Select[Any]:
     return select(Agreement.id).where(
@@ -36,11 +39,9 @@ def select_agreement_tasks(actor: Actor, _today: date) -> list[Select[Any]]:
             priority,
             ref_id=Agreement.id,
             property_id=Agreement.property_id,
-            due_date=Tenancy.start_date,
+            due_date=START_DATE,
         )
-        return statement.where(
-            Tenancy.id == Agreement.tenancy_id, build_agreement_filter(actor), *filters
-        )
+        return statement.where(build_agreement_filter(actor), *filters)
 
     is_draft = Agreement.status == AgreementStatus.DRAFT
     is_signable = Agreement.status.in_(SIGNABLE_STATUSES)
@@ -76,6 +77,6 @@ def build_declined_filters() -> list[ColumnElement[bool]]:
     return [
         Agreement.status == AgreementStatus.VOIDED,
         Agreement.void_reason == VoidReason.DECLINED,
-        Tenancy.status == TenancyStatus.DRAFT,
+        Agreement.tenancy.has(Tenancy.status == TenancyStatus.DRAFT),
         ~successors.exists(),
     ]

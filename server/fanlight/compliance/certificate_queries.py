@@ -23,6 +23,7 @@ from fanlight.properties.rules import DUE_SOON_PERIOD, CertificateStatus, get_ce
 IS_ACTIVE = Property.status == PropertyStatus.ACTIVE
 CREATED_DATE = cast(Property.created_at, Date)
 UNLETTABLE_EPC_RATINGS = (EpcRating.F, EpcRating.G)
+DATED_STATUSES = (CertificateStatus.EXPIRED, CertificateStatus.DUE_SOON, CertificateStatus.IN_DATE)
 SORT_COLUMN_NAMES = ("sort_date", "property_id", "kind")
 
 
@@ -50,16 +51,19 @@ def build_status_filter(
     return definition.is_required & conditions[status]
 
 
-def select_certificates(kind: CertificateKind) -> Select[Any]:
+def select_certificates(kind: CertificateKind, status: CertificateStatus | None) -> Select[Any]:
     definition = CERTIFICATES[kind]
+    expiry = definition.expiry_column
+    # An index supplies the order of the bare column.
+    sort_date = expiry if status in DATED_STATUSES else func.coalesce(expiry, get_today())
     return select(
         Property.id.label("property_id"),
         Property.address1.label("property_address"),
         Property.epc_rating,
         literal(kind.value, Text).label("kind"),
-        definition.expiry_column.label("expiry_date"),
+        expiry.label("expiry_date"),
         definition.is_required.label("is_required"),
-        func.coalesce(definition.expiry_column, get_today()).label("sort_date"),
+        sort_date.label("sort_date"),
     )
 
 
@@ -77,14 +81,14 @@ def describe_certificate(values: dict[str, Any], today: date) -> dict[str, Any]:
 def list_certificates(actor: Actor, query: Mapping[str, Any]) -> Page:
     today = get_today()
     statements = [
-        select_certificates(kind).where(
+        select_certificates(kind, query.get("status")).where(
             build_property_filter(actor),
             IS_ACTIVE,
             build_status_filter(definition, query.get("status"), today),
         )
         for kind, definition in CERTIFICATES.items()
     ]
-    merged = merge_statements(statements, query, SORT_COLUMN_NAMES)
+    merged = merge_statements(statements, SORT_COLUMN_NAMES, has_cursor="cursor" in query)
     sort_key = [merged.c[name] for name in SORT_COLUMN_NAMES]
     page = fetch_page(select(merged), query, sort_key, is_descending=False)
     page["items"] = [describe_certificate(row._asdict(), today) for row in page["items"]]

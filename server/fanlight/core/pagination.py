@@ -1,21 +1,25 @@
 """Keyset pagination: a late page costs the same as the first."""
 
 from collections.abc import Mapping, Sequence
+from itertools import starmap
 from typing import Any, TypedDict
 
 from flask import request
 from itsdangerous import BadData, URLSafeSerializer
 from sqlalchemy import (
+    ColumnElement,
+    Integer,
     Label,
     Select,
     SQLColumnExpression,
     Subquery,
     Text,
+    bindparam,
     cast,
-    literal,
     tuple_,
     union_all,
 )
+from sqlalchemy.types import TypeEngine
 
 from fanlight.core.config import get_config
 from fanlight.core.database import db
@@ -23,10 +27,45 @@ from fanlight.core.errors import InvalidInputError
 
 SortKey = Sequence[SQLColumnExpression[Any]]
 
+# One page and one more row, which shows that a next page exists.
+PAGE_ROW_LIMIT = bindparam("page_row_limit", type_=Integer)
+
 
 class Page(TypedDict):
     items: list[Any]
     next_cursor: str | None
+
+
+class PageStatement:
+    """Selects a page of `statement`. Its limit and cursor are parameters, so it can be reused."""
+
+    def __init__(
+        self, statement: Select[Any], sort_key: SortKey, *, has_cursor: bool, is_descending: bool
+    ) -> None:
+        self.sort_key = sort_key
+        self.has_single_entity = len(statement.column_descriptions) == 1
+        key_columns: list[Label[Any]] = [
+            column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+        ]
+        page = limit_to_page(
+            statement, sort_key, has_cursor=has_cursor, is_descending=is_descending
+        )
+        self.statement = page.add_columns(*key_columns)
+
+    def fetch_page(self, query: Mapping[str, Any], parameters: Mapping[str, Any]) -> Page:
+        limit = query["limit"]
+        cursor_values = load_cursor(query["cursor"], self.sort_key) if "cursor" in query else []
+        page_parameters = {f"cursor_{index}": value for index, value in enumerate(cursor_values)}
+        rows = db.session.execute(
+            self.statement, {**parameters, **page_parameters, PAGE_ROW_LIMIT.key: limit + 1}
+        ).all()
+
+        next_cursor = None
+        if len(rows) > limit:
+            last_key = [str(value) for value in rows[limit - 1][-len(self.sort_key) :]]
+            next_cursor = build_cursor_serializer(self.sort_key).dumps(last_key)
+        items = [row[0] if self.has_single_entity else row for row in rows[:limit]]
+        return {"items": items, "next_cursor": next_cursor}
 
 
 def fetch_page(
@@ -41,31 +80,20 @@ def fetch_page(
     `sort_key` must be unique and free of nulls, so end it with the id. An item is the selected
     entity if `statement` selects exactly one, and otherwise the row.
     """
-    has_single_entity = len(statement.column_descriptions) == 1
-    key_columns: list[Label[Any]] = [
-        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
-    ]
-    statement = limit_to_page(statement, query, sort_key, is_descending=is_descending)
-    rows = db.session.execute(statement.add_columns(*key_columns)).all()
-
-    limit = query["limit"]
-    next_cursor = None
-    if len(rows) > limit:
-        last_key = [str(value) for value in rows[limit - 1][-len(sort_key) :]]
-        next_cursor = build_cursor_serializer(sort_key).dumps(last_key)
-    items = [row[0] if has_single_entity else row for row in rows[:limit]]
-    return {"items": items, "next_cursor": next_cursor}
+    return PageStatement(
+        statement, sort_key, has_cursor="cursor" in query, is_descending=is_descending
+    ).fetch_page(query, {})
 
 
 def merge_statements(
-    statements: Sequence[Select[Any]], query: Mapping[str, Any], sort_column_names: Sequence[str]
+    statements: Sequence[Select[Any]], sort_column_names: Sequence[str], *, has_cursor: bool
 ) -> Subquery:
     """Return the union of each statement's page in ascending order, for `fetch_page` to merge."""
     pages = [
         limit_to_page(
             statement,
-            query,
             [statement.selected_columns[name] for name in sort_column_names],
+            has_cursor=has_cursor,
             is_descending=False,
         )
         for statement in statements
@@ -74,16 +102,19 @@ def merge_statements(
 
 
 def limit_to_page(
-    statement: Select[Any], query: Mapping[str, Any], sort_key: SortKey, *, is_descending: bool
+    statement: Select[Any], sort_key: SortKey, *, has_cursor: bool, is_descending: bool
 ) -> Select[Any]:
-    """Restrict `statement` to one page and one more row, which shows that a next page exists."""
-    if "cursor" in query:
+    if has_cursor:
         key = tuple_(*sort_key)
-        values = zip(load_cursor(query["cursor"], sort_key), key.type.types, strict=True)
-        boundary = tuple_(*(cast(literal(value, Text), key_type) for value, key_type in values))
+        boundary = tuple_(*starmap(build_cursor_value, enumerate(key.type.types)))
         statement = statement.where(key < boundary if is_descending else key > boundary)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
-    return statement.order_by(*ordering).limit(query["limit"] + 1)
+    return statement.order_by(*ordering).limit(PAGE_ROW_LIMIT)
+
+
+def build_cursor_value(index: int, key_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    """Return the cursor's value for the sort key's column at `index`."""
+    return cast(bindparam(f"cursor_{index}", type_=Text), key_type)
 
 
 def build_cursor_serializer(sort_key: SortKey) -> URLSafeSerializer:

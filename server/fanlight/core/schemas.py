@@ -8,6 +8,7 @@ from typing import Any
 
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import Schema, ValidationError, fields, validate
+from sqlalchemy import Row
 
 from fanlight.core.addresses import normalize_postcode
 
@@ -27,6 +28,12 @@ class ApiSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """The default tries `obj[attr]` first, which raises for each field of a `Row`."""
+        if isinstance(obj, Row) and "." not in attr:
+            return getattr(obj, attr, default)
+        return super().get_attribute(obj, attr, default)
 
 
 class Text(fields.String):

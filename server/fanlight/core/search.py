@@ -15,9 +15,10 @@ ACCENTED_LETTERS = "".join(
 )
 FOLDED_CHARACTERS = ACCENTED_LETTERS + "\N{RIGHT SINGLE QUOTATION MARK}"
 REPLACEMENT_CHARACTERS = anyascii(FOLDED_CHARACTERS).lower()
+TRANSLATION_TABLE = str.maketrans(FOLDED_CHARACTERS, REPLACEMENT_CHARACTERS)
 
 
-def fold_text(text: SQLColumnExpression[Any] | str) -> ColumnElement[str]:
+def fold_text(text: SQLColumnExpression[Any]) -> ColumnElement[str]:
     return func.lower(func.translate(text, FOLDED_CHARACTERS, REPLACEMENT_CHARACTERS), type_=Text)
 
 
@@ -26,10 +27,15 @@ def build_search_column(text: SQLColumnExpression[Any]) -> Computed:
     return Computed(fold_text(text), persisted=True)
 
 
+def split_search_terms(search: str) -> list[str]:
+    return search.replace(",", " ").split()[:MAX_TERM_COUNT]
+
+
 def build_search_filter(
     search_column: SQLColumnExpression[str], search: str
 ) -> ColumnElement[bool]:
     """Return the condition that `search_column` contains every term of `search`, in any order."""
-    terms = search.replace(",", " ").split()[:MAX_TERM_COUNT]
+    # A generic plan would run `fold_text` on the pattern once per row.
+    terms = split_search_terms(search.translate(TRANSLATION_TABLE))
     patterns = ["%" + re.sub(r"([\\%_])", r"\\\1", term) + "%" for term in terms]
-    return and_(true(), *(search_column.like(fold_text(pattern)) for pattern in patterns))
+    return and_(true(), *(search_column.like(func.lower(pattern)) for pattern in patterns))

@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Integer, Select, SQLColumnExpression, Text, select, type_coerce
+from sqlalchemy.sql.visitors import iterate
 
 from fanlight.core.access import Actor
 
@@ -24,7 +25,11 @@ class TaskPriority(IntEnum):
 
 
 def register_task_query(query: TaskQuery) -> TaskQuery:
-    """Register `query(actor, today)`, which returns `select_tasks` statements for that manager."""
+    """Register `query(actor, today)`, which returns `select_tasks` statements for that manager.
+
+    It is called once per role and day, with an actor whose ids are bound parameters. It may
+    therefore branch on the role only, and must not read the clock or the database.
+    """
     TASK_QUERIES.append(query)
     return query
 
@@ -49,3 +54,10 @@ def select_tasks(
         property_id.label("property_id"),
         due_date.label("due_date"),
     )
+
+
+def get_task_priorities(statement: Select[Any]) -> set[TaskPriority]:
+    """Return the priorities that a `select_tasks` statement names, or all if it names none."""
+    elements = iterate(statement.selected_columns.priority)
+    values = [getattr(element, "value", None) for element in elements]
+    return {value for value in values if isinstance(value, TaskPriority)} or set(TaskPriority)

@@ -1,14 +1,17 @@
 """The dashboard's figures, in one statement."""
 
+from datetime import date
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import ScalarSelect, Select, func, select, true
 
 from fanlight.agreements.task_queries import select_agreements_awaiting_signature
 from fanlight.compliance.certificate_queries import build_in_date_filter
-from fanlight.core.access import Actor
+from fanlight.core.access import Actor, Role
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
+from fanlight.dashboard.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.dashboard.task_queries import fetch_task_page
 from fanlight.maintenance.queries import select_open_repairs
 from fanlight.marketplace.order_queries import select_orders_awaiting_reply
@@ -21,18 +24,8 @@ DASHBOARD_TASK_COUNT = 5
 
 
 def get_dashboard(actor: Actor) -> dict[str, Any]:
-    properties = select_property_figures(actor).subquery()
-    tenancies = select_tenancy_figures(actor).subquery()
-    statement = select(
-        properties,
-        tenancies,
-        count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
-        count_rows(select_orders_awaiting_reply(actor)).label("orders_awaiting_reply_count"),
-        count_rows(select_agreements_awaiting_signature(actor)).label(
-            "agreements_awaiting_signature_count"
-        ),
-    ).join_from(properties, tenancies, true())
-    figures = db.session.execute(statement).one()._asdict()
+    statement = select_figures(actor.role, get_today())
+    figures = db.session.execute(statement, get_actor_parameters(actor)).one()._asdict()
     annual_rent_pence = sum(
         calculate_annual_rent(figures.pop(f"{period}_rent_pence"), period) for period in RentPeriod
     )
@@ -44,17 +37,33 @@ def get_dashboard(actor: Actor) -> dict[str, Any]:
     }
 
 
+@lru_cache(maxsize=8)
+def select_figures(role: Role | None, today: date) -> Select[Any]:
+    actor = build_placeholder_actor(role)
+    properties = select_property_figures(actor, today).subquery()
+    tenancies = select_tenancy_figures(actor).subquery()
+    return select(
+        properties,
+        tenancies,
+        count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
+        count_rows(select_orders_awaiting_reply(actor)).label("orders_awaiting_reply_count"),
+        count_rows(select_agreements_awaiting_signature(actor)).label(
+            "agreements_awaiting_signature_count"
+        ),
+    ).join_from(properties, tenancies, true())
+
+
 def count_rows(statement: Select[Any]) -> ScalarSelect[int]:
     return select(func.count()).select_from(statement.subquery()).scalar_subquery()
 
 
-def select_property_figures(actor: Actor) -> Select[Any]:
+def select_property_figures(actor: Actor, today: date) -> Select[Any]:
     is_active = Property.status == PropertyStatus.ACTIVE
     return select(
         func.count().filter(is_active).label("property_count"),
         func.count().filter(Property.status == PropertyStatus.DRAFT).label("draft_property_count"),
         func.count()
-        .filter(is_active, build_in_date_filter(get_today()))
+        .filter(is_active, build_in_date_filter(today))
         .label("compliant_property_count"),
     ).where(build_property_filter(actor))
 

@@ -44,7 +44,10 @@ CATEGORY_LABELS = {
 
 class Document(Record):
     __tablename__ = "documents"
-    __table_args__ = (Index(None, "property_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "property_id", "created_at", "id"),
+    )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"))
     file_id: Mapped[UUID] = mapped_column(ForeignKey("files.id"), index=True)

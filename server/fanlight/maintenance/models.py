@@ -53,6 +53,7 @@ class MaintenanceRequest(Record):
     __tablename__ = "maintenance_requests"
     __table_args__ = (
         CheckConstraint(f"cardinality(photo_file_ids) <= {MAX_PHOTO_COUNT}", name="photo_count"),
+        Index(None, "created_at", "id"),
         Index(None, "sort_rank", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "property_id", "created_at"),

@@ -20,7 +20,7 @@ from fanlight.accounts.models import Agency, Contact, Supplier, User
 from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
-from fanlight.core.search import build_search_filter, fold_text
+from fanlight.core.search import build_search_filter, fold_text, split_search_terms
 from fanlight.messaging.members import (
     IS_CLOSED,
     SELECT_THREAD_PARTIES,
@@ -123,14 +123,21 @@ def build_thread_search_filter(search: str) -> ColumnElement[bool]:
         .join(Contact)
         .where(build_search_filter(Contact.search_text, search))
     )
-    order_text = fold_text(func.concat_ws(" ", Supplier.name, Thread.subject))
-    supplier = select(Supplier.id).where(
-        Supplier.id == Thread.supplier_id, build_search_filter(order_text, search)
-    )
     return or_(
         Thread.property_id.in_(property_ids),
         Thread.tenancy_id.in_(tenancy_ids),
-        and_(Thread.supplier_id.is_not(None), supplier.exists()),
+        and_(
+            Thread.supplier_id.is_not(None),
+            *map(build_order_term_filter, split_search_terms(search)),
+        ),
+    )
+
+
+def build_order_term_filter(term: str) -> ColumnElement[bool]:
+    """A subject is the ASCII name of a service, so it needs no folding beyond its case."""
+    supplier_ids = select(Supplier.id).where(build_search_filter(fold_text(Supplier.name), term))
+    return or_(
+        Thread.supplier_id.in_(supplier_ids), build_search_filter(func.lower(Thread.subject), term)
     )
 
 

@@ -57,6 +57,11 @@ class Property(Record):
         Index(None, "agency_id", "created_at", "id"),
         Index(None, "landlord_id", "created_at", "id"),
         Index(None, "agency_id", "status", "created_at", "id"),
+        Index(None, "agency_id", "gas_safety_expiry"),
+        Index(None, "agency_id", "epc_expiry"),
+        Index(None, "agency_id", "eicr_expiry"),
+        Index(None, "agency_id", "epc_rating"),
+        Index(None, "agency_id", "is_hmo"),
     )
 
     agency_id: Mapped[UUID | None] = mapped_column(ForeignKey("agencies.id"))
