@@ -526,6 +526,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_properties_agency_id_eicr_expiry"),
+        "properties",
+        ["agency_id", "eicr_expiry"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_epc_expiry"),
+        "properties",
+        ["agency_id", "epc_expiry"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_epc_rating"),
+        "properties",
+        ["agency_id", "epc_rating"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_gas_safety_expiry"),
+        "properties",
+        ["agency_id", "gas_safety_expiry"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_is_hmo"), "properties", ["agency_id", "is_hmo"], unique=False
+    )
+    op.create_index(
         op.f("ix_properties_agency_id_status_created_at_id"),
         "properties",
         ["agency_id", "status", "created_at", "id"],
@@ -685,6 +712,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
     )
+    op.create_index(
+        op.f("ix_documents_created_at_id"), "documents", ["created_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_documents_file_id"), "documents", ["file_id"], unique=False)
     op.create_index(
         op.f("ix_documents_property_id_created_at_id"),
@@ -779,6 +809,12 @@ def upgrade() -> None:
             ["reported_by"], ["users.id"], name=op.f("fk_maintenance_requests_reported_by")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_requests")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_requests_created_at_id"),
+        "maintenance_requests",
+        ["created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_maintenance_requests_property_id_created_at"),
