@@ -8,7 +8,7 @@ import { useCreateReference } from '../../hooks/useReferencing';
 import { createChoiceSchema, moneySchema } from '../../utils/fieldSchemas';
 import { formatPence } from '../../utils/money';
 import { applicantShape, ORDER_STEP_NAMES, REFERENCE_PRODUCTS } from '../../utils/referencing';
-import { FormErrorBanner, OptionCardsField, useUnsavedChangesGuard, useZodForm } from '../forms';
+import { FormErrorBanner, OptionCardsField, useStepBack, useUnsavedChangesGuard, useZodForm } from '../forms';
 import { Button, Heading, OfflineNotice, Screen, WizardHeader } from '../ui';
 import ApplicantStep from './ApplicantStep';
 
@@ -45,6 +45,8 @@ export default function OrderWizard({ prices, subject, initialValues }) {
   const { dirtyFields } = useFormState({ control: form.control });
   const allowLeaving = useUnsavedChangesGuard(Object.keys(dirtyFields).some((name) => name !== 'product'));
   const stepIndex = product ? 1 : 0;
+  const showFirstStep = () => setProduct(null);
+  useStepBack(stepIndex > 0, showFirstStep);
 
   const productOptions = prices.map((price) => ({
     ...REFERENCE_PRODUCTS[price.product],
@@ -67,7 +69,7 @@ export default function OrderWizard({ prices, subject, initialValues }) {
       title="Order a reference"
       subtitle={REFERENCE_PRODUCTS[product]?.label}
       scrollKey={stepIndex}
-      onBack={product ? () => setProduct(null) : navigation.goBack}
+      onBack={product ? showFirstStep : navigation.goBack}
       toolbar={
         <WizardHeader
           step={stepIndex + 1}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useStepBack } from '../../components/forms';
 import { Button, EmptyState, Screen, WizardHeader } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { INTRODUCTIONS } from '../../data/introductions';
@@ -11,11 +12,13 @@ export default function IntroductionScreen({ navigation }) {
   const pages = INTRODUCTIONS[role];
   const isLastPage = pageIndex === pages.length - 1;
   const closeScreen = () => navigation.goBack();
+  const showPreviousPage = () => setPageIndex(pageIndex - 1);
+  useStepBack(pageIndex > 0, showPreviousPage);
 
   return (
     <Screen
       title="Welcome to Fanlight"
-      onBack={pageIndex === 0 ? closeScreen : () => setPageIndex(pageIndex - 1)}
+      onBack={pageIndex === 0 ? closeScreen : showPreviousPage}
       actions={!isLastPage && <Button title="Skip" variant="link" isCompact onPress={closeScreen} />}
       toolbar={<WizardHeader step={pageIndex + 1} stepCount={pages.length} stepName={ROLE_LABELS[role]} />}
       footer={
