@@ -1,0 +1,49 @@
+import { openApp, test } from '../support/app';
+import { registerAgent } from '../support/factories';
+import { chooseFiles } from '../support/files';
+import { readSampleSheet } from '../support/imports';
+import { capture, captureOffline } from '../support/screenshots';
+
+test('import', async ({ page }) => {
+  const pressButton = (name) => page.getByRole('button', { name }).click();
+  await openApp(page, await registerAgent(), '/home');
+  await capture(page, 'imports-dashboard', 'Import a spreadsheet');
+  await pressButton('Import a spreadsheet');
+  await capture(page, 'imports-upload', 'Bring in your whole portfolio');
+  await chooseFiles(page, readSampleSheet('row_errors.csv', (text) => text.replace('HMO', 'Shared?')));
+  await capture(page, 'imports-preview', 'Row 4 · Postcode');
+  await page.getByText('Row 6 · Rent period').scrollIntoViewIfNeeded();
+  await capture(page, 'imports-problems');
+  await pressButton(/columns matched/);
+  await capture(page, 'imports-columns', 'What each column holds');
+  await pressButton('Done');
+  await pressButton('Import the valid rows');
+  await capture(page, 'imports-result', 'Import complete');
+  await pressButton('View properties');
+  await pressButton('Import or export');
+  await capture(page, 'imports-menu', 'Export your portfolio');
+});
+
+test('import states', async ({ page }) => {
+  const agent = await registerAgent();
+  await openApp(page, agent, '/imports');
+  await chooseFiles(page, readSampleSheet('clean.csv', () => ''));
+  await capture(page, 'imports-refused', 'no rows to import');
+  await captureOffline(page, 'imports-offline');
+  await chooseFiles(page, readSampleSheet('clean.csv'));
+  await capture(page, 'imports-clean', 'Confirm import');
+
+  const [{ id }] = (await agent.get('/imports')).items;
+  const record = await agent.get(`/imports/${id}`);
+  const failure = { code: 'importFailed', details: {} };
+  for (const status of ['parsing', 'importing', 'failed']) {
+    await page.route(`${process.env.E2E_API_URL}/imports/${id}`, (route) =>
+      route.fulfill({
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { ...record, status, failure, progress: 0.6 },
+      }),
+    );
+    await openApp(page, agent, `/imports/${id}`);
+    await capture(page, `imports-${status}`, 'clean.csv');
+  }
+});
