@@ -43,7 +43,9 @@ test('the valid rows of row_errors.csv are imported and the rest are taken away'
   await pressButton(page, 'Import the valid rows');
   await expect(getVisibleText(page, 'Import complete')).toBeVisible();
 
-  expect((await downloadWorkbook(page, 'Share the rows to fix')).suggestedFilename()).toBe('Rows to fix.xlsx');
+  expect((await downloadWorkbook(page, 'Share the rows to fix')).suggestedFilename()).toBe(
+    'Rows to fix.xlsx',
+  );
   expect((await agent.get('/properties')).items).toHaveLength(2);
 });
 

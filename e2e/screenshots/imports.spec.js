@@ -10,7 +10,10 @@ test('import', async ({ page }) => {
   await capture(page, 'imports-dashboard', 'Import a spreadsheet');
   await pressButton('Import a spreadsheet');
   await capture(page, 'imports-upload', 'Bring in your whole portfolio');
-  await chooseFiles(page, readSampleSheet('row_errors.csv', (text) => text.replace('HMO', 'Shared?')));
+  await chooseFiles(
+    page,
+    readSampleSheet('row_errors.csv', (text) => text.replace('HMO', 'Shared?')),
+  );
   await capture(page, 'imports-preview', 'Row 4 · Postcode');
   await page.getByText('Row 6 · Rent period').scrollIntoViewIfNeeded();
   await capture(page, 'imports-problems');
@@ -27,7 +30,10 @@ test('import', async ({ page }) => {
 test('import states', async ({ page }) => {
   const agent = await registerAgent();
   await openApp(page, agent, '/imports');
-  await chooseFiles(page, readSampleSheet('clean.csv', () => ''));
+  await chooseFiles(
+    page,
+    readSampleSheet('clean.csv', () => ''),
+  );
   await capture(page, 'imports-refused', 'no rows to import');
   await captureOffline(page, 'imports-offline');
   await chooseFiles(page, readSampleSheet('clean.csv'));

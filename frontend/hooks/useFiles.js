@@ -53,8 +53,8 @@ export function useLocalFileUri(file) {
   });
 }
 
-/** A mutation that uploads one LocalFile at a time, with `progress` from 0 to 1 and `cancel`. */
-export function useFileUpload() {
+/** A mutation that uploads one LocalFile at a time to `path`, with `progress` from 0 to 1 and `cancel`. */
+export function useFileUpload(path = '/files') {
   const { localFiles } = useAdapters();
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef(null);
@@ -63,7 +63,11 @@ export function useFileUpload() {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
       setProgress(0);
-      return uploadFile(localFiles, file, { onProgress: setProgress, signal: controllerRef.current.signal });
+      return uploadFile(localFiles, file, {
+        path,
+        onProgress: setProgress,
+        signal: controllerRef.current.signal,
+      });
     },
   });
   useEffect(() => () => controllerRef.current?.abort(), []);

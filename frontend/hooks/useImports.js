@@ -3,15 +3,21 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { XLSX_MIME } from '../data/fileLimits';
 import { downloadResource } from '../services/filesService';
-import { chooseColumn, confirmImport, fetchImport, fetchImports, inviteImported } from '../services/importsService';
+import {
+  chooseColumn,
+  confirmImport,
+  fetchImport,
+  fetchImports,
+  inviteImported,
+} from '../services/importsService';
 import { useApiMutation } from './useApiMutation';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useRunAction } from './useRunAction';
 
 const RECENT_IMPORT_COUNT = 5;
 const IMPORTED_COLLECTIONS = ['properties', 'tenancies', 'contacts', 'certificates', 'dashboard', 'tasks'];
-const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 // The server deletes an import sooner than the stored cache expires.
 const UNPERSISTED = { meta: { isPersisted: false } };
 
@@ -28,12 +34,18 @@ export function useRecentImports() {
 /** The socket event `record.updated` refreshes this query as its jobs advance. */
 export function useImport(importId) {
   const queryClient = useQueryClient();
-  const query = useQuery({ ...UNPERSISTED, queryKey: ['imports', importId], queryFn: () => fetchImport(importId) });
+  const query = useQuery({
+    ...UNPERSISTED,
+    queryKey: ['imports', importId],
+    queryFn: () => fetchImport(importId),
+  });
   const isCompleted = query.data?.status === 'completed';
 
   useEffect(() => {
     if (!isCompleted) return;
-    queryClient.invalidateQueries({ predicate: ({ queryKey }) => IMPORTED_COLLECTIONS.includes(queryKey[0]) });
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => IMPORTED_COLLECTIONS.includes(queryKey[0]),
+    });
   }, [isCompleted, queryClient]);
 
   return query;

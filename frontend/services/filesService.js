@@ -40,7 +40,12 @@ export function fetchFileMetadata(fileId) {
  */
 export async function downloadFile(localFiles, { fileId, size, target }) {
   if (await localFiles.hasFile(target)) return;
+  await downloadResource(localFiles, { path: `/files/${fileId}`, params: { size }, target });
+}
+
+/** Write the bytes that the API returns for `path` to the LocalFile `target`. */
+export async function downloadResource(localFiles, { path, params, target }) {
   const config = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS };
-  const content = await api.get(`/files/${fileId}`, { size }, config);
+  const content = await api.get(path, params, config);
   await localFiles.writeFile(target, new Uint8Array(content));
 }

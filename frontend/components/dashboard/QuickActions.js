@@ -38,6 +38,13 @@ const ACTIONS = [
     icon: 'shield-checkmark-outline',
     tone: 'success',
   },
+  {
+    screen: 'ImportUpload',
+    title: 'Import',
+    description: 'From a spreadsheet',
+    icon: 'cloud-upload-outline',
+    tone: 'info',
+  },
 ];
 
 export default function QuickActions() {

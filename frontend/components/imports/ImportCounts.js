@@ -20,7 +20,13 @@ export default function ImportCounts({ record }) {
     <>
       <TileGrid>
         {TILES.filter((tile) => isAgent(user) || !tile.isAgentOnly).map(({ name, label, icon, tone }) => (
-          <StatisticTile key={name} label={label} icon={icon} tone={tone} value={record[name].toLocaleString('en-GB')} />
+          <StatisticTile
+            key={name}
+            label={label}
+            icon={icon}
+            tone={tone}
+            value={record[name].toLocaleString('en-GB')}
+          />
         ))}
       </TileGrid>
       {existingPropertyCount > 0 && (

@@ -32,7 +32,13 @@ export default function InviteCard({ importId, role, count, invitedAt }) {
     <Card title={`${people} with an email`} accessory={invitedAt && <Badge label="Invited" tone="success" />}>
       <AppText>{BENEFITS[role]}</AppText>
       {!invitedAt && (
-        <Button title={`Invite ${role}s`} icon="mail-outline" variant="tinted" isDisabled={!isOnline} onPress={sendInvites} />
+        <Button
+          title={`Invite ${role}s`}
+          icon="mail-outline"
+          variant="tinted"
+          isDisabled={!isOnline}
+          onPress={sendInvites}
+        />
       )}
     </Card>
   );

@@ -30,7 +30,9 @@ export default function PreviewStep({ record, onRefresh, chooseFileAction }) {
     if (record.propertyCount + record.tenancyCount === 0) {
       return {
         title: errorCount ? 'Nothing to import yet' : 'Nothing new to import',
-        message: errorCount ? 'Fix the rows below, then choose the file again.' : 'Everything in this file is already here.',
+        message: errorCount
+          ? 'Fix the rows below, then choose the file again.'
+          : 'Everything in this file is already here.',
         action: chooseFileAction,
       };
     }
@@ -50,7 +52,7 @@ export default function PreviewStep({ record, onRefresh, chooseFileAction }) {
   return (
     <ImportStepScreen
       step={2}
-      subtitle={joinDetails([record.fileName, record.sheetName])}
+      subtitle={joinDetails(record.fileName, record.sheetName)}
       onRefresh={onRefresh}
       footer={
         <>
@@ -65,7 +67,9 @@ export default function PreviewStep({ record, onRefresh, chooseFileAction }) {
         icon="grid-outline"
         tone={unusedHeadings.length ? 'warning' : 'success'}
         title={`${formatCount(columns.length - unusedHeadings.length, 'column', 'columns')} matched`}
-        subtitle={unusedHeadings.length ? `Not used: ${formatList(unusedHeadings)}` : 'Check or change the match'}
+        subtitle={
+          unusedHeadings.length ? `Not used: ${formatList(unusedHeadings)}` : 'Check or change the match'
+        }
         onPress={openColumns}
       />
       <ProblemsSection record={record} />

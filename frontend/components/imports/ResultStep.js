@@ -8,22 +8,43 @@ import ProblemsSection from './ProblemsSection';
 
 export default function ResultStep({ record, onRefresh }) {
   const navigation = useNavigation();
-  const params = { filter: record.draftCount > 0 && record.draftCount === record.propertyCount ? 'drafts' : 'all' };
+  const params = {
+    filter: record.draftCount > 0 && record.draftCount === record.propertyCount ? 'drafts' : 'all',
+  };
 
   return (
     <ImportStepScreen
       step={3}
       subtitle={record.fileName}
       onRefresh={onRefresh}
-      footer={<Button title="View properties" onPress={() => navigation.popTo('Tabs', { screen: 'Properties', params })} />}
+      footer={
+        <Button
+          title="View properties"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Properties', params })}
+        />
+      }
     >
       <Heading
         title="Import complete"
-        message={record.errorCount ? 'These were added. The rows to fix were left out.' : 'These were added to your portfolio.'}
+        message={
+          record.errorCount
+            ? 'These were added. The rows to fix were left out.'
+            : 'These were added to your portfolio.'
+        }
       />
       <ImportCounts record={record} />
-      <InviteCard importId={record.id} role="tenant" count={record.invitableTenantCount} invitedAt={record.tenantsInvitedAt} />
-      <InviteCard importId={record.id} role="landlord" count={record.invitableLandlordCount} invitedAt={record.landlordsInvitedAt} />
+      <InviteCard
+        importId={record.id}
+        role="tenant"
+        count={record.invitableTenantCount}
+        invitedAt={record.tenantsInvitedAt}
+      />
+      <InviteCard
+        importId={record.id}
+        role="landlord"
+        count={record.invitableLandlordCount}
+        invitedAt={record.landlordsInvitedAt}
+      />
       <ProblemsSection record={record} />
     </ImportStepScreen>
   );

@@ -18,7 +18,12 @@ export default function SpreadsheetMenu() {
 
   return (
     <>
-      <IconButton icon="swap-vertical-outline" label="Import or export" isDisabled={isPending} onPress={sheet.open} />
+      <IconButton
+        icon="swap-vertical-outline"
+        label="Import or export"
+        isDisabled={isPending}
+        onPress={sheet.open}
+      />
       <ActionSheet
         {...sheet.sheetProps}
         title="Import or export"

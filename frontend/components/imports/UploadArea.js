@@ -5,7 +5,13 @@ import { AppText, IconBox, Touchable } from '../ui';
 
 export default function UploadArea({ onPress, isDisabled }) {
   return (
-    <Touchable role="button" aria-label="Choose a file" onPress={onPress} isDisabled={isDisabled} style={styles.area}>
+    <Touchable
+      role="button"
+      aria-label="Choose a file"
+      onPress={onPress}
+      isDisabled={isDisabled}
+      style={styles.area}
+    >
       <IconBox icon="cloud-upload-outline" tone="success" size={56} />
       <AppText variant="cardTitle" align="center">
         Choose a file

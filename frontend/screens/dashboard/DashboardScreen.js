@@ -26,6 +26,10 @@ export default function DashboardScreen({ navigation }) {
             icon: 'add',
             onPress: () => navigation.navigate('PropertyWizard'),
           }}
+          secondaryAction={{
+            title: 'Import a spreadsheet',
+            onPress: () => navigation.navigate('ImportUpload'),
+          }}
           isCompact={hasTasks}
         />
         {hasTasks && <AttentionSection dashboard={dashboard} />}

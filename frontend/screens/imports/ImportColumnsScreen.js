@@ -1,7 +1,17 @@
 import { useState } from 'react';
 
 import { ActionSheet, useDisclosure } from '../../components/modals';
-import { Button, Heading, Icon, ListRow, OfflineNotice, QueryScreen, RowGroup, Screen, Section } from '../../components/ui';
+import {
+  Button,
+  Heading,
+  Icon,
+  ListRow,
+  OfflineNotice,
+  QueryScreen,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../components/ui';
 import { useChooseColumn, useImport } from '../../hooks/useImports';
 import { useRunAction } from '../../hooks/useRunAction';
 
@@ -25,7 +35,9 @@ export default function ImportColumnsScreen({ navigation, route }) {
       title: label,
       trailing: value === selectedColumn.field && <Icon name="checkmark-circle" size={22} color="primary" />,
       onPress: () =>
-        runAction(() => chooseColumn.mutateAsync({ importId, columnIndex: selectedColumn.index, field: value })),
+        runAction(() =>
+          chooseColumn.mutateAsync({ importId, columnIndex: selectedColumn.index, field: value }),
+        ),
     };
   }
 
@@ -45,7 +57,11 @@ export default function ImportColumnsScreen({ navigation, route }) {
         footer={
           <>
             <OfflineNotice action="change a column" />
-            <Button title="Done" isBusy={isBusy} onPress={() => navigation.popTo('ImportDetail', { importId })} />
+            <Button
+              title="Done"
+              isBusy={isBusy}
+              onPress={() => navigation.popTo('ImportDetail', { importId })}
+            />
           </>
         }
       >

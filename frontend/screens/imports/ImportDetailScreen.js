@@ -1,7 +1,16 @@
 import ImportStepScreen from '../../components/imports/ImportStepScreen';
 import PreviewStep from '../../components/imports/PreviewStep';
 import ResultStep from '../../components/imports/ResultStep';
-import { AppText, Card, EmptyState, Heading, ProgressRing, QueryScreen, Skeleton, Stack } from '../../components/ui';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  Heading,
+  ProgressRing,
+  QueryScreen,
+  Skeleton,
+  Stack,
+} from '../../components/ui';
 import { useImport } from '../../hooks/useImports';
 import { getErrorMessage } from '../../services/errorMessages';
 
@@ -29,7 +38,9 @@ export default function ImportDetailScreen({ navigation, route }) {
               <Stack gap="md" align="center">
                 <ProgressRing progress={record.progress} label="Import progress" size={120} />
                 <AppText variant="cardTitle">Adding your portfolio</AppText>
-                <AppText align="center">You can leave this screen. The import carries on without you.</AppText>
+                <AppText align="center">
+                  You can leave this screen. The import carries on without you.
+                </AppText>
               </Stack>
             </Card>
           </ImportStepScreen>

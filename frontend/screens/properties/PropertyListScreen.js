@@ -1,3 +1,4 @@
+import SpreadsheetMenu from '../../components/imports/SpreadsheetMenu';
 import PropertyCard from '../../components/properties/PropertyCard';
 import { Button, ChipRow, PagedList, Screen, SearchBox } from '../../components/ui';
 import { useProperties } from '../../hooks/useProperties';
@@ -78,7 +79,12 @@ export default function PropertyListScreen({ navigation, route }) {
     <Screen
       title="Properties"
       isScrollable={false}
-      actions={<Button {...addAction} title="Add" isCompact />}
+      actions={
+        <>
+          <SpreadsheetMenu />
+          <Button {...addAction} title="Add" isCompact />
+        </>
+      }
       toolbar={
         <>
           <SearchBox

@@ -4,7 +4,13 @@ import { failWith, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import ImportDetailScreen from '../ImportDetailScreen';
 
-const PROBLEM = { rowNumber: 4, column: 'Postcode', code: 'invalidPostcode', value: 'BS1', explanation: 'Enter the whole postcode.' };
+const PROBLEM = {
+  rowNumber: 4,
+  column: 'Postcode',
+  code: 'invalidPostcode',
+  value: 'BS1',
+  explanation: 'Enter the whole postcode.',
+};
 
 function renderImport(changes, api = {}) {
   const record = {
@@ -64,7 +70,10 @@ test('a failed confirmation can be tried again', async () => {
 });
 
 test('a failed import names its cause', async () => {
-  await renderImport({ status: 'failed', failure: { code: 'severalSheets', details: { sheetNames: ['North', 'South'] } } });
+  await renderImport({
+    status: 'failed',
+    failure: { code: 'severalSheets', details: { sheetNames: ['North', 'South'] } },
+  });
 
   expect(await screen.findByText(/The sheets North and South/)).toBeOnTheScreen();
 });
