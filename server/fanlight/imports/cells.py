@@ -3,14 +3,14 @@
 import re
 import unicodedata
 from collections.abc import Callable, Mapping
-from datetime import date
+from datetime import date, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from functools import partial
 from typing import Any
 
 from dateutil.parser import parserinfo
 from marshmallow import Schema, ValidationError
-from openpyxl.utils.datetime import from_excel
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from fanlight.imports.columns import Column
 from fanlight.properties.models import EpcRating, Nation, PropertyType
@@ -27,7 +27,7 @@ NO_GAS_KEYWORDS = {"nogas", "nogassupply", "notapplicable", "notrequired", "alle
 EMPTY_TEXTS = {"", "-", "–", "—", "n/a", "none", "null", "tbc", "unknown"}
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|#+)")
 # A symbol inside a word, where a file in a foreign code page had an accented letter.
-GARBLED_LETTER = re.compile(r"[£¥¯³¹¿¾¢‰\ufffd][a-z]|[a-zÃÅ][£¥¯³¹¿¾¢‰«\ufffd]")
+GARBLED_LETTER = re.compile(r"[£¥¯³¹¿¾¢‰\ufffd][a-z]|[a-zÃÅ][£¥¯³¹¿¾¢‰«\ufffd]|[a-z]Ž")
 
 # Each pattern matches a cell as `normalize_keyword` spells it.
 BOOLEANS = {"y|yes|true|1": True, "n|no|false|0": False}
@@ -112,8 +112,7 @@ def parse_date(text: str) -> date:
     """Parse a whole date. One that is all numbers has the day or a four-digit year first."""
     text = TIME_SUFFIX.sub("", WEEKDAY_PREFIX.sub("", unicodedata.normalize("NFKC", text).lower()))
     if DATE_SERIAL.fullmatch(text):
-        serial_date: date = from_excel(float(text)).date()
-        return serial_date
+        return WINDOWS_EPOCH.date() + timedelta(days=float(text))
     match = next(filter(None, (pattern.fullmatch(text) for pattern in DATE_PATTERNS)), None)
     if match is None:
         raise CellError("invalidDate")

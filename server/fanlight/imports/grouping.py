@@ -31,11 +31,12 @@ def merge_values(rows: Sequence[ParsedRow], columns: Iterable[Column], subject: 
     """Return the value that `rows` give for each column, and reject a row that disagrees."""
     values = {}
     for column in columns:
-        first_row, *other_rows = [row for row in rows if column in row.values] or [None]
-        if first_row is None:
+        filled_rows = [row for row in rows if column in row.values]
+        if not filled_rows:
             continue
+        first_row, *other_rows = filled_rows
         values[column] = first_row.values[column]
-        for row in filter(None, other_rows):
+        for row in other_rows:
             if _normalize_value(row.values[column]) != _normalize_value(values[column]):
                 number = first_row.source.number
                 row.reject(column, "valueConflict", row_number=number, subject=subject)

@@ -78,7 +78,7 @@ def build_plan(
 def _plan_home(
     rows: Sequence[ParsedRow], existing_home: ExistingHome | None, landlords: LandlordIndex
 ) -> PlannedHome:
-    values = {column: rows[0].values.get(column) for column in STREET_COLUMNS}
+    values: Values = {column: rows[0].values.get(column) for column in STREET_COLUMNS}
     values |= merge_values(rows, HOME_COLUMNS, "home")
     try:
         chosen_nation = existing_home.nation if existing_home else values.get(Column.NATION)

@@ -1,11 +1,12 @@
 from datetime import timedelta
 from functools import partial
 
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, delete, func
 
 from fanlight.core.access import Actor
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError, InvalidInputError
+from fanlight.core.idempotency import IdempotentReply
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.records import add_record, check_transition, update_record
 from fanlight.files.rules import normalize_file_name, remove_directories
@@ -16,6 +17,7 @@ from fanlight.imports.reading import check_upload
 
 # The user is watching, so a job that keeps failing is reported soon.
 RETRY_PERIOD = timedelta(minutes=2)
+REPLY_ID_PATTERN = r'"id": ?"([0-9a-f-]{36})"'
 TRANSITIONS = {ImportStatus.READY: {ImportStatus.PARSING, ImportStatus.IMPORTING}}
 
 
@@ -61,4 +63,13 @@ def confirm_import(record: PortfolioImport) -> None:
 
 def delete_imports(condition: ColumnElement[bool]) -> None:
     """Delete the imports that satisfy `condition`, with their sheets. What they added stays."""
-    db.session.execute(delete(PortfolioImport).where(condition))
+    statement = delete(PortfolioImport).where(condition).returning(PortfolioImport.id)
+    import_ids = [str(import_id) for import_id in db.session.scalars(statement)]
+    if import_ids:
+        # A stored reply quotes cells of the sheet, and would outlive it.
+        db.session.execute(
+            delete(IdempotentReply).where(
+                IdempotentReply.endpoint.startswith("imports."),
+                func.substring(IdempotentReply.body, REPLY_ID_PATTERN).in_(import_ids),
+            )
+        )

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from fanlight.accounts.models import Contact
 from fanlight.core.clock import get_now
 from fanlight.core.database import db
+from fanlight.core.idempotency import IdempotentReply
 from fanlight.imports import invites, jobs, writing
 from fanlight.imports.models import PortfolioImport
 from fanlight.messaging.models import Thread
@@ -180,12 +181,13 @@ def test_bulk_invites_are_sent_once(agent, outbox, monkeypatch, role, expected_n
 
 
 def test_sheet_is_deleted_after_seven_days(agent, clock):
-    preview_sheet(agent)
+    record = preview_sheet(agent)
+    agent.post(f"/imports/{record['id']}/confirm", headers={"Idempotency-Key": "confirm-1"})
 
     clock.move_to(get_now() + timedelta(days=7))
     run_jobs()
 
-    assert count_rows(PortfolioImport) == 0
+    assert (count_rows(PortfolioImport), count_rows(IdempotentReply)) == (0, 0)
 
 
 def test_file_over_ten_megabytes_is_refused(agent):
