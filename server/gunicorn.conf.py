@@ -8,3 +8,7 @@ worker_class = "gevent"
 # Each open socket is one connection.
 worker_connections = 10_000
 keepalive = 75
+# An open socket never finishes, so a restart always waits this long.
+graceful_timeout = 10
+# Its default path is shared by every gunicorn of the user, and signals serve the same purpose.
+control_socket_disable = True

@@ -52,9 +52,6 @@ def prepare_database(*, should_seed: bool) -> None:
     with app.app_context():
         upgrade()
         is_empty = db.session.scalar(select(User.id).limit(1)) is None
-    # The broker creates its tables on first use, which two processes must not do at once.
-    with app.extensions["celery"].connection_for_write() as connection:
-        connection.default_channel.queue_declare("celery")
     if should_seed and is_empty:
         print("Adding demo data", flush=True)
         seed_demo_data(app)

@@ -1,14 +1,9 @@
 """Production entry of the worker and the scheduler: `celery --app fanlight.worker worker`."""
 
-import socket
-
 from celery.signals import setup_logging
 
 from fanlight.core.logs import configure_logging
 from fanlight.wsgi import app as flask_app
-
-# Flask-Mail has no timeout setting, and a silent SMTP server must not hold a worker.
-socket.setdefaulttimeout(30)
 
 
 @setup_logging.connect

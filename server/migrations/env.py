@@ -6,7 +6,7 @@ from fanlight.core.database import db
 
 
 def is_application_table(name: str | None, object_type: str, _parent_names: object) -> bool:
-    """Exclude the tables that Celery's PostgreSQL transport creates for itself."""
+    """Exclude the tables of Celery's PostgreSQL transport, which have no model."""
     return not (object_type == "table" and name is not None and name.startswith("kombu_"))
 
 

@@ -2,10 +2,9 @@
 
 import flask_smorest
 from flask import Response, g, make_response
-from sqlalchemy.exc import OperationalError
 
 from fanlight.core.database import commit_transaction, rollback_transaction
-from fanlight.core.error_handlers import handle_database_error
+from fanlight.core.error_handlers import DATABASE_ERRORS, handle_database_error
 from fanlight.core.idempotency import store_idempotent_reply
 from fanlight.core.schemas import ErrorSchema
 
@@ -23,13 +22,13 @@ def add_security_headers(response: Response) -> Response:
 
 def finish_transaction(response: Response) -> Response:
     """Commit a successful request and roll back a failed one, before the reply is sent."""
-    if response.status_code >= 400 and not g.pop("should_commit_error", False):
-        rollback_transaction()
-        return response
     try:
-        store_idempotent_reply(response)
-        commit_transaction()
-    except OperationalError as error:
+        if response.status_code >= 400 and not g.pop("should_commit_error", False):
+            rollback_transaction()
+        else:
+            store_idempotent_reply(response)
+            commit_transaction()
+    except DATABASE_ERRORS as error:
         rollback_transaction()
         return make_response(handle_database_error(error))
     return response

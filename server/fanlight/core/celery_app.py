@@ -22,13 +22,17 @@ class PostgresTransport(Transport):
 
 def build_broker_settings(config: Config) -> dict[str, Any]:
     if config.redis_url:
-        return {"broker_url": config.redis_url}
+        # A request must not wait for the broker, since its job is republished from the row.
+        options = {"max_retries": 0, "socket_connect_timeout": 3, "socket_timeout": 5}
+        return {"broker_url": config.redis_url, "broker_transport_options": options}
     return {
         "broker_url": build_database_url(config.database_url, "sqla+postgresql+psycopg"),
         "broker_transport": f"{__name__}:PostgresTransport",
         "broker_transport_options": {"pool_pre_ping": True},
         # This transport has no event loop, so a worker at its prefetch limit stalls for seconds.
         "worker_prefetch_multiplier": 0,
+        # Without an event loop, the prefork pool hangs for good once an idle child is killed.
+        "worker_pool": "threads",
     }
 
 
@@ -37,8 +41,10 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
     celery_app.conf.update(
         **build_broker_settings(config),
         broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         task_ignore_result=True,
         task_soft_time_limit=900,
+        worker_concurrency=4,
         worker_enable_remote_control=False,
         beat_schedule={
             name: {

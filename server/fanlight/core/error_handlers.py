@@ -5,8 +5,9 @@ from typing import Any
 
 from flask import Flask, g, request
 from psycopg.errors import DeadlockDetected
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DataError, IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
 
 from fanlight.core.errors import ApiError
@@ -16,13 +17,21 @@ logger = logging.getLogger(__name__)
 ErrorReply = tuple[dict[str, Any], int]
 
 HTTP_ERROR_CODES = {404: "notFound", 405: "methodNotAllowed", 500: "internalError"}
+DATABASE_ERRORS = (
+    DataError,
+    IntegrityError,
+    InterfaceError,
+    OperationalError,
+    PoolTimeoutError,
+    StaleDataError,
+)
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RecursionError, handle_recursion_error)
-    for error_class in (OperationalError, InterfaceError, PoolTimeoutError):
+    for error_class in DATABASE_ERRORS:
         app.register_error_handler(error_class, handle_database_error)
 
 
@@ -64,7 +73,14 @@ def handle_recursion_error(_error: RecursionError) -> ErrorReply:
 
 
 def handle_database_error(error: Exception) -> ErrorReply:
-    if isinstance(getattr(error, "orig", None), DeadlockDetected):
-        return build_error_reply(409, "concurrentUpdate", "A concurrent request changed the record")
+    """Log `error` in every case: a service should have locked the row or refused the value."""
+    cause = getattr(error, "orig", None)
+    if isinstance(error, IntegrityError | StaleDataError) or isinstance(cause, DeadlockDetected):
+        logger.error("A write conflicted with another or with a constraint", exc_info=error)
+        message = "The request conflicts with a concurrent request or a stored record"
+        return build_error_reply(409, "concurrentUpdate", message)
+    if isinstance(error, DataError):
+        logger.error("The database refused a value", exc_info=error)
+        return build_error_reply(422, "invalidInput", "A value is outside its column's range")
     logger.error("The database is unavailable", exc_info=error)
     return build_error_reply(503, "databaseUnavailable", "The database is unavailable")

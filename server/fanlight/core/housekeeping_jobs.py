@@ -38,8 +38,7 @@ def republish_runnable_jobs() -> None:
 @register_periodic_task()
 def purge_consumed_messages() -> None:
     """Delete consumed Celery messages, which the PostgreSQL transport only marks as invisible."""
-    if db.session.scalar(select(func.to_regclass("kombu_message"))) is not None:
-        db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+    db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
 
 @register_periodic_task(timedelta(minutes=30))

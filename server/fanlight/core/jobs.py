@@ -9,7 +9,7 @@ from functools import partial
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
-from flask import current_app
+from flask import current_app, g
 from sqlalchemy import ColumnElement, Index, and_, func, or_, select, text, update
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -31,6 +31,8 @@ RUN_JOB_TASK_NAME = "run_job"
 LEASE_DURATION = timedelta(seconds=30)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=15)
+# Ends a job that kills its worker, for example by exhausting memory, and so never raises.
+MAX_ATTEMPT_COUNT = 200
 
 
 class JobStatus(StrEnum):
@@ -126,14 +128,20 @@ def run_job(job_id: UUID) -> None:
         return
     # The row lock protects a handler that outlasts its lease, and ends if the worker is killed.
     job = db.session.get_one(Job, job_id, with_for_update=True, populate_existing=True)
-    job_name = job.name
+    log_fields = {"jobId": str(job_id), "jobName": job.name, "attemptCount": job.attempt_count}
+    g.job_id = job_id
     try:
-        JOB_DEFINITIONS[job_name].handler(job.record_id, **job.arguments)
+        if job.attempt_count > MAX_ATTEMPT_COUNT and get_now() >= job.retry_deadline_at:
+            raise RuntimeError(
+                f"Job {job_id} is past its deadline, after {job.attempt_count} leases"
+            )
+        JOB_DEFINITIONS[job.name].handler(job.record_id, **job.arguments)
         finish_job(job, JobStatus.COMPLETED)
         commit_transaction()
+        logger.info("Job finished", extra={"fields": log_fields})
     except Exception:
         rollback_transaction()
-        logger.exception("Job %s (%s) failed", job_id, job_name)
+        logger.exception("Job failed", extra={"fields": log_fields})
         handle_failed_attempt(db.session.get_one(Job, job_id, with_for_update=True))
         commit_transaction()
 

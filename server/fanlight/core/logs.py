@@ -19,7 +19,8 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC).isoformat(),
             "level": record.levelname,
             "logger": record.name,
-            "message": record.getMessage(),
+            "processId": record.process,
+            "message": get_safe_message(record),
             **getattr(record, "fields", {}),
         }
         if has_request_context():
@@ -29,6 +30,12 @@ class JsonFormatter(logging.Formatter):
         if record.exc_info and record.exc_info[1] is not None:
             entry["exception"] = describe_exception(record.exc_info[1])
         return json.dumps(entry)
+
+
+def get_safe_message(record: logging.LogRecord) -> str:
+    """Omit the arguments of a library's exception report, which quote the exception or the URL."""
+    is_library_exception = record.exc_info and not record.name.startswith("fanlight")
+    return str(record.msg) if is_library_exception else record.getMessage()
 
 
 def describe_exception(error: BaseException) -> dict[str, Any]:
@@ -50,6 +57,8 @@ def configure_logging() -> None:
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("fanlight").setLevel(logging.INFO)
+    logging.captureWarnings(True)
+    logging.getLogger("gunicorn.error").handlers = [handler]
 
 
 def register_request_logging(app: Flask) -> None:

@@ -8,11 +8,12 @@ from uuid import UUID
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.monkey import is_module_patched
-from socketio import PubSubManager, RedisManager
+from socketio import PubSubManager
 
 from fanlight.core.config import Config
 from fanlight.core.database import build_database_url, call_after_commit
 from fanlight.core.postgres_pubsub import PostgresManager
+from fanlight.core.redis_pubsub import ResyncingRedisManager
 
 # PostgreSQL limits a notification to 8,000 bytes, and each message lists its rooms.
 ROOMS_PER_MESSAGE = 100
@@ -33,7 +34,7 @@ class PostgresClientManager(DisconnectingManager, PostgresManager):
     pass
 
 
-class RedisClientManager(DisconnectingManager, RedisManager):  # type: ignore[misc]
+class RedisClientManager(DisconnectingManager, ResyncingRedisManager):
     pass
 
 

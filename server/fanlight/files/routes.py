@@ -2,6 +2,7 @@ from typing import Any
 
 from flask import request
 from flask_smorest import Blueprint
+from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from fanlight.core.access import allow_signed_in, get_actor
@@ -27,13 +28,18 @@ def parse_multipart_body() -> None:
         raise create_size_error(MAX_PDF_BYTES) from error
 
 
+def get_upload_name(upload: FileStorage) -> str:
+    # A second `arguments` decorator would make flask-smorest write an invalid OpenAPI 3 operation.
+    form = blueprint.ARGUMENTS_PARSER.parse(FileNameSchema, location="form")
+    return form.get("name") or upload.filename or ""
+
+
 @blueprint.post("/files")
 @allow_signed_in
 @blueprint.arguments(FileUploadSchema, location="files")
-@blueprint.arguments(FileNameSchema, location="form")
 @blueprint.response(201, FileSchema)
-def upload_file(files: dict[str, Any], form: dict[str, Any]) -> File:
+def upload_file(files: dict[str, Any]) -> File:
     """Upload an image of up to 10 MB or a PDF of up to 20 MB."""
     upload = files["file"]
-    name = form.get("name") or upload.filename or ""
+    name = get_upload_name(upload)
     return store_upload(get_actor(), upload.read(), name=name, claimed_mime=upload.mimetype)

@@ -17,12 +17,12 @@ class FileSchema(RecordSchema):
         return f"/files/{file.id}"
 
 
-class FileUploadSchema(ApiSchema):
-    file = Upload(required=True)
-
-
 class FileNameSchema(ApiSchema):
     class Meta:
         unknown = EXCLUDE
 
     name = fields.String(metadata={"description": "Replaces the filename of the `file` part"})
+
+
+class FileUploadSchema(FileNameSchema):
+    file = Upload(required=True)

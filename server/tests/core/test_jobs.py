@@ -5,7 +5,15 @@ import pytest
 from sqlalchemy import func, select, update
 
 from fanlight.core.database import commit_transaction, db, rollback_transaction
-from fanlight.core.jobs import JOB_DEFINITIONS, Job, JobDefinition, enqueue_job, lease_job, run_job
+from fanlight.core.jobs import (
+    JOB_DEFINITIONS,
+    MAX_ATTEMPT_COUNT,
+    Job,
+    JobDefinition,
+    enqueue_job,
+    lease_job,
+    run_job,
+)
 from tests.support.client import run_jobs
 
 
@@ -100,3 +108,13 @@ def test_completed_job_keeps_no_arguments(handler):
     run_job(create_job(arguments={"name": "Sam"}))
 
     assert db.session.scalar(select(Job.arguments)) == {}
+
+
+def test_job_that_always_kills_its_worker_fails_at_its_deadline(handler, clock):
+    job_id = create_job()
+    db.session.execute(update(Job).values(attempt_count=MAX_ATTEMPT_COUNT))
+    clock.advance(hours=25)
+
+    run_job(job_id)
+
+    assert (handler.call_count, handler.failure_count) == (0, 1)

@@ -31,3 +31,11 @@ def test_exception_is_logged_without_its_message(log):
     logging.getLogger("fanlight").error("Job failed", exc_info=ValueError("4242424242424242"))
 
     assert json.loads(log.text)["exception"] == {"type": "ValueError", "stack": []}
+
+
+def test_exception_report_of_a_library_is_logged_without_its_arguments(log):
+    logger = logging.getLogger("celery.app.trace")
+
+    logger.error("Task raised %r", "sam@example.test", exc_info=ValueError())
+
+    assert json.loads(log.text)["message"] == "Task raised %r"

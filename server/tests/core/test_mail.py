@@ -1,3 +1,7 @@
+from uuid import uuid4
+
+from flask import g
+
 from fanlight.core.mail import MailContent, send_mail
 
 
@@ -13,3 +17,11 @@ def test_line_break_in_a_subject_adds_no_header(outbox):
     )
 
     assert outbox[0].subject == "Hello Bcc: a@example.test"
+
+
+def test_retry_of_a_job_repeats_the_message_id_unless_the_text_differs(outbox):
+    g.job_id = uuid4()
+    for code in ("111111", "111111", "222222"):
+        send_mail("sam@example.test", MailContent(subject="Code", code=code, paragraphs=[]))
+
+    assert outbox[0].msgId == outbox[1].msgId != outbox[2].msgId

@@ -1,10 +1,8 @@
 """Connects real WebSocket clients to the application, which a thread serves on loopback."""
 
-from queue import Queue
 from threading import Thread
 
 import pytest
-from socketio import Client
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import text
 from werkzeug.serving import make_server
@@ -20,25 +18,7 @@ from tests.factories.messaging import create_message
 from tests.factories.notifications import create_notification
 from tests.factories.properties import create_property
 from tests.support.client import commit_test_session, sign_in
-
-EVENT_TIMEOUT_SECONDS = 20
-
-
-class RecordingSocket:
-    def __init__(self, url, token):
-        self.events = Queue()
-        self.client = Client(reconnection=False)
-        self.client.on("*", lambda name, payload: self.events.put((name, payload)))
-        self.client.on("disconnect", lambda _reason: self.events.put(("disconnect", None)))
-        self.client.connect(
-            url, auth={"token": token}, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
-        )
-
-    def wait_for_event(self, expected_name):
-        while True:
-            name, payload = self.events.get(timeout=EVENT_TIMEOUT_SECONDS)
-            if name == expected_name:
-                return payload
+from tests.support.sockets import RecordingSocket
 
 
 @pytest.fixture(scope="module")
@@ -60,8 +40,7 @@ def open_socket(app, server_url):
 
     yield connect_client
     for socket in sockets:
-        # Skips the closing handshake, for which websocket-client waits 3 seconds.
-        socket.client.eio.ws.abort()
+        socket.close()
 
 
 @pytest.fixture

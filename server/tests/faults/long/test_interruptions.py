@@ -1,0 +1,93 @@
+"""Processes and PostgreSQL stop under continuous writes. Leases and backoff run in real time."""
+
+import signal
+from contextlib import closing
+
+import pytest
+
+from tests.faults.support import records
+from tests.faults.support.deployment import create_deployment
+from tests.faults.support.http_client import HttpClient
+from tests.faults.support.processes import wait_until
+from tests.faults.support.servers import run_postgresql_cluster
+from tests.faults.support.traffic import wait_for_progress, write_continuously
+from tests.support.sockets import RecordingSocket
+
+INTERRUPTION_COUNT = 3
+
+
+@pytest.fixture(scope="module")
+def cluster(tmp_path_factory):
+    with run_postgresql_cluster(tmp_path_factory.mktemp("cluster")) as cluster:
+        yield cluster
+
+
+@pytest.fixture(scope="module")
+def deployment(tmp_path_factory, cluster):
+    with create_deployment(tmp_path_factory.mktemp("deployment"), cluster.url) as deployment:
+        deployment.start_all_processes(web_process_count=2)
+        yield deployment
+
+
+def assert_nothing_is_lost_under(deployment, interrupt):
+    with write_continuously(deployment) as writers:
+        for _ in range(INTERRUPTION_COUNT):
+            wait_for_progress(writers)
+            interrupt()
+        wait_for_progress(writers)
+    deployment.wait_for_jobs()
+
+    for writer in writers:
+        writer.assert_each_write_took_effect_once()
+    assert deployment.fetch_values("SELECT name FROM jobs WHERE status = 'failed'") == []
+
+
+def test_nothing_is_lost_when_processes_are_killed(deployment):
+    def kill_processes():
+        deployment.web_server.kill_children()
+        for process in (deployment.worker, deployment.beat):
+            process.kill()
+            process.start()
+
+    assert_nothing_is_lost_under(deployment, kill_processes)
+
+
+# PostgreSQL's fast shutdown, and its immediate shutdown, which is followed by crash recovery.
+@pytest.mark.parametrize("signal_number", [signal.SIGINT, signal.SIGQUIT], ids=["fast", "crash"])
+def test_nothing_is_lost_when_postgresql_restarts(deployment, cluster, signal_number):
+    def restart_cluster():
+        cluster.stop(signal_number)
+        cluster.start()
+
+    assert_nothing_is_lost_under(deployment, restart_cluster)
+
+
+def test_api_reports_503_while_postgresql_is_down(deployment, cluster):
+    cluster.stop(signal.SIGINT)
+    response = HttpClient(deployment.web_server.url).send_request("GET", "/health")
+    cluster.start()
+    wait_until(deployment.web_server.is_healthy)
+
+    assert (response.status_code, response.json()["error"]["code"]) == (503, "databaseUnavailable")
+
+
+def test_open_socket_resumes_after_postgresql_restarts(deployment, cluster):
+    let = records.create_let(deployment)
+
+    with closing(RecordingSocket(deployment.web_server.url, let.tenant.token)) as socket:
+        socket.discard_events()
+        cluster.stop(signal.SIGINT)
+        cluster.start()
+        socket.wait_for_event("sync.required")
+        message = let.landlord.post_until_acknowledged(let.messages_path, {"body": "Hello"})
+
+        assert socket.wait_for_event("message.new")["id"] == message["id"]
+
+
+def test_each_process_exits_cleanly_on_sigterm(deployment):
+    exit_statuses = [process.stop() for process in deployment.processes]
+    for process in deployment.processes:
+        process.start()
+    wait_until(deployment.web_server.is_healthy)
+
+    assert exit_statuses == [0, 0, 0]
