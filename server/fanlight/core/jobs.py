@@ -128,6 +128,9 @@ def run_job(job_id: UUID) -> None:
         return
     # The row lock protects a handler that outlasts its lease, and ends if the worker is killed.
     job = db.session.get_one(Job, job_id, with_for_update=True, populate_existing=True)
+    if job.status != JobStatus.PENDING:
+        rollback_transaction()
+        return
     log_fields = {"jobId": str(job_id), "jobName": job.name, "attemptCount": job.attempt_count}
     g.job_id = job_id
     try:

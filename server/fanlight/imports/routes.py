@@ -12,9 +12,9 @@ from fanlight.core.errors import ConflictError
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.schemas import PageQuerySchema, build_page_schema
 from fanlight.downloads.routes import DOWNLOAD_HEADERS
-from fanlight.files.routes import MULTIPART_OVERHEAD_BYTES, parse_multipart_body
+from fanlight.files.routes import MULTIPART_OVERHEAD_BYTES, get_upload_name, parse_multipart_body
 from fanlight.files.rules import create_size_error
-from fanlight.files.schemas import FileNameSchema, FileUploadSchema
+from fanlight.files.schemas import FileUploadSchema
 from fanlight.files.thread_pool import run_cpu_bound
 from fanlight.imports import services
 from fanlight.imports.invites import request_invites
@@ -63,13 +63,11 @@ def list_imports(query: dict[str, Any]) -> Page:
 @blueprint.post("/imports")
 @allow_roles(*MANAGER_ROLES)
 @blueprint.arguments(FileUploadSchema, location="files")
-@blueprint.arguments(FileNameSchema, location="form")
 @blueprint.response(201, ImportSchema)
-def create_import(files: dict[str, Any], form: dict[str, Any]) -> PortfolioImport:
+def create_import(files: dict[str, Any]) -> PortfolioImport:
     """Upload a CSV or XLSX file of up to 10 MB and 20,000 rows. A job previews it."""
     upload = files["file"]
-    name = form.get("name") or upload.filename or ""
-    return services.create_import(get_actor(), upload.read(), name)
+    return services.create_import(get_actor(), upload.read(), get_upload_name(upload))
 
 
 @blueprint.get("/imports/<uuid:import_id>")

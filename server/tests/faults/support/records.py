@@ -1,7 +1,7 @@
 """Builds records through a deployment's API, on the real date, with emailed codes and invites."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from itertools import count
 from types import SimpleNamespace
 from uuid import uuid4
@@ -87,6 +87,8 @@ def create_let(deployment, *, is_signed=True):
 
 
 def build_earliest_notice_body(let):
+    # An emailed notice is void unless it is sent on the day on which it was validated and signed.
+    wait_until(lambda: datetime.now(LONDON).time() < time(23, 58), timeout_seconds=180)
     proposal = {"tenancyId": let.tenancy_id, "proposedRentPence": 140_000}
     today = datetime.now(LONDON).date().isoformat()
     validation = let.landlord.post("/rent-notices/validate", {**proposal, "effectiveDate": today})
