@@ -24,6 +24,7 @@ def load_dev_config() -> Config:
         "SECRET_KEY": "development-only-secret-key-0123456789",
         "PUBLIC_URL": f"http://localhost:{API_PORT}",
         "FILE_STORAGE_DIRECTORY": str(STATE_DIRECTORY / "files"),
+        "PRIVACY_CONTACT_EMAIL": "privacy@fanlight.test",
         "MAIL_DEFAULT_SENDER": "Fanlight <no-reply@fanlight.test>",
     }
     # Development mail always goes to the local inbox, whose port the supervisor passes down.

@@ -6,6 +6,7 @@ import { useCreateInvite } from '../../hooks/useInvites';
 import { useRunAction } from '../../hooks/useRunAction';
 import { joinDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
+import useEraseContactAction from '../privacy/useEraseContactAction';
 import { AppText, Avatar, Button, ListCard } from '../ui';
 import useInviteActions, { describeInvite } from './useInviteActions';
 
@@ -24,6 +25,7 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
   const endAppointment = useEndAppointment();
   const removeOwnerAccess = useRemoveOwnerAccess();
   const inviteActions = useInviteActions(ownerInvite);
+  const eraseAction = useEraseContactAction(owner);
   if (!owner) return <AppText>No owner has been chosen yet.</AppText>;
 
   const openOwnerForm = (params) => navigation.navigate('OwnerForm', { propertyId: property.id, ...params });
@@ -81,6 +83,7 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
     { icon: 'create-outline', title: 'Edit their details', onPress: () => openOwnerForm() },
     ...inviteActions,
     ...(owner.userId && user.role === 'agentAdmin' ? accessActions : []),
+    !owner.userId && eraseAction,
   ];
 
   return (

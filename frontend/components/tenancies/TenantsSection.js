@@ -5,6 +5,7 @@ import { useResendTenantInvite } from '../../hooks/useTenancies';
 import { getErrorMessage } from '../../services/errorMessages';
 import { joinDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
+import useEraseContactAction from '../privacy/useEraseContactAction';
 import { Avatar, ListRow, RowGroup, Section } from '../ui';
 
 const INVITE_BADGES = {
@@ -18,13 +19,13 @@ function getAccountBadge({ hasAccount, inviteStatus }) {
 }
 
 export default function TenantsSection({ tenancy, isManagerView }) {
-  const Tenant = isManagerView && tenancy.status !== 'cancelled' ? ManagedTenantRow : TenantRow;
+  const Tenant = isManagerView ? ManagedTenantRow : TenantRow;
 
   return (
     <Section title={tenancy.tenants.length > 1 ? 'Joint tenants' : 'Tenant'}>
       <RowGroup>
         {tenancy.tenants.map((tenant) => (
-          <Tenant key={tenant.id} tenant={tenant} tenancyId={tenancy.id} />
+          <Tenant key={tenant.id} tenant={tenant} tenancyId={tenancy.id} isCancelled={tenancy.status === 'cancelled'} />
         ))}
       </RowGroup>
     </Section>
@@ -44,11 +45,12 @@ function TenantRow({ tenant, badge, onPress }) {
   );
 }
 
-function ManagedTenantRow({ tenant, tenancyId }) {
+function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const menu = useDisclosure();
   const invitation = useResendTenantInvite(tenancyId);
+  const eraseAction = useEraseContactAction(tenant);
 
   function sendInvite() {
     invitation.mutate(tenant.id, {
@@ -57,7 +59,7 @@ function ManagedTenantRow({ tenant, tenancyId }) {
     });
   }
 
-  const actions = [
+  const editActions = [
     !tenant.hasAccount &&
       tenant.email && {
         icon: 'paper-plane-outline',
@@ -71,6 +73,8 @@ function ManagedTenantRow({ tenant, tenancyId }) {
       onPress: () => navigation.navigate('TenantCorrection', { tenancyId, contactId: tenant.id }),
     },
   ];
+  const actions = [...(isCancelled ? [] : editActions), !tenant.hasAccount && eraseAction];
+  if (!actions.some(Boolean)) return <TenantRow tenant={tenant} />;
 
   return (
     <>

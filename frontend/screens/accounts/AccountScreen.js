@@ -1,5 +1,6 @@
 import RolesSection from '../../components/accounts/RolesSection';
 import UnsentItemsCallout from '../../components/offline/UnsentItemsCallout';
+import PrivacySection from '../../components/privacy/PrivacySection';
 import { Avatar, Button, ListCard, ListRow, RowGroup, Screen, Section } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useConfirmSignOut } from '../../hooks/useOfflineQueue';
@@ -56,6 +57,7 @@ export default function AccountScreen({ navigation }) {
         </Section>
       )}
       <RolesSection />
+      <PrivacySection />
       <ListCard
         icon="help-circle-outline"
         tone="info"

@@ -15,6 +15,7 @@ for module_info in pkgutil.iter_modules(cases.__path__, prefix=f"{cases.__name__
 ANONYMOUS_OPERATIONS = {
     "GET /app/{screen_path}",
     "GET /health",
+    "GET /privacy-contact",
     "POST /auth/request-code",
     "POST /auth/verify",
     "GET /invites/{token}/preview",

@@ -23,6 +23,8 @@ from fanlight.rent_notices.services.proposals import (
 )
 from fanlight.tenancies.models import Tenancy
 
+PREVIEW_FILE_NAME = "Form 4A preview.pdf"
+
 
 def build_unsigned_form(tenancy: Tenancy, proposal: Proposal, actor: Actor) -> Form:
     """Return the form of `proposal`, or raise 422 if a notice on that form would be void."""
@@ -69,7 +71,7 @@ def render_form(form: Form, signature: bytes | None, home: Property) -> bytes:
 def create_preview(tenancy: Tenancy, proposal: Proposal, actor: Actor) -> File:
     """Store an unsigned PDF that only `actor` can read. It is purged like an unattached upload."""
     content = render_form(build_unsigned_form(tenancy, proposal, actor), None, tenancy.property)
-    file = store_generated_file(content, name="Form 4A preview")
+    file = store_generated_file(content, name=PREVIEW_FILE_NAME)
     file.owner_id = actor.user_id
     return file
 

@@ -1,0 +1,1 @@
+"""Erases one person. `tests/privacy/columns.py` says which step handles each column."""

@@ -1,0 +1,110 @@
+"""What closing an account does to other people's records."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select
+
+from fanlight.accounts.memberships import get_display_name
+from fanlight.accounts.models import Agency, Contact, Membership, User
+from fanlight.accounts.staff import has_staff, select_staff
+from fanlight.core.access import Role
+from fanlight.core.clock import get_today
+from fanlight.core.database import db
+from fanlight.core.records import RecordT
+from fanlight.marketplace.models import OPEN_STATUSES, ServiceOrder
+from fanlight.properties.models import Property, PropertyStatus
+from fanlight.tenancies.models import Tenancy, TenancyTenant
+from fanlight.tenancies.sharing import CLOSED_STATUSES
+
+# Day 28, counting the day of the request as day 1.
+ERASURE_DELAY = timedelta(days=27)
+IS_LIVE_TENANCY = Tenancy.status.not_in(CLOSED_STATUSES)
+
+
+@dataclass(frozen=True, kw_only=True)
+class AgencyEffect:
+    name: str
+    is_closing: bool
+    successor_name: str | None
+
+
+@dataclass(frozen=True, kw_only=True)
+class DeletionPreview:
+    erasure_date: date
+    live_tenancy_count: int
+    self_managed_property_count: int
+    agency_managed_property_count: int
+    is_supplier: bool
+    open_order_count: int
+    agencies: list[AgencyEffect]
+
+
+def get_erasure_date() -> date:
+    return get_today() + ERASURE_DELAY
+
+
+def get_current_memberships(user_id: UUID) -> Sequence[Membership]:
+    statement = select(Membership).filter_by(user_id=user_id, removed_at=None)
+    return db.session.scalars(statement.order_by(Membership.agency_id)).all()
+
+
+def select_owned_properties(user_id: UUID) -> Select[tuple[Property]]:
+    contact_ids = select(Contact.id).filter_by(user_id=user_id)
+    return select(Property).where(
+        Property.landlord_id.in_(contact_ids), Property.status != PropertyStatus.ARCHIVED
+    )
+
+
+def select_live_tenancies(user_id: UUID) -> Select[tuple[Tenancy]]:
+    tenancy_ids = select(TenancyTenant.tenancy_id).join(Contact).filter_by(user_id=user_id)
+    return select(Tenancy).where(Tenancy.id.in_(tenancy_ids), IS_LIVE_TENANCY)
+
+
+def has_colleague(membership: Membership, *conditions: ColumnElement[bool]) -> bool:
+    return has_staff(membership.agency_id, Membership.id != membership.id, *conditions)
+
+
+def find_successor(membership: Membership) -> Membership | None:
+    """Return the longest-serving colleague, if the agency has no admin but `membership`."""
+    if has_colleague(membership, Membership.role == Role.AGENT_ADMIN):
+        return None
+    colleagues = select_staff(membership.agency_id).where(Membership.id != membership.id)
+    statement = colleagues.with_only_columns(Membership).order_by(Membership.created_at)
+    successor: Membership | None = db.session.scalar(statement.limit(1))
+    return successor
+
+
+def count_rows(statement: Select[tuple[RecordT]]) -> int:
+    return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
+
+
+def get_agency_effect(membership: Membership) -> AgencyEffect:
+    successor = find_successor(membership)
+    return AgencyEffect(
+        name=db.session.get_one(Agency, membership.agency_id).name,
+        is_closing=not has_colleague(membership),
+        successor_name=(
+            get_display_name(db.session.get_one(User, successor.user_id)) if successor else None
+        ),
+    )
+
+
+def get_deletion_preview(user_id: UUID) -> DeletionPreview:
+    memberships = get_current_memberships(user_id)
+    supplier_ids = [item.supplier_id for item in memberships if item.supplier_id]
+    properties = select_owned_properties(user_id)
+    open_orders = select(ServiceOrder).where(
+        ServiceOrder.supplier_id.in_(supplier_ids), ServiceOrder.status.in_(OPEN_STATUSES)
+    )
+    return DeletionPreview(
+        erasure_date=get_erasure_date(),
+        live_tenancy_count=count_rows(select_live_tenancies(user_id)),
+        self_managed_property_count=count_rows(properties.where(Property.agency_id.is_(None))),
+        agency_managed_property_count=count_rows(properties.where(Property.agency_id.is_not(None))),
+        is_supplier=bool(supplier_ids),
+        open_order_count=count_rows(open_orders),
+        agencies=[get_agency_effect(item) for item in memberships if item.agency_id],
+    )
