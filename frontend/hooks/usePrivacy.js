@@ -24,7 +24,11 @@ export function useExports() {
 
 /** The socket event `record.updated` refreshes this query when the export is ready or has failed. */
 export function useExport(exportId) {
-  return useQuery({ queryKey: ['exports', exportId], queryFn: () => fetchExport(exportId), meta: UNPERSISTED });
+  return useQuery({
+    queryKey: ['exports', exportId],
+    queryFn: () => fetchExport(exportId),
+    meta: UNPERSISTED,
+  });
 }
 
 export function useCreateExport() {
@@ -33,7 +37,12 @@ export function useCreateExport() {
 
 export function useDeletionPreview() {
   // Nobody may confirm a deletion on the strength of a cached preview.
-  return useQuery({ queryKey: ['deletionPreview'], queryFn: fetchDeletionPreview, gcTime: 0, meta: UNPERSISTED });
+  return useQuery({
+    queryKey: ['deletionPreview'],
+    queryFn: fetchDeletionPreview,
+    gcTime: 0,
+    meta: UNPERSISTED,
+  });
 }
 
 /** Invalidates nothing, since the session ends with the request. */
@@ -42,7 +51,10 @@ export function useRequestDeletion() {
 }
 
 export function useEraseContact() {
-  return useApiMutation({ mutationFn: eraseContact, invalidates: ['contacts', 'propertyManagement', 'tenancies'] });
+  return useApiMutation({
+    mutationFn: eraseContact,
+    invalidates: ['contacts', 'propertyManagement', 'tenancies'],
+  });
 }
 
 export function useEraseApplicant() {

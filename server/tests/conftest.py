@@ -42,6 +42,7 @@ def config(tmp_path_factory):
         file_storage_directory=tmp_path_factory.mktemp("files"),
         mail_server="127.0.0.1",
         mail_default_sender="no-reply@fanlight.test",
+        privacy_contact_email="privacy@fanlight.test",
     )
     drop_database(database_url)
 

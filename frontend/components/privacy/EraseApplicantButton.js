@@ -4,17 +4,21 @@ import { useEraseApplicant } from '../../hooks/usePrivacy';
 import { useRunAction } from '../../hooks/useRunAction';
 import { Button } from '../ui';
 
+const ERASED_EMAIL = '[erased]';
+
 export default function EraseApplicantButton({ reference }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const eraseApplicant = useEraseApplicant();
+  if (reference.applicantEmail === ERASED_EMAIL) return null;
 
   async function confirmErasure() {
     const hasStarted = await runAction(() => eraseApplicant.mutateAsync(reference.id), {
       confirmation: {
         icon: 'trash-outline',
         title: `Erase ${reference.applicantName}?`,
-        message: 'Their name, email, result and report are erased from every reference you hold on them. Only the record of your payment stays. This can’t be undone.',
+        message:
+          'Their name, email, result and report are erased from every reference you hold on them. Only the record of your payment stays. This can’t be undone.',
         confirmLabel: 'Erase their details',
         isDestructive: true,
       },
@@ -23,5 +27,12 @@ export default function EraseApplicantButton({ reference }) {
     if (hasStarted) navigation.goBack();
   }
 
-  return <Button title="Erase this applicant" icon="trash-outline" variant="destructiveOutline" onPress={confirmErasure} />;
+  return (
+    <Button
+      title="Erase this applicant"
+      icon="trash-outline"
+      variant="destructiveOutline"
+      onPress={confirmErasure}
+    />
+  );
 }

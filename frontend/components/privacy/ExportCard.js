@@ -45,7 +45,16 @@ function SaveButton({ metadata }) {
   const file = download.data?.file;
 
   if (!file && download.isError && !download.isFetching) {
-    return <Button title="Download failed. Try again" variant="secondary" onPress={() => download.refetch()} />;
+    return (
+      <Button title="Download failed. Try again" variant="secondary" onPress={() => download.refetch()} />
+    );
   }
-  return <Button title="Save or share the ZIP" icon="share-outline" isBusy={!file} onPress={() => runAction(() => sharing.shareFile(file))} />;
+  return (
+    <Button
+      title="Save or share the ZIP"
+      icon="share-outline"
+      isBusy={!file}
+      onPress={() => runAction(() => sharing.shareFile(file))}
+    />
+  );
 }

@@ -8,9 +8,25 @@ export default function PrivacySection() {
   return (
     <Section title="Your data">
       <RowGroup>
-        <ListRow icon="download-outline" title="Export my data" subtitle="A copy of your details and files" onPress={() => navigation.navigate('DataExport')} />
-        <ListRow icon="shield-checkmark-outline" tone="info" title="Privacy notice" onPress={() => navigation.navigate('PrivacyNotice')} />
-        <ListRow icon="trash-outline" title="Request deletion" subtitle="Close your account and erase your data" isDestructive onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          icon="download-outline"
+          title="Export my data"
+          subtitle="A copy of your details and files"
+          onPress={() => navigation.navigate('DataExport')}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          tone="info"
+          title="Privacy notice"
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        <ListRow
+          icon="trash-outline"
+          title="Request deletion"
+          subtitle="Close your account and erase your data"
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </Section>
   );

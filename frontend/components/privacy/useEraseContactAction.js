@@ -12,12 +12,18 @@ export default function useEraseContactAction(contact) {
       confirmation: {
         icon: 'trash-outline',
         title: `Erase ${name}?`,
-        message: 'Their name and contact details are replaced in your records, agreements and notices, and other PDFs that name them are removed. No tenancy ends. Save any papers you need first: this can’t be undone.',
+        message:
+          'Their name and contact details are replaced in your records, agreements and notices, and other PDFs that name them are removed. No tenancy ends. Save any papers you need first: this can’t be undone.',
         confirmLabel: 'Erase their details',
         isDestructive: true,
       },
       successMessage: 'Their details are being erased.',
     });
 
-  return { icon: 'trash-outline', title: 'Erase their personal data', isDestructive: true, onPress: confirmErasure };
+  return {
+    icon: 'trash-outline',
+    title: 'Erase their personal data',
+    isDestructive: true,
+    onPress: confirmErasure,
+  };
 }

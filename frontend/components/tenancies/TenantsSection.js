@@ -25,7 +25,12 @@ export default function TenantsSection({ tenancy, isManagerView }) {
     <Section title={tenancy.tenants.length > 1 ? 'Joint tenants' : 'Tenant'}>
       <RowGroup>
         {tenancy.tenants.map((tenant) => (
-          <Tenant key={tenant.id} tenant={tenant} tenancyId={tenancy.id} isCancelled={tenancy.status === 'cancelled'} />
+          <Tenant
+            key={tenant.id}
+            tenant={tenant}
+            tenancyId={tenancy.id}
+            isCancelled={tenancy.status === 'cancelled'}
+          />
         ))}
       </RowGroup>
     </Section>

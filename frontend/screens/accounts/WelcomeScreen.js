@@ -46,7 +46,12 @@ export default function WelcomeScreen({ navigation }) {
           onPress={() => navigation.navigate('InviteLink')}
         />
       </Stack>
-      <Button title="Privacy notice" variant="link" isCompact onPress={() => navigation.navigate('PrivacyNotice')} />
+      <Button
+        title="Privacy notice"
+        variant="link"
+        isCompact
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
       <SignInToolsSlot />
     </Screen>
   );

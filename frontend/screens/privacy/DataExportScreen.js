@@ -6,9 +6,17 @@ import { useRunAction } from '../../hooks/useRunAction';
 
 const TITLE = 'Export my data';
 const CONTENTS = [
-  { icon: 'document-text-outline', title: 'Your records', text: 'Your details, homes, signatures, repairs, messages and activity, in a JSON file.' },
+  {
+    icon: 'document-text-outline',
+    title: 'Your records',
+    text: 'Your details, homes, signatures, repairs, messages and activity, in a JSON file.',
+  },
   { icon: 'images-outline', title: 'Your files', text: 'The photos and documents you uploaded.' },
-  { icon: 'lock-closed-outline', title: 'Nobody else’s data', text: 'Other people’s details and messages stay out, and so does work you did for an agency.' },
+  {
+    icon: 'lock-closed-outline',
+    title: 'Nobody else’s data',
+    text: 'Other people’s details and messages stay out, and so does work you did for an agency.',
+  },
 ];
 
 export default function DataExportScreen() {
@@ -26,14 +34,21 @@ export default function DataExportScreen() {
           footer={
             <>
               <OfflineNotice action="export your data" />
-              <Button title={latestExport ? 'Prepare a new export' : 'Prepare my export'} variant={latestExport ? 'secondary' : 'primary'} onPress={requestExport} />
+              <Button
+                title={latestExport ? 'Prepare a new export' : 'Prepare my export'}
+                variant={latestExport ? 'secondary' : 'primary'}
+                onPress={requestExport}
+              />
             </>
           }
         >
           {latestExport ? (
             <ExportCard exportId={latestExport.id} />
           ) : (
-            <Heading title="Take a copy of your data" message="We prepare a ZIP file in the background and keep it for 7 days." />
+            <Heading
+              title="Take a copy of your data"
+              message="We prepare a ZIP file in the background and keep it for 7 days."
+            />
           )}
           <PointsSection title="What’s in it" tone="success" points={CONTENTS} />
         </Screen>

@@ -37,13 +37,26 @@ export default function DeleteAccountScreen({ navigation }) {
           footer={
             <>
               <OfflineNotice action="delete your account" />
-              <Button title="Delete my account" variant="destructive" onPress={() => confirmDeletion(formatDate(preview.erasureDate))} />
+              <Button
+                title="Delete my account"
+                variant="destructive"
+                onPress={() => confirmDeletion(formatDate(preview.erasureDate))}
+              />
             </>
           }
         >
-          <Callout tone="warning" title="This can’t be undone" message="Save anything you want to keep first." action={{ title: 'Export my data', onPress: () => navigation.navigate('DataExport') }} />
+          <Callout
+            tone="warning"
+            title="This can’t be undone"
+            message="Save anything you want to keep first."
+            action={{ title: 'Export my data', onPress: () => navigation.navigate('DataExport') }}
+          />
           <PointsSection title="Straight away" tone="warning" points={getImmediatePoints(preview)} />
-          <PointsSection title={`Erased on ${formatDate(preview.erasureDate)}`} tone="danger" points={ERASED_POINTS} />
+          <PointsSection
+            title={`Erased on ${formatDate(preview.erasureDate)}`}
+            tone="danger"
+            points={ERASED_POINTS}
+          />
           <PointsSection title="What we keep" tone="info" points={KEPT_POINTS} />
         </Screen>
       )}

@@ -11,20 +11,34 @@ export default function PrivacyNoticeScreen() {
   const contactQuery = usePrivacyContact();
 
   function composeEmail(email) {
-    Linking.openURL(`mailto:${email}`).catch(() => showToast(`No email app opened. Write to ${email}.`, 'danger'));
+    Linking.openURL(`mailto:${email}`).catch(() =>
+      showToast(`No email app opened. Write to ${email}.`, 'danger'),
+    );
   }
 
   return (
     <Screen title="Privacy notice">
-      <Heading title="How Fanlight uses your data" message="We hold only what letting a home needs, and you can take it or erase it." />
+      <Heading
+        title="How Fanlight uses your data"
+        message="We hold only what letting a home needs, and you can take it or erase it."
+      />
       {PRIVACY_NOTICE_SECTIONS.map((section) => (
         <PointsSection key={section.title} {...section} />
       ))}
       <Section title="Questions and complaints">
         <QueryState query={contactQuery} isCompact>
-          {({ email }) => <ListCard icon="mail-outline" title={email} subtitle="Email us about your data" onPress={() => composeEmail(email)} />}
+          {({ email }) => (
+            <ListCard
+              icon="mail-outline"
+              title={email}
+              subtitle="Email us about your data"
+              onPress={() => composeEmail(email)}
+            />
+          )}
         </QueryState>
-        <AppText>You can also complain to the Information Commissioner’s Office, at ico.org.uk or on 0303 123 1113.</AppText>
+        <AppText>
+          You can also complain to the Information Commissioner’s Office, at ico.org.uk or on 0303 123 1113.
+        </AppText>
       </Section>
     </Screen>
   );

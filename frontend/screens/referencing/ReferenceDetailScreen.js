@@ -1,3 +1,4 @@
+import EraseApplicantButton from '../../components/privacy/EraseApplicantButton';
 import ReceiptGroup from '../../components/referencing/ReceiptGroup';
 import ReferenceActions from '../../components/referencing/ReferenceActions';
 import ReferenceDetailsGroup from '../../components/referencing/ReferenceDetailsGroup';
@@ -86,6 +87,7 @@ function ReferenceDetail({ reference, onRefresh, onDelete }) {
           <ReceiptGroup reference={reference} />
         </Section>
       )}
+      {isPaid && <EraseApplicantButton reference={reference} />}
     </Screen>
   );
 }

@@ -2,26 +2,23 @@
 
 from uuid import UUID
 
-from fanlight.accounts.models import Contact, User
+from fanlight.accounts.models import Contact
 from fanlight.agreements.loading import find_agreement
-from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion, SignerRole
+from fanlight.agreements.models import Agreement, AgreementVersion, SignerRole
 from fanlight.agreements.pdf import (
-    SignatureEvidence,
-    SigningRecord,
     append_signing_record,
     render_agreement_pdf,
 )
 from fanlight.agreements.services.events import emit_agreement_update, get_signer_membership_ids
+from fanlight.agreements.services.rendering import build_signing_record, load_agreement_branding
 from fanlight.agreements.terms import Section
 from fanlight.core.database import db
 from fanlight.core.jobs import enqueue_job, register_job
 from fanlight.core.mail import MailAttachment, MailContent, send_mail
-from fanlight.core.pdf import Branding
 from fanlight.core.records import RecordType
 from fanlight.documents.models import DocumentCategory
 from fanlight.documents.services import file_protected_document
 from fanlight.files.attachments import attach_files
-from fanlight.files.branding import load_branding
 from fanlight.files.models import File
 from fanlight.files.services import read_file_content, store_generated_file
 from fanlight.properties.models import Property
@@ -29,10 +26,6 @@ from fanlight.properties.models import Property
 COMPLETED_TITLE = "Signed tenancy agreement"
 # Mail servers commonly refuse a message over 25 MB, and Base64 adds a third.
 MAX_ATTACHMENT_BYTES = 15 * 1024 * 1024
-
-
-def load_agreement_branding(agreement: Agreement) -> Branding:
-    return load_branding(db.session.get_one(Property, agreement.property_id).agency_id)
 
 
 def store_agreement_pdf(agreement: Agreement, content: bytes, name: str) -> File:
@@ -62,13 +55,7 @@ def render_completed_pdf(agreement_id: UUID) -> None:
         return
     version = agreement.current_version
     assert version.pdf_file is not None
-    record = SigningRecord(
-        agreement_id=agreement.id,
-        version_number=version.number,
-        premises=version.terms.premises,
-        pdf_sha256=version.pdf_file.sha256,
-        signatures=[load_evidence(signer) for signer in version.signers],
-    )
+    record = build_signing_record(agreement)
     content = append_signing_record(
         read_file_content(version.pdf_file.id), record, load_agreement_branding(agreement)
     )
@@ -93,21 +80,6 @@ def get_copy_recipients(agreement: Agreement) -> list[Contact]:
         if get_signer_membership_ids(agreement, [signer])
     ]
     return list({party.email: party for party in parties}.values())
-
-
-def load_evidence(signer: AgreementSigner) -> SignatureEvidence:
-    assert signer.signed_at is not None
-    return SignatureEvidence(
-        role=signer.role,
-        name=signer.contact.name,
-        email=db.session.get_one(User, signer.user_id).email,
-        typed_name=signer.typed_name,
-        image=read_file_content(signer.signature_file_id) if signer.signature_file_id else None,
-        signed_at=signer.signed_at,
-        consent_wording=signer.consent_wording,
-        ip_address=signer.ip_address,
-        user_agent=signer.user_agent,
-    )
 
 
 @register_job("agreements.mail_completed_pdf")

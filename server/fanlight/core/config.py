@@ -13,6 +13,7 @@ REQUIRED_VARIABLES = (
     "FILE_STORAGE_DIRECTORY",
     "MAIL_SERVER",
     "MAIL_DEFAULT_SENDER",
+    "PRIVACY_CONTACT_EMAIL",
 )
 MIN_SECRET_KEY_LENGTH = 32
 
@@ -29,6 +30,7 @@ class Config:
     file_storage_directory: Path
     mail_server: str
     mail_default_sender: str
+    privacy_contact_email: str
     mail_port: int = 587
     mail_security: str = "starttls"
     mail_username: str | None = None
@@ -67,6 +69,7 @@ def load_config(environment: Mapping[str, str]) -> Config:
         file_storage_directory=Path(environment["FILE_STORAGE_DIRECTORY"]).resolve(),
         mail_server=environment["MAIL_SERVER"],
         mail_default_sender=environment["MAIL_DEFAULT_SENDER"],
+        privacy_contact_email=environment["PRIVACY_CONTACT_EMAIL"],
         mail_port=read_integer(environment, "MAIL_PORT", Config.mail_port),
         mail_security=mail_security,
         mail_username=environment.get("MAIL_USERNAME") or None,

@@ -196,7 +196,9 @@ def revoke_invites(condition: ColumnElement[bool]) -> None:
 
 
 def describe_deadline(erasure_date: date) -> str:
-    return f"Save any papers you need before {format_date(erasure_date)}, when we erase their details."
+    return (
+        f"Save any papers you need before {format_date(erasure_date)}, when we erase their details."
+    )
 
 
 def notify_of_closure(

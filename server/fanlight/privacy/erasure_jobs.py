@@ -1,5 +1,4 @@
 from contextlib import suppress
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,22 +7,21 @@ from fanlight.accounts.models import Membership, User
 from fanlight.core.clock import get_now, get_today
 from fanlight.core.config import get_config
 from fanlight.core.database import acquire_transaction_lock, db
+from fanlight.core.errors import ApiError
 from fanlight.core.formatting import format_date
 from fanlight.core.jobs import Job, JobStatus, enqueue_job, register_job
 from fanlight.core.mail import MailContent, send_mail
 from fanlight.core.periodic import register_periodic_task
-from fanlight.core.realtime import emit_after_commit
 from fanlight.evidence.models import EvidencePack
 from fanlight.evidence.services import delete_packs
-from fanlight.privacy import archive, exports, retention
-from fanlight.privacy.erasure.services import ERASE_JOB, erase_subject
-from fanlight.privacy.erasure.subjects import Subject, build_id_filter, load_subject
-from fanlight.privacy.models import DataExport, Erasure, ExportStatus
-from fanlight.tenancies.models import Tenancy
-from fanlight.core.errors import ApiError
 from fanlight.imports.models import PortfolioImport
 from fanlight.imports.reading import read_table
 from fanlight.imports.services import delete_imports
+from fanlight.privacy import archive
+from fanlight.privacy.erasure.services import ERASE_JOB, erase_subject
+from fanlight.privacy.erasure.subjects import Subject, build_id_filter, load_subject
+from fanlight.privacy.models import Erasure
+from fanlight.tenancies.models import Tenancy
 
 
 @register_job("privacy.confirm_closure")
@@ -52,7 +50,9 @@ def run_erasure(erasure_id: UUID) -> None:
         return
     subject = load_subject(erasure)
     erase_subject(subject)
-    tenancy_ids = select(Tenancy.id).where(build_id_filter(Tenancy.property_id, subject.property_ids))
+    tenancy_ids = select(Tenancy.id).where(
+        build_id_filter(Tenancy.property_id, subject.property_ids)
+    )
     delete_packs(EvidencePack.tenancy_id.in_(tenancy_ids) & EvidencePack.pdf_file_id.is_not(None))
     delete_imports_naming(subject)
     archive.withdraw_files_of_closed_tenancies()
@@ -60,7 +60,9 @@ def run_erasure(erasure_id: UUID) -> None:
 
 
 def delete_imports_naming(subject: Subject) -> None:
-    membership_ids = select(Membership.id).where(build_id_filter(Membership.user_id, subject.related_user_ids))
+    membership_ids = select(Membership.id).where(
+        build_id_filter(Membership.user_id, subject.related_user_ids)
+    )
     statement = select(PortfolioImport).where(PortfolioImport.membership_id.in_(membership_ids))
     import_ids = [
         record.id
@@ -95,5 +97,3 @@ def start_due_erasures() -> None:
     )
     for erasure_id in db.session.scalars(statement).all():
         enqueue_job(ERASE_JOB, erasure_id)
-
-

@@ -28,12 +28,12 @@ from fanlight.documents.models import Document, DocumentOpening
 from fanlight.files.attachments import FILE_POLICIES
 from fanlight.files.models import File, FileAttachment
 from fanlight.inspections.models import Inspection, InspectionComment
-from fanlight.referencing.models import ReferenceRequest
 from fanlight.maintenance.models import MaintenanceComment, MaintenanceRequest
 from fanlight.marketplace.models import ServiceOffering, ServiceOrder
 from fanlight.messaging.models import Message
 from fanlight.notifications.models import Notification, NotificationPreference
 from fanlight.properties.models import Property
+from fanlight.referencing.models import ReferenceRequest
 from fanlight.rent_notices.models import RentNotice, RentNoticeRecipient
 from fanlight.rent_notices.services.forms import PREVIEW_FILE_NAME
 from fanlight.tenancies.models import Tenancy, TenancyTenant
@@ -134,7 +134,11 @@ def build_letting_sections(user: User) -> dict[str, Select[Any]]:
         .where(MaintenanceComment.request_id.in_(home_repair_ids)),
         "inspectionComments": select_columns(InspectionComment, "created_at body")
         .filter_by(author_id=user.id)
-        .where(InspectionComment.inspection_id.in_(select(Inspection.id).join(Property).where(is_own_home))),
+        .where(
+            InspectionComment.inspection_id.in_(
+                select(Inspection.id).join(Property).where(is_own_home)
+            )
+        ),
         "references": select_columns(
             ReferenceRequest, "created_at applicant_name applicant_email product status outcome"
         ).filter_by(applicant_email=user.email),
@@ -169,7 +173,9 @@ def get_personal_data(user: User) -> JsonObject:
 def get_own_files(user: User) -> Sequence[File]:
     """Return the user's signatures, and the uploads that they can read in a role of their own."""
     membership_ids = select(Membership.id).filter_by(user_id=user.id, agency_id=None)
-    actors = list(filter(None, map(find_membership_actor, db.session.scalars(membership_ids).all())))
+    actors = list(
+        filter(None, map(find_membership_actor, db.session.scalars(membership_ids).all()))
+    )
 
     def is_exportable(file: File) -> bool:
         attachments = db.session.scalars(select(FileAttachment).filter_by(file_id=file.id)).all()

@@ -1,24 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
-from fanlight.accounts.models import User
-from fanlight.core.clock import get_now, get_today
-from fanlight.core.config import get_config
-from fanlight.core.database import acquire_transaction_lock, db
-from fanlight.core.formatting import format_date
-from fanlight.core.jobs import Job, JobStatus, enqueue_job, register_job
-from fanlight.core.mail import MailContent, send_mail
+from fanlight.core.clock import get_now
+from fanlight.core.database import db
+from fanlight.core.jobs import register_job
 from fanlight.core.periodic import register_periodic_task
 from fanlight.core.realtime import emit_after_commit
-from fanlight.evidence.models import EvidencePack
-from fanlight.evidence.services import delete_packs
 from fanlight.privacy import archive, exports, retention
-from fanlight.privacy.erasure.services import ERASE_JOB, erase_subject
-from fanlight.privacy.erasure.subjects import build_id_filter, load_subject
-from fanlight.privacy.models import DataExport, Erasure, ExportStatus
-from fanlight.tenancies.models import Tenancy
+from fanlight.privacy.models import DataExport, ExportStatus
 
 
 def mark_export_failed(export_id: UUID) -> None:

@@ -254,6 +254,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
     )
     op.create_table(
+        "data_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preparing", "ready", "failed", name="exportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_data_exports_file_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_data_exports_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_data_exports")),
+    )
+    op.create_index(op.f("ix_data_exports_user_id"), "data_exports", ["user_id"], unique=False)
+    op.create_table(
         "file_attachments",
         sa.Column("file_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -380,6 +399,33 @@ def upgrade() -> None:
         "supplier_approvals",
         ["landlord_user_id", "supplier_id"],
         unique=True,
+    )
+    op.create_table(
+        "erasures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("reference_id", sa.Uuid(), nullable=True),
+        sa.Column("erasure_date", sa.Date(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, contact_id, reference_id) = 1",
+            name=op.f("ck_erasures_one_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_erasures_contact_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_erasures_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_erasures")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_erasures_user_id")),
+    )
+    op.create_index(
+        op.f("ix_erasures_erasure_date"),
+        "erasures",
+        ["erasure_date"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
     )
     op.create_table(
         "memberships",
@@ -1259,6 +1305,16 @@ def upgrade() -> None:
         "agreements",
         ["tenancy_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "archived_files",
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("tenancy_id", sa.Uuid(), nullable=False),
+        sa.Column("is_still_served", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tenancy_id"], ["tenancies.id"], name=op.f("fk_archived_files_tenancy_id")
+        ),
+        sa.PrimaryKeyConstraint("file_id", name=op.f("pk_archived_files")),
     )
     op.create_table(
         "document_openings",
@@ -2182,6 +2238,7 @@ def downgrade() -> None:
     op.drop_table("evidence_packs")
     op.drop_table("document_shares")
     op.drop_table("document_openings")
+    op.drop_table("archived_files")
     op.drop_table("agreements")
     op.drop_table("tenancies")
     op.drop_table("service_orders")
@@ -2194,9 +2251,11 @@ def downgrade() -> None:
     op.drop_table("appointments")
     op.drop_table("properties")
     op.drop_table("memberships")
+    op.drop_table("erasures")
     op.drop_table("supplier_approvals")
     op.drop_table("contacts")
     op.drop_table("file_attachments")
+    op.drop_table("data_exports")
     op.drop_table("agencies")
     op.drop_table("service_offerings")
     op.drop_table("notification_preferences")

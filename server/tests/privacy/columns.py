@@ -1,7 +1,7 @@
 """Every text, JSON, array and binary column, by what an erasure must do with it.
 
 A new column fails `test_every_column_is_classified` until it is listed here. Listing it as
-personal then fails `test_erasure_leaves_no_trace` until `history.py` fills it and erasure clears it.
+personal fails `test_erasure_leaves_no_trace` until `history.py` fills it and erasure clears it.
 """
 
 

@@ -2,13 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import Text, cast, func, update
+from sqlalchemy import func, update
 
 from fanlight.accounts.invites import create_invite
-from fanlight.accounts.memberships import join_agency, join_as_landlord, register_role
-from fanlight.accounts.models import Agency, Contact, Membership, SignInCode, Supplier, User
+from fanlight.accounts.memberships import join_as_landlord, register_role
+from fanlight.accounts.models import Agency, Membership, SignInCode, Supplier, User
 from fanlight.accounts.sessions import find_membership_actor
 from fanlight.compliance.models import MoveInRecord
 from fanlight.core.access import Role
@@ -30,7 +29,6 @@ from tests.factories.agreements import (
     sign_agreement,
 )
 from tests.factories.appointments import create_appointment
-from tests.factories.files import create_file
 from tests.factories.imports import build_csv
 from tests.factories.inspections import InspectionItemFactory, create_report
 from tests.factories.maintenance import MaintenanceCommentFactory, create_repair
@@ -116,8 +114,15 @@ def create_complete_history():
 def add_tenant_history(letting):
     agent, tenant, tenancy = letting.agent, letting.tenant, letting.tenancy
     home = tenancy.property
-    create_message(tenant, tenancy, "I moved from Larkspur Mews.", attachmentFileId=str(create_pdf_upload(tenant, MENTION).id))
-    sign_in(agent).post(f"/threads/{tenancy.id}/messages", {"body": MENTION}, headers={"Idempotency-Key": "first"})
+    create_message(
+        tenant,
+        tenancy,
+        "I moved from Larkspur Mews.",
+        attachmentFileId=str(create_pdf_upload(tenant, MENTION).id),
+    )
+    sign_in(agent).post(
+        f"/threads/{tenancy.id}/messages", {"body": MENTION}, headers={"Idempotency-Key": "first"}
+    )
     upload_document(agent, tenancy, MENTION)
     create_pdf_upload(agent, MENTION)
     repair = create_repair(home, tenant, tenancy)
@@ -127,19 +132,34 @@ def add_tenant_history(letting):
     inspection = create_report(home, agent, tenancy)
     InspectionItemFactory(inspection_id=inspection.id, rating=2, note=MENTION)
     enqueue_job("inspections.generate_report", inspection.id)
-    add_record(InspectionComment(inspection_id=inspection.id, author_id=tenant.user_id, body="Agreed.", tenancy_ids=[tenancy.id]))
+    add_record(
+        InspectionComment(
+            inspection_id=inspection.id,
+            author_id=tenant.user_id,
+            body="Agreed.",
+            tenancy_ids=[tenancy.id],
+        )
+    )
     InspectionItemFactory(inspection_id=create_report(home, agent).id, hazard={"action": MENTION})
 
     report = create_pdf_upload(agent, MENTION)
     reference = create_reference(
-        agent, tenancy, is_paid=True, status=ReferenceStatus.COMPLETED, applicant_name=NAME,
-        applicant_email=EMAIL, provider_ref="check-zq1984", result_file_id=report.id,
+        agent,
+        tenancy,
+        is_paid=True,
+        status=ReferenceStatus.COMPLETED,
+        applicant_name=NAME,
+        applicant_email=EMAIL,
+        provider_ref="check-zq1984",
+        result_file_id=report.id,
     )
     attach_files([report.id], RecordType.REFERENCE, reference.id)
 
     earlier_tenancy = create_tenancy(create_property(agent), tenant, allows_email_service=True)
     create_notice(agent, earlier_tenancy)
-    create_invite(find_membership_actor(agent.id), EMAIL, Role.TENANT, contact_id=tenancy.tenants[0].id)
+    create_invite(
+        find_membership_actor(agent.id), EMAIL, Role.TENANT, contact_id=tenancy.tenants[0].id
+    )
     create_invite(find_membership_actor(agent.id), "other@example.test", Role.SUPPLIER)
 
 
@@ -149,21 +169,29 @@ def add_manager_history(user):
     agency_values = {"report_footer": MENTION, "out_of_hours_phone": PHONE, "address": ADDRESS}
     update_record(db.session.get_one(Agency, agent.agency_id), agency_values)
     home = create_property(landlord)
-    create_notice(landlord, create_tenancy(home, create_tenant(), allows_email_service=True), typedName=NAME)
-    create_sent_agreement(sign_in(landlord), create_draft_tenancy(create_property(landlord), create_tenant()))
+    create_notice(
+        landlord, create_tenancy(home, create_tenant(), allows_email_service=True), typedName=NAME
+    )
+    create_sent_agreement(
+        sign_in(landlord), create_draft_tenancy(create_property(landlord), create_tenant())
+    )
     create_appointment(home, landlord, agent)
 
     tenant = create_tenant()
     managed_tenancy = create_tenancy(create_property(agent), tenant, allows_email_service=True)
     create_notice(agent, managed_tenancy, typedName=NAME)
-    agreement = create_sent_agreement(sign_in(agent), create_draft_tenancy(create_property(agent), tenant))
+    agreement = create_sent_agreement(
+        sign_in(agent), create_draft_tenancy(create_property(agent), tenant)
+    )
     for signer, typed_name in ((tenant, "Tia Lund"), (agent, NAME)):
         assert sign_agreement(sign_in(signer), agreement, typedName=typed_name).status_code == 200
 
 
 def add_supplier_history(user, letting):
     supplier = add_record(Supplier(name=f"{NAME} Gas", registration_number="zq1984"))
-    membership = add_record(Membership(user_id=user.id, role=Role.SUPPLIER, supplier_id=supplier.id))
+    membership = add_record(
+        Membership(user_id=user.id, role=Role.SUPPLIER, supplier_id=supplier.id)
+    )
     offering = create_offering(membership, description=MENTION)
     create_order(letting.tenancy.property, letting.agent, offering)
 
@@ -173,17 +201,26 @@ def add_short_lived_history(letting):
     agent, tenancy = letting.agent, letting.tenancy
     sign_in(agent).post("/evidence-packs", {"tenancyId": str(tenancy.id)})
     run_jobs()
-    add_record(SignInCode(email=EMAIL, ip_address=IP_ADDRESS, expires_at=get_now() + timedelta(days=2)))
+    add_record(
+        SignInCode(email=EMAIL, ip_address=IP_ADDRESS, expires_at=get_now() + timedelta(days=2))
+    )
     sheet = build_csv({"Tenant name": NAME})
     details = {"value": NAME}
     add_record(
         PortfolioImport(
-            membership_id=agent.id, file_name="Portfolio.csv", content=sheet,
-            rejected_content=sheet, columns=[details], errors=[details], failure=details,
+            membership_id=agent.id,
+            file_name="Portfolio.csv",
+            content=sheet,
+            rejected_content=sheet,
+            columns=[details],
+            errors=[details],
+            failure=details,
         )
     )
     mail = {"subject": "Visit", "paragraphs": [MENTION]}
-    enqueue_job("notifications.send_contact_mail", tenancy.tenants[1].id, mail, delay=timedelta(days=9))
+    enqueue_job(
+        "notifications.send_contact_mail", tenancy.tenants[1].id, mail, delay=timedelta(days=9)
+    )
 
 
 def mention_person_in_all_free_text():

@@ -83,5 +83,11 @@ def request_deletion(membership):
 
 def erase_account(membership, clock):
     clock.move_to_date(request_deletion(membership)["erasureDate"])
+    run_erasure()
+
+
+def run_erasure():
+    """Run the due erasures, then the jobs with which they remove stored bytes."""
+    run_jobs()
     run_jobs()
     db.session.expire_all()

@@ -1,4 +1,3 @@
-from fanlight.core.database import db
 from tests.privacy.columns import FREE_TEXT_COLUMNS, IMPERSONAL_COLUMNS, PERSONAL_COLUMNS
 from tests.privacy.history import (
     add_short_lived_history,
@@ -10,12 +9,14 @@ from tests.privacy.support import (
     find_files_with_trace,
     get_searchable_columns,
     request_deletion,
+    run_erasure,
 )
-from tests.support.client import run_jobs
 
 
 def test_every_column_is_classified():
-    assert set(get_searchable_columns()) == FREE_TEXT_COLUMNS | PERSONAL_COLUMNS | IMPERSONAL_COLUMNS
+    assert (
+        set(get_searchable_columns()) == FREE_TEXT_COLUMNS | PERSONAL_COLUMNS | IMPERSONAL_COLUMNS
+    )
 
 
 def test_erasure_leaves_no_trace(clock, storage_directory):
@@ -25,12 +26,13 @@ def test_erasure_leaves_no_trace(clock, storage_directory):
     clock.advance(days=26)
     add_short_lived_history(letting)
     mention_person_in_all_free_text()
-    assert columns_before_request | find_columns_with_trace() == FREE_TEXT_COLUMNS | PERSONAL_COLUMNS
+    assert (
+        columns_before_request | find_columns_with_trace() == FREE_TEXT_COLUMNS | PERSONAL_COLUMNS
+    )
     assert find_files_with_trace(storage_directory) != []
 
     clock.advance(days=1)
-    run_jobs()
+    run_erasure()
 
-    db.session.expire_all()
     assert find_columns_with_trace() == set()
     assert find_files_with_trace(storage_directory) == []

@@ -3,17 +3,14 @@ from io import BytesIO
 from zipfile import ZipFile
 
 from fanlight.privacy import exports
-from tests.factories.accounts import create_agent, create_tenant
+from tests.factories.accounts import create_tenant
 from tests.factories.maintenance import MaintenanceCommentFactory, create_repair
 from tests.factories.messaging import create_message
-from tests.factories.properties import create_property
-from tests.factories.tenancies import create_tenancy
 from tests.privacy.history import create_signed_letting, upload_document
 from tests.privacy.support import (
     EMAIL,
     IP_ADDRESS,
     MENTION,
-    PERSON,
     TRACE_PATTERN,
     create_pdf_upload,
     extract_text,
@@ -56,7 +53,9 @@ def test_export_holds_nothing_of_another_party():
     create_message(agent, tenancy, MENTION)
     upload_document(agent, tenancy, MENTION)
     repair = create_repair(tenancy.property, agent, tenancy, description=MENTION)
-    MaintenanceCommentFactory(request_id=repair.id, author_id=agent.user_id, body=MENTION, is_internal=True)
+    MaintenanceCommentFactory(
+        request_id=repair.id, author_id=agent.user_id, body=MENTION, is_internal=True
+    )
 
     texts = [extract_text(download_export(member)) for member in (letting.joint_tenant, agent)]
 

@@ -77,7 +77,9 @@ def pseudonymise_terms(subject: Subject, terms: Terms) -> Terms:
     redact_text, redact_value = subject.redactor.redact_text, subject.redactor.redact_value
     options = replace(
         terms.options,
-        extra_clauses=[redact_text(text)[:MAX_CLAUSE_LENGTH] for text in terms.options.extra_clauses],
+        extra_clauses=[
+            redact_text(text)[:MAX_CLAUSE_LENGTH] for text in terms.options.extra_clauses
+        ],
         joint_landlord_names=[
             redact_text(name)[:MAX_NAME_LENGTH] for name in terms.options.joint_landlord_names
         ],
@@ -153,7 +155,9 @@ def pseudonymise_version(
 
 def erase_signature(subject: Subject, agreement: Agreement, signer: AgreementSigner) -> None:
     file_id = signer.signature_file_id
-    erased_values = dict.fromkeys(("signature_file_id", "ip_address", "user_agent", "decline_reason"))
+    erased_values = dict.fromkeys(
+        ("signature_file_id", "ip_address", "user_agent", "decline_reason")
+    )
     update_record(signer, {**erased_values, "typed_name": signer.typed_name and subject.pseudonym})
     if file_id is not None:
         detach_files([file_id], RecordType.AGREEMENT, agreement.id)

@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, inspect, or_, select, tuple_, update
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, tuple_, update
+from sqlalchemy.orm import InstrumentedAttribute, class_mapper
 
 from fanlight.accounts.models import Invite, Supplier
 from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion
@@ -46,9 +46,21 @@ def get_text_sources(subject: Subject) -> list[TextSource]:
     return [
         TextSource([AgreementSigner.decline_reason], AgreementSigner.version_id.in_(version_ids)),
         TextSource([Document.title], build_property_filter(Document)),
-        TextSource([File.name], or_(build_related_file_filter(subject, subject.property_ids), File.owner_id.in_([subject.user.id] if subject.user else []))),
-        TextSource([InspectionComment.body], build_parent_filter(InspectionComment.inspection_id, Inspection)),
-        TextSource([item.room, item.item, item.note, item.meter_reading, item.hazard], build_parent_filter(item.inspection_id, Inspection)),
+        TextSource(
+            [File.name],
+            or_(
+                build_related_file_filter(subject, subject.property_ids),
+                File.owner_id.in_([subject.user.id] if subject.user else []),
+            ),
+        ),
+        TextSource(
+            [InspectionComment.body],
+            build_parent_filter(InspectionComment.inspection_id, Inspection),
+        ),
+        TextSource(
+            [item.room, item.item, item.note, item.meter_reading, item.hazard],
+            build_parent_filter(item.inspection_id, Inspection),
+        ),
         TextSource(
             [Invite.supplier_name], build_id_filter(Invite.invited_by, subject.related_user_ids)
         ),
@@ -108,7 +120,7 @@ def redact_column(
     subject: Subject, column: InstrumentedAttribute[Any], condition: ColumnElement[bool]
 ) -> None:
     model = column.class_
-    key_columns = inspect(model).primary_key
+    key_columns = class_mapper(model).primary_key
     statement = select(column, *key_columns).where(condition).execution_options(yield_per=1000)
     matching_keys = [
         key

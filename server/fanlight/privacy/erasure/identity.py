@@ -59,7 +59,9 @@ def erase_account(subject: Subject, user: User) -> None:
     db.session.execute(delete(Notification).filter_by(actor_user_id=user.id))
     db.session.execute(delete(SupplierApproval).filter_by(landlord_user_id=user.id))
     db.session.execute(
-        update(Supplier).where(Supplier.id.in_(subject.supplier_ids)).values(registration_number=None)
+        update(Supplier)
+        .where(Supplier.id.in_(subject.supplier_ids))
+        .values(registration_number=None)
     )
     db.session.execute(
         update(MaintenanceRequest)

@@ -37,7 +37,9 @@ def pseudonymise_notices(subject: Subject, *, is_branding_changed: bool) -> None
         notice.form_snapshot = FORM_SNAPSHOT_SCHEMA.dump(form)
         if form.signer != original_form.signer:
             erase_signature(notice)
-        signature = read_file_content(notice.signature_file_id) if notice.signature_file_id else None
+        signature = (
+            read_file_content(notice.signature_file_id) if notice.signature_file_id else None
+        )
         home = db.session.get_one(Property, notice.property_id)
         archive_original(notice.pdf_file_id, notice.tenancy_id)
         replace_content(notice.pdf_file_id, render_form(form, signature, home))
@@ -49,7 +51,10 @@ def pseudonymise_form(subject: Subject, form: Form) -> Form:
             return party
         return Party(contact_id=party.contact_id, name=subject.pseudonym)
 
-    agent = form.agent and replace(form.agent, name=subject.redactor.redact_text(form.agent.name))
+    agent = form.agent
+    if agent is not None and subject.redactor.has_match(agent.name):
+        # An agency that is named after the person may also be at their home.
+        agent = replace(agent, name=subject.redactor.redact_text(agent.name), address=None)
     if agent is not None and agent.contact_id in subject.contact_ids:
         agent = replace(agent, phone=None, email=None)
     return replace(

@@ -3,19 +3,19 @@
 from sqlalchemy import select
 
 from fanlight.core.database import db
+from fanlight.core.jobs import Job, JobStatus
 from fanlight.core.records import RecordType
 from fanlight.files.attachments import detach_files
 from fanlight.files.services import delete_file_if_unattached
 from fanlight.inspections.models import Inspection
+from fanlight.inspections.queries import get_items
 from fanlight.inspections.services.rendering import render_inspection_pdf
 from fanlight.privacy.archive import replace_content
 from fanlight.privacy.erasure.subjects import Subject, build_id_filter
-from fanlight.inspections.queries import get_items
 from fanlight.privacy.redaction import ERASED_TEXT
 from fanlight.referencing.models import OPEN_STATUSES, ReferenceRequest, ReferenceStatus
 from fanlight.referencing.services.checks import fail_check
 from fanlight.referencing.services.payments import reconcile_payment
-from fanlight.core.jobs import Job, JobStatus
 
 
 def regenerate_inspection_reports(subject: Subject, *, is_branding_changed: bool) -> None:

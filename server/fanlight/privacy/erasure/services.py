@@ -3,24 +3,22 @@ from uuid import UUID
 from sqlalchemy import select
 
 from fanlight.accounts.models import Contact
-from fanlight.core.clock import get_now, get_today
-from fanlight.core.database import acquire_transaction_lock, db
+from fanlight.core.clock import get_today
+from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import add_record
-from fanlight.evidence.models import EvidencePack
-from fanlight.privacy.archive import withdraw_files_of_closed_tenancies
 from fanlight.privacy.erasure import identity, uploads
 from fanlight.privacy.erasure.agreements import pseudonymise_agreements
 from fanlight.privacy.erasure.free_text import redact_free_text
-from fanlight.privacy.erasure.reports import erase_references, regenerate_inspection_reports
-from fanlight.referencing.models import OPEN_STATUSES, ReferenceRequest
-from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.privacy.erasure.notices import pseudonymise_notices
+from fanlight.privacy.erasure.reports import erase_references, regenerate_inspection_reports
 from fanlight.privacy.erasure.subjects import Subject, build_id_filter
 from fanlight.privacy.exports import delete_exports
 from fanlight.privacy.models import DataExport, Erasure
+from fanlight.referencing.models import OPEN_STATUSES, ReferenceRequest
+from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 
 ERASE_JOB = "privacy.erase"
 
@@ -40,7 +38,9 @@ def request_applicant_erasure(reference: ReferenceRequest) -> Erasure:
         .join(TenancyTenant)
         .join(Tenancy)
         .where(Tenancy.property_id == reference.property_id)
-        .where(Contact.email == reference.applicant_email, Tenancy.status != TenancyStatus.CANCELLED)
+        .where(
+            Contact.email == reference.applicant_email, Tenancy.status != TenancyStatus.CANCELLED
+        )
     )
     if db.session.scalar(tenant.limit(1)) is not None:
         message = f"The applicant of reference {reference.id} is a tenant of its property"

@@ -9,7 +9,17 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, SQLColumnExpression, Uuid, any_, func, literal, select, union
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    func,
+    literal,
+    select,
+    union,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from fanlight.accounts.models import Contact, Membership, User
@@ -32,8 +42,9 @@ class Subject:
     agency_ids: set[UUID]
     supplier_ids: set[UUID]
     tenancy_ids: set[UUID]
-    # The properties that the person rented, owned or applied for, and those with the ones that they worked on.
+    # The properties that the person rented, owned or applied for.
     home_ids: set[UUID]
+    # `home_ids`, and the properties that the person worked on.
     property_ids: set[UUID]
     # The parties to `property_ids`, and everyone else who can see the person's records.
     related_contact_ids: set[UUID]
@@ -78,7 +89,9 @@ def get_duplicate_contacts(contact: Contact) -> Sequence[Contact]:
     return [contact, *db.session.scalars(statement.filter_by(user_id=None))]
 
 
-def get_holder_references(record: Contact | ReferenceRequest, email: str | None) -> Sequence[ReferenceRequest]:
+def get_holder_references(
+    record: Contact | ReferenceRequest, email: str | None
+) -> Sequence[ReferenceRequest]:
     """Return the references on `email` that the agency or landlord who holds `record` ordered."""
     holder = {"agency_id": record.agency_id, "owner_user_id": record.owner_user_id}
     statement = select(ReferenceRequest).filter_by(applicant_email=email, **holder)
@@ -105,7 +118,9 @@ def load_subject(erasure: Erasure) -> Subject:
     user, contacts, references = load_person(erasure)
     contact_ids = {contact.id for contact in contacts}
     user_ids = {user.id} if user else set()
-    memberships = db.session.scalars(select(Membership).where(Membership.user_id.in_(user_ids))).all()
+    memberships = db.session.scalars(
+        select(Membership).where(Membership.user_id.in_(user_ids))
+    ).all()
     agency_ids = {item.agency_id for item in memberships if item.agency_id}
     supplier_ids = {item.supplier_id for item in memberships if item.supplier_id}
 
@@ -133,7 +148,11 @@ def load_subject(erasure: Erasure) -> Subject:
     )
 
     people: list[User | Contact] = [*contacts, *([user] if user else [])]
-    label = "supplier" if supplier_ids else next((item.kind.value for item in contacts), "applicant" if references else "user")
+    label = (
+        "supplier"
+        if supplier_ids
+        else next((item.kind.value for item in contacts), "applicant" if references else "user")
+    )
     return Subject(
         user=user,
         contact_ids=contact_ids,
@@ -144,11 +163,15 @@ def load_subject(erasure: Erasure) -> Subject:
         home_ids=home_ids,
         property_ids=property_ids,
         related_contact_ids=related_contact_ids,
-        related_user_ids=user_ids | get_related_user_ids(related_contact_ids, property_ids) | fetch_ids(reference_viewer_ids),
+        related_user_ids=user_ids
+        | get_related_user_ids(related_contact_ids, property_ids)
+        | fetch_ids(reference_viewer_ids),
         redactor=Redactor(
             f"Former {label} {erasure.id.hex[:4].upper()}",
-            names={person.name for person in people if person.name} | {item.applicant_name for item in references},
-            emails={person.email for person in people if person.email} | {item.applicant_email for item in references},
+            names={person.name for person in people if person.name}
+            | {item.applicant_name for item in references},
+            emails={person.email for person in people if person.email}
+            | {item.applicant_email for item in references},
             phones={person.phone for person in people if person.phone},
         ),
     )

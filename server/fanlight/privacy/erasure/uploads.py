@@ -5,7 +5,7 @@ from io import BytesIO
 from uuid import UUID
 
 from pypdf import PdfReader
-from sqlalchemy import ColumnElement, or_, select, union
+from sqlalchemy import ColumnElement, Executable, or_, select, union
 
 from fanlight.agreements.models import Agreement
 from fanlight.core.database import db
@@ -22,6 +22,7 @@ from fanlight.privacy.erasure.subjects import Subject, build_id_filter
 from fanlight.privacy.models import ArchivedFile
 from fanlight.privacy.retention import build_unreferenced_filter
 from fanlight.properties.models import Property
+from fanlight.rent_notices.models import RentNotice
 from fanlight.tenancies.models import Tenancy
 
 logger = logging.getLogger(__name__)
@@ -43,7 +44,15 @@ def build_related_file_filter(subject: Subject, property_ids: set[UUID]) -> Colu
         select(Message.id).join(Thread).where(build_id_filter(Thread.property_id, property_ids)),
         *(
             select(model.id).where(build_id_filter(model.property_id, property_ids))
-            for model in (Agreement, Document, Inspection, MaintenanceRequest, ServiceOrder, Tenancy)
+            for model in (
+                Agreement,
+                Document,
+                Inspection,
+                MaintenanceRequest,
+                RentNotice,
+                ServiceOrder,
+                Tenancy,
+            )
         ),
     )
     return or_(
@@ -56,7 +65,7 @@ def archive_uploaded_contracts(subject: Subject) -> None:
     """Archive the person's uploaded agreements and notices, which are served until they end."""
     owned_property_ids = select(Property.id).where(Property.landlord_id.in_(subject.contact_ids))
     is_party = or_(Tenancy.id.in_(subject.tenancy_ids), Tenancy.property_id.in_(owned_property_ids))
-    statement = union(
+    statement: Executable = union(
         select(Tenancy.agreement_file_id, Tenancy.id).where(is_party),
         select(Document.file_id, Tenancy.id)
         .join_from(Document, DocumentShare)

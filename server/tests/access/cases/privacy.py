@@ -33,7 +33,9 @@ def build_export_download(scenario):
 @register_case("GET /me/deletion-preview")
 def build_deletion_preview(scenario):
     agency_name = sign_in(scenario.admin).get("/agency").json["name"]
-    return AccessCase(party=scenario.admin, path="/me/deletion-preview", private_values=[agency_name])
+    return AccessCase(
+        party=scenario.admin, path="/me/deletion-preview", private_values=[agency_name]
+    )
 
 
 @register_case("POST /me/deletion-request")
