@@ -30,13 +30,18 @@ async function fillTenantAndTerms() {
   await fillField('Rent', '1,300');
   await act(async () => screen.getAllByTestId('date-picker')[0].props.onSelect('2027-02-01'));
   await fillField('Deposit', '1,501');
+  await screen.findByRole('button', { name: 'Use the maximum' });
 }
 
 async function editRentOfSentTenancy() {
   const tenancy = createTenancy({ status: 'awaitingSignature' });
   await renderScreen(TenancyWizardScreen, {
     params: { tenancyId: tenancy.id, stepKey: 'terms' },
-    api: { 'GET /tenancies/tenancy-1': tenancy, 'PATCH /tenancies/tenancy-1': tenancy },
+    api: {
+      'GET /tenancies/tenancy-1': tenancy,
+      'PATCH /tenancies/tenancy-1': tenancy,
+      'GET /agreements': createPage([]),
+    },
   });
   await fillField('Rent', '1,400');
   await pressButton('Save and continue');
@@ -48,7 +53,7 @@ test('the cap can be adopted as the deposit', async () => {
 
   await pressButton('Use the maximum');
 
-  expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('1,500.00');
+  await waitFor(() => expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('1,500.00'));
 });
 
 test('a failed save keeps the typed values', async () => {
@@ -77,8 +82,8 @@ test('an edit sends only the changed field', async () => {
 
   await pressButton('Save changes');
 
-  await waitFor(() => expect(getRequests('PATCH /tenancies/tenancy-1')).toHaveLength(1));
-  expect(getRequests('PATCH /tenancies/tenancy-1')[0].body).toEqual({ rentPence: 140_000 });
+  await screen.findByText('No agreement');
+  expect(getRequests('PATCH /tenancies/tenancy-1').map(({ body }) => body)).toEqual([{ rentPence: 140_000 }]);
 });
 
 test('an edit is not sent until voiding the signatures is confirmed', async () => {
