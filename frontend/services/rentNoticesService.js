@@ -2,7 +2,7 @@ import { api } from './apiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['RentNoticeSummaryPage']>} */
+/** @returns {Promise<Schemas['RentNoticeListItemPage']>} */
 export const fetchRentNotices = (params) => api.get('/rent-notices', params);
 
 /** @returns {Promise<Schemas['RentNotice']>} */

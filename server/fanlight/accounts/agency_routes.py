@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_smorest import Blueprint
-from sqlalchemy import Row
+from sqlalchemy import Row, select
 
 from fanlight.accounts import staff
 from fanlight.accounts.agency_schemas import (
@@ -15,7 +15,7 @@ from fanlight.accounts.models import Agency, User
 from fanlight.core.access import AGENT_ROLES, Role, allow_roles, allow_signed_in, get_actor
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
-from fanlight.core.records import RecordType, update_record
+from fanlight.core.records import RecordType, get_visible_record, update_record
 from fanlight.core.schemas import PageQuerySchema, build_page_schema
 from fanlight.files.attachments import attach_files, authorize_files, detach_files
 
@@ -57,6 +57,15 @@ def list_staff(query: dict[str, Any]) -> Page:
     """List the staff of the caller's agency, by name."""
     statement = staff.select_staff(get_actor().agency_id)
     return fetch_page(statement, query, [User.name, User.id], is_descending=False)
+
+
+@blueprint.get("/agency/staff/<uuid:user_id>")
+@allow_roles(*AGENT_ROLES)
+@blueprint.response(200, StaffMemberSchema)
+def get_staff_member(user_id: UUID) -> Row[Any]:
+    statement = staff.select_staff(get_actor().agency_id)
+    get_visible_record(User, user_id, User.id.in_(select(statement.subquery().c.id)))
+    return db.session.execute(statement.where(User.id == user_id)).one()
 
 
 @blueprint.patch("/agency/staff/<uuid:user_id>")

@@ -1,5 +1,6 @@
 from marshmallow import fields, validate
 
+from fanlight.accounts.models import Agency
 from fanlight.accounts.schemas import MAX_PHONE_LENGTH
 from fanlight.core.access import AGENT_ROLES, Role
 from fanlight.core.schemas import MAX_NAME_LENGTH, AddressSchema, ApiSchema, Choice, Text
@@ -22,6 +23,13 @@ class AgencySchema(ApiSchema):
     out_of_hours_phone = fields.String(required=True, allow_none=True)
     report_footer = fields.String(required=True)
     logo_file_id = fields.UUID(required=True, allow_none=True)
+    logo_url = fields.Method(
+        "get_logo_url", required=True, allow_none=True, metadata={"type": "string"}
+    )
+    created_by = fields.UUID(required=True)
+
+    def get_logo_url(self, agency: Agency) -> str | None:
+        return f"/files/{agency.logo_file_id}" if agency.logo_file_id else None
 
 
 class StaffMemberUpdateSchema(ApiSchema):

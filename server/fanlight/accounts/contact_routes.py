@@ -13,7 +13,7 @@ from fanlight.accounts.schemas import (
     ContactSchema,
     ContactUpdateSchema,
 )
-from fanlight.core.access import MANAGER_ROLES, allow_roles, allow_signed_in, get_actor
+from fanlight.core.access import MANAGER_ROLES, Role, allow_roles, allow_signed_in, get_actor
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.records import get_visible_record
 from fanlight.core.schemas import build_page_schema
@@ -48,7 +48,12 @@ def create_contact(body: dict[str, Any]) -> Contact:
 @allow_roles(*MANAGER_ROLES)
 @blueprint.response(200, ContactSchema)
 def get_contact(contact_id: UUID) -> Contact:
-    return get_visible_record(Contact, contact_id, build_contact_filter(get_actor()))
+    """Read a contact that the caller holds, or an agency's contact for the calling landlord."""
+    actor = get_actor()
+    is_visible = build_contact_filter(actor)
+    if actor.role == Role.LANDLORD:
+        is_visible |= (Contact.user_id == actor.user_id) & (Contact.kind == ContactKind.LANDLORD)
+    return get_visible_record(Contact, contact_id, is_visible)
 
 
 @blueprint.patch("/contacts/<uuid:contact_id>")

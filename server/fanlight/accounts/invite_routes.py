@@ -6,9 +6,10 @@ from sqlalchemy import select
 
 from fanlight.accounts import invites
 from fanlight.accounts.contacts import create_contact
-from fanlight.accounts.models import ContactKind, Invite, InviteStatus
+from fanlight.accounts.models import Contact, ContactKind, Invite, InviteStatus
 from fanlight.accounts.permissions import (
     INVITER_ROLES,
+    build_contact_filter,
     build_invite_filter,
     get_owned_contact,
     lock_managed_invite,
@@ -23,6 +24,7 @@ from fanlight.accounts.staff import invite_staff
 from fanlight.core.access import (
     AGENT_ROLES,
     MANAGER_ROLES,
+    Actor,
     Role,
     allow_anonymous,
     allow_roles,
@@ -30,10 +32,14 @@ from fanlight.core.access import (
     get_actor,
     require_role,
 )
+from fanlight.core.database import db
 from fanlight.core.errors import InvalidInputError
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.records import get_visible_record
 from fanlight.core.schemas import build_page_schema
+from fanlight.tenancies.permissions import get_visible_tenancy
+from fanlight.tenancies.queries import find_contact_tenancy_id
+from fanlight.tenancies.services.invites import send_tenant_invite
 
 blueprint = Blueprint("invites", __name__)
 
@@ -47,22 +53,36 @@ def create_invite(body: dict[str, Any]) -> Invite:
     actor = get_actor()
     email, role = body["email"], body["role"]
     require_role(actor, *INVITER_ROLES[role])
-    is_contact_role = role in {Role.LANDLORD, Role.TENANT}
 
-    if "contact_id" in body and is_contact_role:
-        contact = get_owned_contact(actor, body["contact_id"], ContactKind(role))
-    elif role == Role.LANDLORD:
-        contact = create_contact(actor, ContactKind.LANDLORD, name=email)
-    elif "contact_id" in body or is_contact_role:
-        message = (
-            f"`contactId` is required for role tenant and optional for landlord; role is {role}"
-        )
+    if role in {Role.LANDLORD, Role.TENANT}:
+        contact = resolve_contact(actor, ContactKind(role), email, body.get("contact_id"))
+        tenancy_id = find_contact_tenancy_id(contact.id)
+        if tenancy_id is None:
+            return invites.invite_contact(actor, contact, email, role)
+        tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
+        return send_tenant_invite(tenancy, contact, email, actor)
+    if "contact_id" in body:
+        message = f"`contactId` applies to roles landlord and tenant; role is {role}"
         raise InvalidInputError("invalidInviteContact", message, {"field": "contactId"})
-    elif role in AGENT_ROLES:
+    if role in AGENT_ROLES:
         return invite_staff(actor, email, role)
-    else:
-        return invites.create_invite(actor, email, role, supplier_name=body.get("supplier_name"))
-    return invites.invite_contact(actor, contact, email, role)
+    return invites.create_invite(actor, email, role, supplier_name=body.get("supplier_name"))
+
+
+def resolve_contact(
+    actor: Actor, kind: ContactKind, email: str, contact_id: UUID | None
+) -> Contact:
+    """Return `contact_id`, else the actor's newest unlinked contact at `email`, else a new one."""
+    if contact_id is not None:
+        return get_owned_contact(actor, contact_id, kind)
+    contact = db.session.scalar(
+        select(Contact)
+        .filter_by(kind=kind, email=email, user_id=None)
+        .where(build_contact_filter(actor))
+        .order_by(Contact.created_at.desc())
+        .limit(1)
+    )
+    return contact or create_contact(actor, kind, name=email)
 
 
 @blueprint.get("/invites")
@@ -70,10 +90,13 @@ def create_invite(body: dict[str, Any]) -> Invite:
 @blueprint.arguments(InviteQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(InviteSchema))
 def list_invites(query: dict[str, Any]) -> Page:
-    """List the invites that are pending or have expired, newest first."""
-    statement = select(Invite).where(
-        build_invite_filter(get_actor()), Invite.status == InviteStatus.PENDING
+    """List invites, newest first."""
+    has_status = (
+        invites.build_invite_status_filter(query["status"])
+        if "status" in query
+        else Invite.status == InviteStatus.PENDING
     )
+    statement = select(Invite).where(build_invite_filter(get_actor()), has_status)
     if "role" in query:
         statement = statement.where(Invite.role.in_(query["role"]))
     return fetch_page(statement, query, [Invite.created_at, Invite.id])

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 
 from fanlight.accounts.memberships import (
     find_membership,
@@ -83,6 +83,15 @@ def resend_invite(actor: Actor, invite: Invite) -> Invite:
 def get_invite_status(invite: Invite) -> InviteStatus:
     is_expired = invite.status == InviteStatus.PENDING and invite.expires_at <= get_now()
     return InviteStatus.EXPIRED if is_expired else invite.status
+
+
+def build_invite_status_filter(status: InviteStatus) -> ColumnElement[bool]:
+    """Return the condition that `get_invite_status` gives `status`."""
+    if status not in {InviteStatus.PENDING, InviteStatus.EXPIRED}:
+        return Invite.status == status
+    is_expired = Invite.expires_at <= get_now()
+    is_unused = Invite.status == InviteStatus.PENDING
+    return is_unused & (is_expired if status == InviteStatus.EXPIRED else ~is_expired)
 
 
 def get_invite_by_token(token: str, *, lock: bool = False) -> Invite:

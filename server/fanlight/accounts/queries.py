@@ -47,6 +47,7 @@ def get_profile(user_id: UUID, membership_id: UUID | None) -> dict[str, Any]:
         "phone": user.phone,
         "address": user.address,
         "push_token": user.push_token,
+        "deletion_requested_at": user.deletion_requested_at,
         "membership_id": membership_id,
         **{name: getattr(active_membership, name, None) for name in MEMBERSHIP_FIELD_NAMES},
         "memberships": memberships,

@@ -55,6 +55,7 @@ class UserSchema(ApiSchema):
     phone = fields.String(required=True, allow_none=True)
     address = fields.Nested(AddressSchema, required=True, allow_none=True)
     push_token = fields.String(required=True, allow_none=True)
+    deletion_requested_at = fields.DateTime(required=True, allow_none=True)
     membership_id = fields.UUID(required=True, allow_none=True)
     role = Choice(Role, required=True, allow_none=True)
     agency_id = fields.UUID(required=True, allow_none=True)
@@ -81,6 +82,7 @@ class InviteCreateSchema(ApiSchema):
 
 class InviteQuerySchema(PageQuerySchema):
     role = fields.List(Choice(Role))
+    status = Choice(InviteStatus, metadata={"description": "By default, pending and expired"})
 
 
 class InviteStatusField(Choice):

@@ -5,7 +5,7 @@ import math
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, select, update
 
 from fanlight.accounts.models import SignInCode
 from fanlight.core.clock import get_now
@@ -45,7 +45,16 @@ def check_rate_limit(condition: ColumnElement[bool], limit: int) -> None:
 
 
 def generate_code(sign_in_code: SignInCode) -> str:
-    """Return six random digits, and store their keyed hash in `sign_in_code`."""
+    """Return six random digits, and store their keyed hash in `sign_in_code`.
+
+    The address's other codes lose their hashes, so that the last one emailed is the valid one even
+    if the clock has been set back.
+    """
+    db.session.execute(
+        update(SignInCode)
+        .where(SignInCode.email == sign_in_code.email, SignInCode.code_hash.is_not(None))
+        .values(code_hash=None)
+    )
     digits = f"{secrets.randbelow(1_000_000):06}"
     sign_in_code.code_hash = hash_code(sign_in_code, digits)
     return digits

@@ -23,6 +23,7 @@ from fanlight.core.access import Actor
 from fanlight.core.database import JsonObject, db
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.files.models import File
+from fanlight.tenancies.queries import select_matching_tenancy_ids
 
 PDF_FILE_ID = case(
     (Agreement.status == AgreementStatus.SIGNED, Agreement.completed_file_id),
@@ -56,7 +57,9 @@ SIGNER_SELECT: Select[Any] = (
         AgreementSigner.version_id,
         AgreementSigner.contact_id,
         AgreementSigner.role,
+        func.coalesce(AgreementSigner.user_id, Contact.user_id).label("user_id"),
         AgreementSigner.signed_at,
+        AgreementSigner.signature_file_id,
         AgreementSigner.decline_reason,
         Contact.name,
     )
@@ -75,6 +78,9 @@ def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
         statement = statement.where(Agreement.tenancy_id == query["tenancy_id"])
     if query.get("status"):
         statement = statement.where(Agreement.status.in_(query["status"]))
+    if query.get("search"):
+        tenancy_ids = select_matching_tenancy_ids(query["search"])
+        statement = statement.where(Agreement.tenancy_id.in_(tenancy_ids))
     page = fetch_page(statement, query, [Agreement.created_at, Agreement.id])
     signers = fetch_signers(actor, [row.version_id for row in page["items"]])
     items = [{**row._asdict(), "signers": signers[row.version_id]} for row in page["items"]]

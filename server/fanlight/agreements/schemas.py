@@ -26,26 +26,27 @@ class AgreementQuerySchema(PageQuerySchema):
     property_id = fields.UUID()
     tenancy_id = fields.UUID()
     status = fields.List(Choice(AgreementStatus))
+    search = Text(100, min_length=0)
 
 
 class AgreementSignerSummarySchema(ApiSchema):
     name = fields.String(required=True)
+    user_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null until the invite is accepted"},
+    )
     is_current_user = fields.Boolean(required=True)
     signed_at = fields.DateTime(required=True, allow_none=True)
+    signature_file_id = fields.UUID(required=True, allow_none=True)
     decline_reason = fields.String(required=True, allow_none=True)
 
 
 class AgreementSignerSchema(AgreementSignerSummarySchema):
     id = fields.UUID(required=True)
     contact_id = fields.UUID(required=True)
-    user_id = fields.UUID(
-        required=True,
-        allow_none=True,
-        metadata={"description": "Null until the invite is accepted"},
-    )
     role = Choice(SignerRole, required=True)
     typed_name = fields.String(required=True, allow_none=True)
-    signature_file_id = fields.UUID(required=True, allow_none=True)
     declined_at = fields.DateTime(required=True, allow_none=True)
 
 

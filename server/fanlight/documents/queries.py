@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, cast, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Row, Select, Text, cast, func, literal, select
 
 from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
@@ -60,7 +60,7 @@ def list_documents(actor: Actor, query: Mapping[str, Any]) -> Page:
     return fetch_page(statement, query, [Document.created_at, Document.id])
 
 
-def get_document_row(actor: Actor, document_id: UUID) -> dict[str, Any]:
+def get_document_row(actor: Actor, document_id: UUID) -> Row[Any]:
     """Return one authorized document, for `DocumentSchema`."""
     statement = select_documents(actor).where(Document.id == document_id)
-    return dict(db.session.execute(statement).mappings().one())
+    return db.session.execute(statement).one()

@@ -1,6 +1,7 @@
 from typing import Any
 
 from marshmallow import fields, validate
+from sqlalchemy import Row
 
 from fanlight.core.access import MANAGER_ROLES, Role
 from fanlight.core.schemas import ApiSchema, Choice, PageQuerySchema, RecordSchema, Text
@@ -23,6 +24,12 @@ class DocumentSchema(RecordSchema):
     category = Choice(DocumentCategory, required=True)
     visible_to = create_roles_field(required=True)
     tenancy_ids = fields.List(fields.UUID(), required=True)
+    tenancy_id = fields.Method(
+        "get_only_tenancy_id",
+        required=True,
+        allow_none=True,
+        metadata={"type": "string", "format": "uuid"},
+    )
     first_opened_at = fields.DateTime(
         required=True,
         allow_none=True,
@@ -31,6 +38,9 @@ class DocumentSchema(RecordSchema):
     is_owned = fields.Boolean(required=True)
     is_protected = fields.Boolean(required=True)
     is_sharing_locked = fields.Boolean(required=True)
+
+    def get_only_tenancy_id(self, document: Row[Any]) -> str | None:
+        return str(document.tenancy_ids[0]) if len(document.tenancy_ids) == 1 else None
 
 
 class DocumentUpdateSchema(ApiSchema):

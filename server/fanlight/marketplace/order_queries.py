@@ -36,6 +36,8 @@ SELECT_ORDER_SUMMARIES = (
         ServiceOrder.status,
         ServiceOrder.requested_date,
         ServiceOrder.proposed_date,
+        ServiceOrder.notes,
+        ServiceOrder.deliverable_file_ids,
         ServiceOrder.is_visit_missed,
         ServiceOrder.has_failed,
         Property.address1,

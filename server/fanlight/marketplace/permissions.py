@@ -48,18 +48,25 @@ def build_approval_filter(actor: Actor, home: Property | None) -> ColumnElement[
     return or_(build_own_approval_filter(actor), SupplierApproval.agency_id.in_(agency_ids))
 
 
+def build_supplier_filter(actor: Actor, home: Property | None = None) -> ColumnElement[bool]:
+    """A supplier sees itself. A manager sees the approved suppliers."""
+    if not actor.is_manager:
+        return Supplier.id == actor.supplier_id
+    approved_ids = select(SupplierApproval.supplier_id).where(build_approval_filter(actor, home))
+    return or_(Supplier.approved, Supplier.id.in_(approved_ids))
+
+
 def build_offering_filter(actor: Actor, home: Property | None = None) -> ColumnElement[bool]:
     """A supplier sees its own offerings. A manager sees the active ones of approved suppliers."""
     if actor.role == Role.SUPPLIER:
         return ServiceOffering.supplier_id == actor.supplier_id
     if not actor.is_manager:
         return false()
-    approved_ids = select(SupplierApproval.supplier_id).where(build_approval_filter(actor, home))
     supplier_ids = (
         select(Supplier.id)
         .join(Membership)
         .join(User)
-        .where(IS_ENABLED, or_(Supplier.approved, Supplier.id.in_(approved_ids)))
+        .where(IS_ENABLED, build_supplier_filter(actor, home))
         .correlate(None)
     )
     return and_(ServiceOffering.is_active, ServiceOffering.supplier_id.in_(supplier_ids))

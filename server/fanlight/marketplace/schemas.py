@@ -54,7 +54,11 @@ class SupplierSchema(RecordSchema):
     approved = fields.Boolean(required=True, metadata={"description": "For every portfolio."})
 
 
-class OfferingQuerySchema(PageQuerySchema):
+class SupplierQuerySchema(PageQuerySchema):
+    search = Text(MAX_NAME_LENGTH, min_length=0, metadata={"description": "The supplier's name."})
+
+
+class OfferingQuerySchema(SupplierQuerySchema):
     property_id = fields.UUID()
     service_type = Choice(ServiceType)
 
@@ -154,6 +158,8 @@ class OrderSummarySchema(VisitSchema):
     price_pence = fields.Integer(required=True)
     status = Choice(OrderStatus, required=True)
     proposed_date = fields.Date(required=True, allow_none=True)
+    notes = fields.String(required=True)
+    deliverable_file_ids = fields.List(fields.UUID(), required=True)
     is_visit_missed = fields.Boolean(required=True)
     has_failed = fields.Boolean(required=True)
 
@@ -165,12 +171,10 @@ class OrderSchema(OrderSummarySchema):
     customer_name = fields.String(required=True)
     registration_number = fields.String(required=True, allow_none=True)
     description = fields.String(required=True, allow_none=True)
-    notes = fields.String(required=True)
     status_note = fields.String(required=True, allow_none=True)
     access_contact_name = fields.String(required=True, allow_none=True)
     access_contact_phone = fields.String(required=True, allow_none=True)
     no_access_dates = fields.List(fields.Date(), required=True)
-    deliverable_file_ids = fields.List(fields.UUID(), required=True)
     expiry_date = fields.Date(required=True, allow_none=True)
     timeline = fields.Nested(AuditEventSchema, many=True, required=True)
     allowed_actions = fields.List(Choice(OrderAction), required=True)

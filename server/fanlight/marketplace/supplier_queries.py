@@ -2,13 +2,14 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import ColumnElement, Row, Select, func, select
 from sqlalchemy.orm import contains_eager
 
 from fanlight.accounts.models import Supplier, SupplierApproval
 from fanlight.core.access import Actor
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.search import build_search_filter, fold_text
 from fanlight.marketplace.models import ServiceOffering
 from fanlight.marketplace.permissions import build_offering_filter, build_own_approval_filter
 from fanlight.properties.models import Property
@@ -30,8 +31,16 @@ def get_supplier(supplier_id: UUID | None) -> Row[Any]:
     return db.session.execute(select_suppliers().where(Supplier.id == supplier_id)).one()
 
 
+def build_name_filter(query: Mapping[str, Any]) -> ColumnElement[bool]:
+    return build_search_filter(fold_text(Supplier.name), query.get("search", ""))
+
+
 def list_own_suppliers(actor: Actor, query: Mapping[str, Any]) -> Page:
-    statement = select_suppliers().join(SupplierApproval).where(build_own_approval_filter(actor))
+    statement = (
+        select_suppliers()
+        .join(SupplierApproval)
+        .where(build_own_approval_filter(actor), build_name_filter(query))
+    )
     return fetch_page(statement, query, [Supplier.name, Supplier.id], is_descending=False)
 
 
@@ -40,7 +49,7 @@ def list_offerings(actor: Actor, home: Property | None, query: Mapping[str, Any]
         select(ServiceOffering)
         .join(ServiceOffering.supplier)
         .options(contains_eager(ServiceOffering.supplier))
-        .where(build_offering_filter(actor, home))
+        .where(build_offering_filter(actor, home), build_name_filter(query))
     )
     if home is not None:
         statement = statement.where(

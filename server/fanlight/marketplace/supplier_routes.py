@@ -4,14 +4,15 @@ from uuid import UUID
 from flask_smorest import Blueprint
 from sqlalchemy import Row
 
+from fanlight.accounts.models import Supplier
 from fanlight.accounts.permissions import INVITER_ROLES
 from fanlight.core.access import Role, allow_roles, allow_signed_in, get_actor
 from fanlight.core.pagination import Page
-from fanlight.core.records import update_record
-from fanlight.core.schemas import PageQuerySchema, build_page_schema
+from fanlight.core.records import get_visible_record, update_record
+from fanlight.core.schemas import build_page_schema
 from fanlight.marketplace import schemas, supplier_queries
 from fanlight.marketplace.models import ServiceOffering
-from fanlight.marketplace.permissions import get_visible_offering
+from fanlight.marketplace.permissions import build_supplier_filter, get_visible_offering
 from fanlight.marketplace.services import suppliers
 from fanlight.properties.permissions import get_managed_property
 
@@ -21,7 +22,7 @@ blueprint = Blueprint("suppliers", __name__)
 @blueprint.get("/supplier")
 @allow_roles(Role.SUPPLIER)
 @blueprint.response(200, schemas.SupplierSchema)
-def get_supplier() -> Row[Any]:
+def get_own_supplier() -> Row[Any]:
     return supplier_queries.get_supplier(get_actor().supplier_id)
 
 
@@ -37,11 +38,19 @@ def update_supplier(changes: dict[str, Any]) -> Row[Any]:
 
 @blueprint.get("/suppliers")
 @allow_signed_in
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(schemas.SupplierQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(schemas.SupplierSchema))
 def list_own_suppliers(query: dict[str, Any]) -> Page:
     """List the suppliers that accepted an invite from the caller or their agency."""
     return supplier_queries.list_own_suppliers(get_actor(), query)
+
+
+@blueprint.get("/suppliers/<uuid:supplier_id>")
+@allow_signed_in
+@blueprint.response(200, schemas.SupplierSchema)
+def get_supplier(supplier_id: UUID) -> Row[Any]:
+    get_visible_record(Supplier, supplier_id, build_supplier_filter(get_actor()))
+    return supplier_queries.get_supplier(supplier_id)
 
 
 @blueprint.delete("/suppliers/<uuid:supplier_id>/approval")

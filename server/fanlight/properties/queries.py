@@ -43,6 +43,8 @@ OPEN_TENANCY_STATUSES = (
 )
 SUMMARY_COLUMNS = (
     Property.id,
+    Property.agency_id,
+    Property.landlord_id,
     Property.status,
     Property.wizard_step,
     Property.address1,
@@ -86,9 +88,7 @@ def get_property_detail(actor: Actor, property_id: UUID) -> dict[str, Any]:
         "nation": home.nation,
         "epc_rating": home.epc_rating,
         "hmo_licence_expiry": home.hmo_licence_expiry,
-        "agency_id": home.agency_id,
         "agency_name": home.agency.name if home.agency else None,
-        "landlord_id": home.landlord_id,
         "landlord": home.landlord,
         "can_change_landlord": can_change_landlord(actor, home.landlord),
     }

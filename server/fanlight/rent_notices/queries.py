@@ -1,7 +1,8 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ScalarSelect, func, literal, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from fanlight.agreements.models import Agreement, AgreementStatus, AgreementVersion
 from fanlight.core.access import Actor
@@ -19,19 +20,47 @@ from fanlight.rent_notices.services import proposals
 from fanlight.rent_notices.services.rent_changes import has_ended
 from fanlight.rent_notices.services.responses import find_own_recipient, get_available_actions
 from fanlight.tenancies.models import Tenancy
+from fanlight.tenancies.queries import select_matching_tenancy_ids
 from fanlight.tenancies.services.endings import is_assured
 from fanlight.tenancies.services.events import format_home_name
 
 SUMMARY_FIELD_NAMES = tuple(RentNoticeSummarySchema().fields)
+NOTE_SEPARATOR = "\n\n"
 
 
 def list_notices(actor: Actor, query: Mapping[str, Any]) -> Page:
     filters = {name: query[name] for name in query.keys() & {"property_id", "tenancy_id", "status"}}
-    statement = select(RentNotice).filter_by(**filters).where(build_notice_filter(actor))
+    statement = (
+        select(RentNotice, select_tenant_note(actor).label("tenant_note"))
+        .filter_by(**filters)
+        .where(build_notice_filter(actor))
+    )
+    if query.get("search"):
+        tenancy_ids = select_matching_tenancy_ids(query["search"])
+        statement = statement.where(RentNotice.tenancy_id.in_(tenancy_ids))
     if "is_open" in query:
         is_open = RentNotice.closed_at.is_(None)
         statement = statement.where(is_open if query["is_open"] else ~is_open)
-    return fetch_page(statement, query, [RentNotice.created_at, RentNotice.id])
+    page = fetch_page(statement, query, [RentNotice.created_at, RentNotice.id])
+    page["items"] = [
+        {**get_summary(row.RentNotice), "tenant_note": row.tenant_note} for row in page["items"]
+    ]
+    return page
+
+
+def select_tenant_note(actor: Actor) -> ScalarSelect[Any]:
+    """Select the notes on `RentNotice` that `actor` may read, joined in the tenants' order."""
+    separator = aggregate_order_by(literal(NOTE_SEPARATOR), RentNoticeRecipient.position)
+    notes = select(func.string_agg(RentNoticeRecipient.note, separator)).where(
+        RentNoticeRecipient.notice_id == RentNotice.id
+    )
+    if not actor.is_manager:
+        notes = notes.where(RentNoticeRecipient.contact_id.in_(actor.contact_ids))
+    return notes.scalar_subquery()
+
+
+def get_summary(notice: RentNotice) -> JsonObject:
+    return {name: getattr(notice, name) for name in SUMMARY_FIELD_NAMES}
 
 
 def get_notice_detail(actor: Actor, notice: RentNotice) -> JsonObject:
@@ -42,10 +71,11 @@ def get_notice_detail(actor: Actor, notice: RentNotice) -> JsonObject:
         for item in notice.recipients
     ]
     return {
-        **{name: getattr(notice, name) for name in SUMMARY_FIELD_NAMES},
+        **get_summary(notice),
         "home_name": format_home_name(notice.tenancy),
         "emailed_at": notice.emailed_at,
-        "tenant_note": "\n\n".join(item["note"] for item in recipients if item["note"]) or None,
+        "tenant_note": NOTE_SEPARATOR.join(item["note"] for item in recipients if item["note"])
+        or None,
         "recipients": recipients,
         "actions": get_available_actions(notice, actor),
         "timeline": get_timeline(notice.id, actor),

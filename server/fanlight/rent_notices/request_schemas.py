@@ -91,6 +91,7 @@ class RentNoticeListQuerySchema(PageQuerySchema):
     tenancy_id = fields.UUID()
     status = Choice(RentNoticeStatus)
     is_open = fields.Boolean()
+    search = Text(100, min_length=0)
 
 
 class RentNoticeResponseSchema(ApiSchema):

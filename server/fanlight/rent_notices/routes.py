@@ -30,7 +30,7 @@ def check_template(state: BlueprintSetupState) -> None:
 @blueprint.get("/rent-notices")
 @allow_signed_in
 @blueprint.arguments(request_schemas.RentNoticeListQuerySchema, location="query")
-@blueprint.response(200, build_page_schema(schemas.RentNoticeSummarySchema))
+@blueprint.response(200, build_page_schema(schemas.RentNoticeListItemSchema))
 def list_rent_notices(query: dict[str, Any]) -> Page:
     """List the visible notices, newest first."""
     return queries.list_notices(get_actor(), query)

@@ -66,10 +66,13 @@ class RentNoticeRecipientSchema(ApiSchema):
     note = fields.String(required=True, allow_none=True)
 
 
-class RentNoticeSchema(RentNoticeSummarySchema):
+class RentNoticeListItemSchema(RentNoticeSummarySchema):
+    tenant_note = fields.String(required=True, allow_none=True)
+
+
+class RentNoticeSchema(RentNoticeListItemSchema):
     home_name = fields.String(required=True)
     emailed_at = fields.DateTime(required=True, allow_none=True)
-    tenant_note = fields.String(required=True, allow_none=True)
     recipients = fields.Nested(RentNoticeRecipientSchema, many=True, required=True)
     actions = fields.List(Choice(NoticeAction), required=True)
     timeline = fields.Nested(AuditEventSchema, many=True, required=True)

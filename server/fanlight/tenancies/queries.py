@@ -2,7 +2,15 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    func,
+    select,
+    union_all,
+)
 
 from fanlight.accounts.models import Agency, Contact, InviteStatus
 from fanlight.core.access import Actor
@@ -10,6 +18,7 @@ from fanlight.core.audit import AuditEvent, select_events
 from fanlight.core.clock import get_today
 from fanlight.core.database import JsonObject, db
 from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.search import build_search_filter
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.tenancies.permissions import build_history_filter, build_tenancy_filter
@@ -36,7 +45,30 @@ def list_tenancies(actor: Actor, query: Mapping[str, Any]) -> Page:
         statement = statement.where(Tenancy.property_id == query["property_id"])
     if "status" in query:
         statement = statement.where(Tenancy.status == query["status"])
+    if query.get("search"):
+        statement = statement.where(Tenancy.id.in_(select_matching_tenancy_ids(query["search"])))
     return fetch_page(statement, query, [Tenancy.start_date, Tenancy.id])
+
+
+def select_matching_tenancy_ids(search: str) -> CompoundSelect[tuple[UUID]]:
+    """Select the tenancies whose address, or one of whose tenants' names, matches `search`."""
+    by_address = select(Tenancy.id).join(Property)
+    by_name = select(TenancyTenant.tenancy_id).join(Contact)
+    return union_all(
+        by_address.where(build_search_filter(Property.search_text, search)).correlate(None),
+        by_name.where(build_search_filter(Contact.search_text, search)).correlate(None),
+    )
+
+
+def find_contact_tenancy_id(contact_id: UUID) -> UUID | None:
+    """Return the newest tenancy of `contact_id`, by preference one that is not cancelled."""
+    return db.session.scalar(
+        select(Tenancy.id)
+        .join(TenancyTenant)
+        .where(TenancyTenant.contact_id == contact_id)
+        .order_by(Tenancy.status == TenancyStatus.CANCELLED, Tenancy.created_at.desc())
+        .limit(1)
+    )
 
 
 def list_tenancy_events(actor: Actor, tenancy: Tenancy, query: Mapping[str, Any]) -> Page:

@@ -89,6 +89,7 @@ class TenancyEndSchema(TenantNoticeSchema):
 class TenancyListQuerySchema(PageQuerySchema):
     property_id = fields.UUID()
     status = Choice(TenancyStatus)
+    search = Text(100, min_length=0)
 
 
 class DepositCapQuerySchema(ApiSchema):

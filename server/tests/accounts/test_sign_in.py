@@ -107,3 +107,12 @@ def test_sign_out_revokes_the_token(app):
     client.post("/auth/sign-out")
 
     assert client.get("/me").status_code == 401
+
+
+def test_last_emailed_code_is_valid_after_the_clock_is_set_back(code, clock, outbox):
+    verify_code(code)
+    clock.advance(days=-1)
+    ApiClient().post("/auth/request-code", {"email": EMAIL})
+    run_jobs()
+
+    assert verify_code(re.search(r"\b\d{6}\b", outbox[-1].body)[0]).status_code == 200

@@ -105,3 +105,22 @@ def test_contact_outside_tenancy_cannot_be_corrected(landlord_client, home, draf
     path = f"/tenancies/{draft.id}/tenants/{home.landlord_id}"
 
     assert landlord_client.patch(path, {"name": "Sam"}).status_code == 403
+
+
+def test_invite_by_email_alone_finds_the_tenancy(landlord_client, draft, outbox):
+    landlord_client.post("/invites", {"email": draft.tenants[0].email, "role": "tenant"})
+    run_jobs()
+
+    client, _ = accept_invite(outbox[0])
+
+    assert get_item_ids(client.get("/tenancies")) == [str(draft.id)]
+
+
+def test_cancelling_revokes_an_invite_that_named_the_contact(landlord_client, draft):
+    contact = draft.tenants[0]
+    body = {"email": contact.email, "role": "tenant", "contactId": str(contact.id)}
+    invite_id = landlord_client.post("/invites", body).json["id"]
+
+    landlord_client.post(f"/tenancies/{draft.id}/cancel")
+
+    assert landlord_client.get(f"/invites/{invite_id}").json["status"] == "revoked"

@@ -37,15 +37,20 @@ def invite_tenants(tenancy: Tenancy, actor: Actor) -> None:
 
 def resend_tenant_invite(tenancy: Tenancy, contact: Contact, actor: Actor) -> None:
     """Email `contact` an invite, which replaces any earlier one."""
-    _require_not_cancelled(tenancy)
     if contact.email is None:
         raise InvalidInputError("tenantEmailMissing", f"Contact {contact.id} has no email address")
+    send_tenant_invite(tenancy, contact, contact.email, actor)
+
+
+def send_tenant_invite(tenancy: Tenancy, contact: Contact, email: str, actor: Actor) -> Invite:
+    """Invite `contact` to the locked `tenancy`, whose cancellation then revokes the invite."""
+    _require_not_cancelled(tenancy)
     revoke_tenant_invites(tenancy, [contact])
-    address = format_address(tenancy.property.address)
-    invite_contact(
-        actor, contact, contact.email, Role.TENANT, tenancy_id=tenancy.id, property_address=address
-    )
     record_tenancy_event(tenancy, actor, "tenantInvited", "Invite emailed to a tenant")
+    address = format_address(tenancy.property.address)
+    return invite_contact(
+        actor, contact, email, Role.TENANT, tenancy_id=tenancy.id, property_address=address
+    )
 
 
 def revoke_tenant_invites(tenancy: Tenancy, contacts: Sequence[Contact]) -> int:

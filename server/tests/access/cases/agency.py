@@ -53,6 +53,11 @@ def build_staff_list(scenario):
     return AccessCase(party=scenario.admin, path="/agency/staff", private_values=private_values)
 
 
+@register_case("GET /agency/staff/{user_id}")
+def build_staff_read(scenario):
+    return build_staff_case(scenario)
+
+
 @register_case("PATCH /agency/staff/{user_id}")
 def build_promotion(scenario):
     return build_staff_case(scenario, {"role": "agentAdmin"})

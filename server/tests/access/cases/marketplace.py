@@ -53,6 +53,12 @@ def build_supplier_list(scenario):
     return AccessCase(party=scenario.admin, path="/suppliers", private_values=[supplier_id])
 
 
+@register_case("GET /suppliers/{supplier_id}")
+def build_supplier_detail(scenario):
+    path = f"/suppliers/{create_approved_supplier(scenario.admin).supplier_id}"
+    return AccessCase(party=scenario.admin, path=path, permitted_outsiders=AGENCY_CLIENTS)
+
+
 @register_case("DELETE /suppliers/{supplier_id}/approval")
 def build_approval_withdrawal(scenario):
     supplier_id = create_approved_supplier(scenario.admin).supplier_id
