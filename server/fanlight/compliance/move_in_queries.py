@@ -10,13 +10,16 @@ from sqlalchemy import (
     Date,
     Select,
     SQLColumnExpression,
+    Text,
     and_,
     case,
     cast,
     func,
+    literal,
     or_,
     select,
     true,
+    union_all,
 )
 
 from fanlight.accounts.models import Contact
@@ -72,6 +75,7 @@ def build_given_date(definition: CertificateDefinition) -> ColumnElement[Any]:
             Document.category == definition.category,
             ~tenant_without_account.exists(),
         )
+        .correlate(Tenancy)
     )
     recorded_date = MoveInRecord.__table__.c[str(definition.given_field_name)]
     return func.coalesce(recorded_date, shared_date.scalar_subquery())
@@ -160,12 +164,31 @@ def build_incomplete_filter(duties: dict[str, Duty]) -> ColumnElement[bool]:
 IS_SAFETY_INCOMPLETE = build_incomplete_filter(SAFETY_DUTIES)
 IS_DEPOSIT_INCOMPLETE = build_incomplete_filter(DEPOSIT_DUTIES)
 DEPOSIT_TASK_DATE = func.coalesce(DEPOSIT_DEADLINE, Tenancy.start_date)
+# Every incomplete duty lacks one of these dates, so this rules out most tenancies before a join.
+HAS_UNRECORDED_DATE = or_(
+    *(
+        column.is_(None)
+        for column in MoveInRecord.__table__.columns
+        if isinstance(column.type, Date) and column.key != "right_to_rent_follow_up_date"
+    )
+)
+IS_OPEN = Tenancy.status.not_in([TenancyStatus.ENDED, TenancyStatus.CANCELLED])
+
+
+def select_duty_task(
+    kind: str, due_date: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
+) -> Select[Any]:
+    """Select one row if the enclosing statement's tenancy meets `conditions`."""
+    statement = select(literal(kind, Text).label("kind"), due_date.label("due_date"))
+    return statement.where(*conditions).correlate(Tenancy, Property, MoveInRecord)
 
 
 @register_task_query
 def select_move_in_tasks(actor: Actor, today: date) -> list[Select[Any]]:
     def select_visible(
-        kind: str, due_date: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
+        kind: str | SQLColumnExpression[str],
+        due_date: SQLColumnExpression[Any],
+        *conditions: ColumnElement[bool],
     ) -> Select[Any]:
         priority = case((due_date < today, TaskPriority.OVERDUE), else_=TaskPriority.DUE_SOON)
         tasks = select_tasks(
@@ -178,19 +201,24 @@ def select_move_in_tasks(actor: Actor, today: date) -> list[Select[Any]]:
         Tenancy.start_date <= today + MOVE_IN_LEAD_TIME,
         ~Tenancy.is_already_signed | (Tenancy.start_date >= today - RECENT_START_PERIOD),
     )
-    is_deposit_held = and_(
-        MoveInRecord.deposit_received_date.is_not(None),
-        Tenancy.status.not_in([TenancyStatus.ENDED, TenancyStatus.CANCELLED]),
-    )
-    follow_up_date = MoveInRecord.right_to_rent_follow_up_date
-    return [
-        select_visible("moveInIncomplete", Tenancy.start_date, is_moving_in, IS_SAFETY_INCOMPLETE),
-        select_visible(
+    is_deposit_held = MoveInRecord.deposit_received_date.is_not(None)
+    # Both kinds come from one scan of the open tenancies.
+    duty_tasks = union_all(
+        select_duty_task(
+            "moveInIncomplete", Tenancy.start_date, is_moving_in, IS_SAFETY_INCOMPLETE
+        ),
+        select_duty_task(
             "depositUnprotected",
             DEPOSIT_TASK_DATE,
             is_moving_in | is_deposit_held,
             IS_DEPOSIT_INCOMPLETE,
         ),
+    ).lateral()
+    follow_up_date = MoveInRecord.right_to_rent_follow_up_date
+    return [
+        select_visible(
+            duty_tasks.c.kind, duty_tasks.c.due_date, IS_OPEN, HAS_UNRECORDED_DATE
+        ).join_from(Tenancy, duty_tasks, true()),
         select_visible(
             "rightToRentFollowUp",
             follow_up_date,

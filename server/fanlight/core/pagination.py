@@ -10,6 +10,7 @@ from sqlalchemy import (
     ColumnElement,
     Integer,
     Label,
+    Row,
     Select,
     SQLColumnExpression,
     Subquery,
@@ -27,7 +28,6 @@ from fanlight.core.errors import InvalidInputError
 
 SortKey = Sequence[SQLColumnExpression[Any]]
 
-# One page and one more row, which shows that a next page exists.
 PAGE_ROW_LIMIT = bindparam("page_row_limit", type_=Integer)
 
 
@@ -52,14 +52,16 @@ class PageStatement:
         )
         self.statement = page.add_columns(*key_columns)
 
-    def fetch_page(self, query: Mapping[str, Any], parameters: Mapping[str, Any]) -> Page:
-        limit = query["limit"]
+    def fetch_rows(
+        self, query: Mapping[str, Any], parameters: Mapping[str, Any]
+    ) -> Sequence[Row[Any]]:
+        """Return the page's rows, and one more if a next page exists."""
         cursor_values = load_cursor(query["cursor"], self.sort_key) if "cursor" in query else []
-        page_parameters = {f"cursor_{index}": value for index, value in enumerate(cursor_values)}
-        rows = db.session.execute(
-            self.statement, {**parameters, **page_parameters, PAGE_ROW_LIMIT.key: limit + 1}
-        ).all()
+        cursor = {f"cursor_{index}": value for index, value in enumerate(cursor_values)}
+        limit = {PAGE_ROW_LIMIT.key: query["limit"] + 1}
+        return db.session.execute(self.statement, {**parameters, **cursor, **limit}).all()
 
+    def build_page(self, rows: Sequence[Row[Any]], limit: int) -> Page:
         next_cursor = None
         if len(rows) > limit:
             last_key = [str(value) for value in rows[limit - 1][-len(self.sort_key) :]]
@@ -80,9 +82,10 @@ def fetch_page(
     `sort_key` must be unique and free of nulls, so end it with the id. An item is the selected
     entity if `statement` selects exactly one, and otherwise the row.
     """
-    return PageStatement(
+    page_statement = PageStatement(
         statement, sort_key, has_cursor="cursor" in query, is_descending=is_descending
-    ).fetch_page(query, {})
+    )
+    return page_statement.build_page(page_statement.fetch_rows(query, {}), query["limit"])
 
 
 def merge_statements(

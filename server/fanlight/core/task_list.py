@@ -48,7 +48,8 @@ def select_tasks(
     the tasks of one priority, so an index on it keeps the first page fast.
     """
     return select(
-        type_coerce(kind, Text).label("kind"),
+        # The C collation sorts as Python does, which merges the results of several queries.
+        type_coerce(kind, Text).collate("C").label("kind"),
         type_coerce(priority, Integer).label("priority"),
         ref_id.label("ref_id"),
         property_id.label("property_id"),

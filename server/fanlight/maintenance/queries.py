@@ -12,7 +12,7 @@ from fanlight.core.audit import get_timeline
 from fanlight.core.clock import LONDON
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
-from fanlight.core.search import MAX_TERM_COUNT, build_search_filter
+from fanlight.core.search import build_search_filter, split_search_terms
 from fanlight.maintenance.models import (
     OPEN_STATUSES,
     MaintenanceComment,
@@ -64,11 +64,14 @@ def get_default_tenancy_ids(property_id: UUID) -> list[UUID]:
 
 
 def build_term_filter(term: str) -> ColumnElement[bool]:
-    """Match the description or the address. The subquery runs once; a join would run per row."""
-    property_ids = select(Property.id).where(build_search_filter(Property.search_text, term))
+    """Match the description or the address. PostgreSQL hashes the subquery if it pays to."""
+    home = select(Property.id).where(
+        Property.id == MaintenanceRequest.property_id,
+        build_search_filter(Property.search_text, term),
+    )
     return or_(
         build_search_filter(MaintenanceRequest.search_text, term),
-        MaintenanceRequest.property_id.in_(property_ids.correlate(None)),
+        home.correlate_except(Property).exists(),
     )
 
 
@@ -90,9 +93,7 @@ def list_repairs(actor: Actor, query: Mapping[str, Any]) -> Page:
     if query["is_assigned_to_me"]:
         statement = statement.where(MaintenanceRequest.assignee_id == actor.membership_id)
     if query.get("search"):
-        statement = statement.where(
-            *map(build_term_filter, query["search"].split()[:MAX_TERM_COUNT])
-        )
+        statement = statement.where(*map(build_term_filter, split_search_terms(query["search"])))
 
     age_key = [MaintenanceRequest.created_at, MaintenanceRequest.id]
     includes_open = any(status in OPEN_STATUSES for status in query.get("status", OPEN_STATUSES))

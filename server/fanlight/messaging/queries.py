@@ -117,15 +117,20 @@ def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, A
 
 def build_thread_search_filter(search: str) -> ColumnElement[bool]:
     """Match the address, a tenant's name, or an order's supplier and subject."""
-    property_ids = select(Property.id).where(build_search_filter(Property.search_text, search))
-    tenancy_ids = (
+    home = select(Property.id).where(
+        Property.id == Thread.property_id, build_search_filter(Property.search_text, search)
+    )
+    tenant = (
         select(TenancyTenant.tenancy_id)
         .join(Contact)
-        .where(build_search_filter(Contact.search_text, search))
+        .where(
+            TenancyTenant.tenancy_id == Thread.tenancy_id,
+            build_search_filter(Contact.search_text, search),
+        )
     )
     return or_(
-        Thread.property_id.in_(property_ids),
-        Thread.tenancy_id.in_(tenancy_ids),
+        home.exists(),
+        tenant.exists(),
         and_(
             Thread.supplier_id.is_not(None),
             *map(build_order_term_filter, split_search_terms(search)),

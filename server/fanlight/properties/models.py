@@ -62,6 +62,12 @@ class Property(Record):
         Index(None, "agency_id", "eicr_expiry"),
         Index(None, "agency_id", "epc_rating"),
         Index(None, "agency_id", "is_hmo"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     agency_id: Mapped[UUID | None] = mapped_column(ForeignKey("agencies.id"))

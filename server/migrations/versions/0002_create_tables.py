@@ -610,6 +610,14 @@ def upgrade() -> None:
         ["landlord_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_properties_search_text"),
+        "properties",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from fanlight.accounts.sessions import create_session
+from fanlight.core.task_list import TaskPriority
 from fanlight.properties.models import PropertyStatus
 from fanlight.tenancies.models import RentPeriod, TenancyStatus
 from tests.factories.accounts import UserFactory, create_landlord
@@ -79,7 +80,7 @@ def test_task_pages_hold_each_task_once(landlord):
     assert first_page["items"] + second_page["items"] == get_tasks(client)
 
 
-def test_dashboard_takes_three_queries(landlord, sql_statements):
+def test_dashboard_takes_two_queries_and_at_most_one_per_priority(landlord, sql_statements):
     for _ in range(3):
         create_tenancy(create_property(landlord))
     client = sign_in(landlord)
@@ -88,4 +89,4 @@ def test_dashboard_takes_three_queries(landlord, sql_statements):
 
     client.get("/dashboard")
 
-    assert len(sql_statements) == 3
+    assert len(sql_statements) <= 2 + len(TaskPriority)

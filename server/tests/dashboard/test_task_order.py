@@ -1,0 +1,38 @@
+"""The task list is merged from one query per priority, on the benchmark's seeded portfolio."""
+
+import pytest
+
+from benchmarks.seeding import seed_portfolios
+from benchmarks.seeding.people import build_token
+from tests.support.client import ApiClient
+
+
+@pytest.fixture
+def clients(app):
+    seed_portfolios({"first": 60, "second": 20})
+    return [ApiClient(build_token(key, "agentAdmin")) for key in ("first", "second")]
+
+
+def fetch_all_tasks(client, limit):
+    page = client.get(f"/tasks?limit={limit}").json
+    tasks = page["items"]
+    while page["nextCursor"]:
+        page = client.get(f"/tasks?limit={limit}&cursor={page['nextCursor']}").json
+        tasks += page["items"]
+    return tasks
+
+
+def test_small_pages_hold_the_same_tasks_as_one_large_page(clients):
+    expected_tasks = clients[0].get("/tasks?limit=100").json["items"]
+
+    assert 20 < len(expected_tasks) < 100
+    assert fetch_all_tasks(clients[0], limit=2) == expected_tasks
+
+
+def test_cached_statement_returns_only_the_tasks_of_its_caller(clients):
+    first_ids, second_ids = (
+        {task["propertyId"] for task in fetch_all_tasks(client, limit=100)} for client in clients
+    )
+
+    assert second_ids
+    assert first_ids.isdisjoint(second_ids)
