@@ -11,7 +11,7 @@ from schemathesis.core.failures import Failure, FailureGroup
 from sqlalchemy import update
 
 from dev.settings import SERVER_DIRECTORY
-from fanlight.accounts.models import AuthSession
+from fanlight.accounts.models import AuthSession, Invite
 from fanlight.core.database import db
 from tests.access import cases
 from tests.access.scenario import ACCESS_CASES, AccessCase, Scenario
@@ -60,6 +60,8 @@ class OperationProbe:
         self.build_case()
 
     def build_case(self):
+        # The invite cases use one fixed token, and earlier cases remain in the database.
+        db.session.execute(update(Invite).values(token_hash=None))
         self.case = ANONYMOUS_CASES.get(self.name) or ACCESS_CASES[self.name][0](Scenario())
         self.client = HttpClient(self.url, self.case.party and sign_in(self.case.party).token)
         # The case is built on the test clock, whereas the deployment reads the system's.
