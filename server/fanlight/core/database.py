@@ -8,7 +8,7 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, event, func, make_url, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -51,6 +51,18 @@ class Record(Base):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+@event.listens_for(Engine, "do_execute")
+def execute_unprepared(cursor: Any, statement: str, parameters: Any, context: Any) -> bool:
+    """Plan a statement that has the execution option `is_unprepared` for its own parameters.
+
+    A prepared statement may get a generic plan, which suits a portfolio of average size only.
+    """
+    if context is None or not context.execution_options.get("is_unprepared"):
+        return False
+    cursor.execute(statement, parameters, prepare=False)
+    return True
 
 
 def build_database_url(database_url: str, scheme: str = "postgresql+psycopg") -> str:

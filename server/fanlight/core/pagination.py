@@ -50,7 +50,7 @@ class PageStatement:
         page = limit_to_page(
             statement, sort_key, has_cursor=has_cursor, is_descending=is_descending
         )
-        self.statement = page.add_columns(*key_columns)
+        self.statement = page.add_columns(*key_columns).execution_options(is_unprepared=True)
 
     def fetch_rows(
         self, query: Mapping[str, Any], parameters: Mapping[str, Any]

@@ -42,7 +42,7 @@ def select_figures(role: Role | None, today: date) -> Select[Any]:
     actor = build_placeholder_actor(role)
     properties = select_property_figures(actor, today).subquery()
     tenancies = select_tenancy_figures(actor).subquery()
-    return select(
+    statement = select(
         properties,
         tenancies,
         count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
@@ -51,6 +51,7 @@ def select_figures(role: Role | None, today: date) -> Select[Any]:
             "agreements_awaiting_signature_count"
         ),
     ).join_from(properties, tenancies, true())
+    return statement.execution_options(is_unprepared=True)
 
 
 def count_rows(statement: Select[Any]) -> ScalarSelect[int]:
