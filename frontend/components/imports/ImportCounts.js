@@ -4,10 +4,16 @@ import { formatCount } from '../../utils/text';
 import { Callout, StatisticTile, TileGrid } from '../ui';
 
 const TILES = [
-  { name: 'propertyCount', label: 'Properties', icon: 'home-outline', tone: 'success' },
-  { name: 'tenancyCount', label: 'Tenancies', icon: 'key-outline', tone: 'info' },
-  { name: 'tenantCount', label: 'Tenants', icon: 'people-outline', tone: 'info' },
-  { name: 'landlordCount', label: 'Landlords', icon: 'person-outline', tone: 'success', isAgentOnly: true },
+  { name: 'propertyCount', labels: ['Property', 'Properties'], icon: 'home-outline', tone: 'success' },
+  { name: 'tenancyCount', labels: ['Tenancy', 'Tenancies'], icon: 'key-outline', tone: 'info' },
+  { name: 'tenantCount', labels: ['Tenant', 'Tenants'], icon: 'people-outline', tone: 'info' },
+  {
+    name: 'landlordCount',
+    labels: ['Landlord', 'Landlords'],
+    icon: 'person-outline',
+    tone: 'success',
+    isAgentOnly: true,
+  },
 ];
 
 export default function ImportCounts({ record }) {
@@ -19,15 +25,17 @@ export default function ImportCounts({ record }) {
   return (
     <>
       <TileGrid>
-        {TILES.filter((tile) => isAgent(user) || !tile.isAgentOnly).map(({ name, label, icon, tone }) => (
-          <StatisticTile
-            key={name}
-            label={label}
-            icon={icon}
-            tone={tone}
-            value={record[name].toLocaleString('en-GB')}
-          />
-        ))}
+        {TILES.filter((tile) => isAgent(user) || !tile.isAgentOnly).map(
+          ({ name, labels: [singular, plural], icon, tone }) => (
+            <StatisticTile
+              key={name}
+              label={record[name] === 1 ? singular : plural}
+              icon={icon}
+              tone={tone}
+              value={record[name].toLocaleString('en-GB')}
+            />
+          ),
+        )}
       </TileGrid>
       {existingPropertyCount > 0 && (
         <Callout

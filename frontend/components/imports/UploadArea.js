@@ -16,7 +16,7 @@ export default function UploadArea({ onPress, isDisabled }) {
       <AppText variant="cardTitle" align="center">
         Choose a file
       </AppText>
-      <AppText align="center">Excel (XLSX) or CSV, up to 10 MB and 20,000 rows</AppText>
+      <AppText align="center">XLSX or CSV, up to 10 MB and 20,000 rows</AppText>
     </Touchable>
   );
 }
