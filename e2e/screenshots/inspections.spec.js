@@ -7,6 +7,8 @@ import { capture, captureError, captureLoading } from '../support/screenshots';
 
 const LIST_PATH = '/inspections';
 
+const getPhotos = (page) => page.getByRole('button', { name: 'Open photo' }).locator('img');
+
 async function findInspectionPath(session, query) {
   return `${LIST_PATH}/${(await session.get(`${LIST_PATH}?${query}`)).items[0].id}`;
 }
@@ -19,7 +21,7 @@ test('inspections: lists and reports', async ({ page }) => {
   await openApp(page, agent, LIST_PATH);
   await capture(page, 'inspections-list', '14 Albion Terrace');
   await openApp(page, agent, await findInspectionPath(agent, 'status=final&search=bishop'));
-  await capture(page, 'inspection-report-hhsrs', 'Damp and mould');
+  await capture(page, 'inspection-report-hhsrs', getPhotos(page));
   await pressButton(page, 'Share with tenants');
   await capture(page, 'inspection-share', 'Which tenants');
   await openApp(page, await registerLandlord(), LIST_PATH);
@@ -27,7 +29,7 @@ test('inspections: lists and reports', async ({ page }) => {
 
   const tenant = await signIn('lukasz@example.test');
   await openApp(page, tenant, await findInspectionPath(tenant, ''));
-  await capture(page, 'inspection-report-tenant', 'Needs action');
+  await capture(page, 'inspection-report-tenant', getPhotos(page));
 });
 
 test('inspections: rooms', async ({ page }) => {
@@ -57,6 +59,12 @@ test('inspections: offline', async ({ page }) => {
   await rateItem(page, 'Damp and mould', 'Poor');
   await page.getByRole('button', { name: 'Hazard found: score it' }).first().click();
   await page.getByRole('radio', { name: '1 in 200', exact: true }).click();
+  for (const [outcome, name] of Object.entries({ Extreme: '2%', Severe: '10%', Serious: '20%' })) {
+    await page
+      .getByRole('radiogroup', { name: `${outcome} harm` })
+      .getByRole('radio', { name, exact: true })
+      .click();
+  }
   await capture(page, 'inspection-hazard-score');
   await page.getByLabel('Action needed').fill('Fit an extractor fan.');
   await pressButton(page, 'Save score');

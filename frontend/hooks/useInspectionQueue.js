@@ -96,17 +96,20 @@ export function useStartInspection() {
   };
 }
 
-/** Return `saveChanges({items, removedItemIds}, runActionOptions)`, which resolves to whether they were stored. */
+/**
+ * Return `saveChanges({items, removedItemIds}, {confirmation, isFormSubmit})`, which resolves to whether they
+ * were stored. With `isFormSubmit` a failure rejects instead, so that the form keeps its input.
+ */
 export function useSaveChanges(identity) {
   const { enqueue } = useOfflineQueue();
   const runAction = useRunAction();
   const request = { method: 'PATCH', path: `${INSPECTIONS_PATH}/${identity.id}`, staleQueryKeys: [] };
 
-  return (body, options) =>
-    runAction(
-      () => enqueue(buildRequest(identity, { ...request, body }), { mergeBodies: mergeChanges }),
-      options,
-    );
+  return (body, { confirmation, isFormSubmit } = {}) => {
+    const enqueueChanges = () =>
+      enqueue(buildRequest(identity, { ...request, body }), { mergeBodies: mergeChanges });
+    return isFormSubmit ? enqueueChanges() : runAction(enqueueChanges, { confirmation });
+  };
 }
 
 export function useFinaliseInspection(identity) {

@@ -30,8 +30,15 @@ export const hazardSchema = z
   .object({
     likelihoodDenominator: z.number('Choose how likely harm is.'),
     likeliestOutcome: createChoiceSchema('Choose the likeliest outcome.'),
-    percentages: z.record(z.string(), z.number()),
+    percentages: z.record(z.string(), z.number().nullable()),
     action: createRequiredTextSchema('Say what needs to be done.', 1000),
+  })
+  .superRefine(({ likeliestOutcome, percentages }, context) => {
+    for (const { value } of OUTCOMES) {
+      if (value !== likeliestOutcome && percentages[value] === null) {
+        context.addIssue({ code: 'custom', path: ['percentages', value], message: 'Choose a share.' });
+      }
+    }
   })
   .refine(
     (values) => {
@@ -50,7 +57,7 @@ export const hazardSchema = z
     outcomePercentages: getOutcomePercentages(values),
   }));
 
-/** Return the form values of `hazard`, which is null for a new one. */
+/** Return the form values of `hazard`, which is null for a new one. No share is assumed to be 0%. */
 export function toHazardValues(hazard) {
   const percentages = hazard?.outcomePercentages ?? [0, 0, 0, 100];
   const likeliestIndex = percentages.lastIndexOf(Math.max(...percentages));
@@ -58,7 +65,10 @@ export function toHazardValues(hazard) {
     likelihoodDenominator: hazard?.likelihoodDenominator ?? null,
     likeliestOutcome: OUTCOMES[likeliestIndex].value,
     percentages: Object.fromEntries(
-      OUTCOMES.map(({ value }, index) => [value, index === likeliestIndex ? 0 : percentages[index]]),
+      OUTCOMES.map(({ value }, index) => [
+        value,
+        index === likeliestIndex || !hazard ? null : percentages[index],
+      ]),
     ),
     action: hazard?.action ?? '',
   };

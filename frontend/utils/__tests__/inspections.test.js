@@ -44,6 +44,12 @@ test('the likeliest outcome cannot have less than another', () => {
   expect(hazardSchema.safeParse({ ...toHazardValues(HAZARD), percentages }).success).toBe(false);
 });
 
+test('a new hazard needs a share for each other outcome', () => {
+  const values = { ...toHazardValues(null), likelihoodDenominator: 200, action: 'Fix it.' };
+
+  expect(hazardSchema.safeParse(values).error.issues).toHaveLength(3);
+});
+
 test('a score that the server has not confirmed is marked provisional', () => {
   expect(getHazardBadge({ hazard: HAZARD }).label).toBe('Provisional 5.89 · Low, category 2');
 });

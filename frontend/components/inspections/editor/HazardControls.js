@@ -39,7 +39,7 @@ export default function HazardControls({ item, saveItem }) {
       {isScoring && (
         <HazardSheet
           item={item}
-          onSave={(values) => saveItem({ hazard: values })}
+          onSave={(values) => saveItem({ hazard: values }, { isFormSubmit: true })}
           onClosed={() => setIsScoring(false)}
         />
       )}

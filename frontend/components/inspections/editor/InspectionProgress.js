@@ -70,7 +70,7 @@ export default function InspectionProgress({ inspection, entries, onRefresh }) {
 
   function addRoom(room) {
     const roomItems = getRoomItems(room).slice(0, MAX_ITEM_COUNT - items.length);
-    return saveChanges({ items: createItems([{ room, items: roomItems }]) });
+    return saveChanges({ items: createItems([{ room, items: roomItems }]) }, { isFormSubmit: true });
   }
 
   async function discardInspection() {

@@ -34,7 +34,7 @@ export default function ItemDetails({ item, maxPhotoCount, saveItem, onRemove })
           title="Rename item"
           label="Item name"
           initialName={item.item}
-          onSave={(name) => saveItem({ item: name })}
+          onSave={(name) => saveItem({ item: name }, { isFormSubmit: true })}
           onClosed={() => setIsRenaming(false)}
         />
       )}

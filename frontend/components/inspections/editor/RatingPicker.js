@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, sizes, spacing, tones } from '../../../styles/theme';
+import { colors, radius, sizes, tones } from '../../../styles/theme';
 import { getRatingOption, getRatingOptions } from '../../../utils/inspections';
 import { AppText, Row, Touchable } from '../../ui';
 
@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.input,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.iconBox,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { getIdentity, useSaveChanges } from '../../../hooks/useInspectionQueue';
 import { GOOD_RATING, MAX_ITEM_COUNT, MAX_PHOTO_COUNT, isInspected } from '../../../utils/inspections';
@@ -53,20 +54,23 @@ export default function RoomEditor({ inspection, entries, rooms, room }) {
         </>
       }
       footer={
-        <>
+        <Row align="stretch">
           {unratedItems.length > 0 && (
             <Button
               title="Mark the rest as good"
-              icon="checkmark-done"
               variant="tinted"
+              isCompact
+              style={styles.markButton}
               onPress={markRestGood}
             />
           )}
           <Button
-            title={nextRoom ? `Next: ${nextRoom.name}` : 'Back to all rooms'}
+            title={nextRoom ? 'Next' : 'Done'}
+            aria-label={nextRoom ? `Next: ${nextRoom.name}` : 'Done: back to all rooms'}
+            style={styles.nextButton}
             onPress={() => (nextRoom ? openRoom(nextRoom.name) : openAllRooms())}
           />
-        </>
+        </Row>
       }
     >
       {room.items.map((item) => (
@@ -80,3 +84,8 @@ export default function RoomEditor({ inspection, entries, rooms, room }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  markButton: { flex: 2 },
+  nextButton: { flex: 1 },
+});

@@ -15,7 +15,10 @@ export default function RoomMenu({ room, otherRoomNames, canAddItem, saveChanges
   function addItem(item) {
     const isUniform = room.items.every(({ kind }) => kind === room.items[0].kind);
     const kind = isUniform ? room.items[0].kind : 'condition';
-    return saveChanges({ items: createItems([{ room: room.name, items: [{ item, kind }] }]) });
+    return saveChanges(
+      { items: createItems([{ room: room.name, items: [{ item, kind }] }]) },
+      { isFormSubmit: true },
+    );
   }
 
   // The screen is keyed by the room's name, so the rename waits until the sheet has closed.
