@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, tuple_, update
-from sqlalchemy.orm import InstrumentedAttribute, class_mapper
+from sqlalchemy.orm import InstrumentedAttribute
 
 from fanlight.accounts.models import Invite, Supplier
 from fanlight.agreements.models import Agreement, AgreementSigner, AgreementVersion
@@ -120,7 +120,7 @@ def redact_column(
     subject: Subject, column: InstrumentedAttribute[Any], condition: ColumnElement[bool]
 ) -> None:
     model = column.class_
-    key_columns = class_mapper(model).primary_key
+    key_columns = column.parent.mapper.primary_key
     statement = select(column, *key_columns).where(condition).execution_options(yield_per=1000)
     matching_keys = [
         key

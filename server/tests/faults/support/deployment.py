@@ -59,6 +59,7 @@ class Deployment:
             "MAIL_PORT": str(self.smtp_server.port),
             "MAIL_SECURITY": "none",
             "MAIL_DEFAULT_SENDER": "Fanlight <no-reply@fanlight.test>",
+            "PRIVACY_CONTACT_EMAIL": "privacy@fanlight.test",
             "TRUSTED_PROXY_COUNT": "1",
             "PAYMENT_GATEWAY": f"{adapters.__name__}:create_payment_gateway",
             "REFERENCING_PROVIDER": f"{adapters.__name__}:create_referencing_provider",
