@@ -13,7 +13,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from fanlight.accounts.sessions import login_manager
 from fanlight.core.access import enforce_access_policy
-from fanlight.core.api import Api, add_security_headers, finish_transaction
+from fanlight.core.api import Api, add_security_headers, finish_transaction, read_json_body
 from fanlight.core.celery_app import create_celery_app
 from fanlight.core.clock import Clock, SystemClock
 from fanlight.core.config import Config
@@ -80,6 +80,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     register_error_handlers(app)
     register_request_logging(app)
     app.after_request(add_security_headers)
+    app.before_request(read_json_body)
     app.before_request(enforce_access_policy)
     app.before_request(replay_idempotent_request)
     app.after_request(finish_transaction)

@@ -1,7 +1,7 @@
-"""The flask-smorest API class, and what is done to every reply."""
+"""The flask-smorest API class, and what is done to every request and reply."""
 
 import flask_smorest
-from flask import Response, g, make_response
+from flask import Response, g, make_response, request
 
 from fanlight.core.database import commit_transaction, rollback_transaction
 from fanlight.core.error_handlers import DATABASE_ERRORS, handle_database_error
@@ -11,6 +11,15 @@ from fanlight.core.schemas import ErrorSchema
 
 class Api(flask_smorest.Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorSchema
+
+
+def read_json_body() -> None:
+    """Read the body before the first query, so that a slow client holds no database connection."""
+    if request.is_json:
+        request.get_data()
+        # Werkzeug truncates a chunked body at the limit, and raises 413 only on a further read.
+        if request.content_length is None:
+            request.stream.read(1)
 
 
 def add_security_headers(response: Response) -> Response:

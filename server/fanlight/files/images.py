@@ -31,8 +31,11 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
 
 
 def convert_image(content: bytes, size: ImageSize) -> bytes:
-    """Return `content` upright, within `size`, and with no metadata but its colour profile."""
-    source = open_image(content)
+    return convert_open_image(open_image(content), size)
+
+
+def convert_open_image(source: Image.Image, size: ImageSize) -> bytes:
+    """Return `source` upright, within `size`, and with no metadata but its colour profile."""
     mime = get_served_mime(source)
     icc_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
     max_dimensions = (MAX_SIDE_LENGTHS[size], MAX_SIDE_LENGTHS[size])

@@ -9,7 +9,7 @@ from pypdf import PdfReader
 from pypdf.errors import FileNotDecryptedError
 
 from fanlight.core.errors import PayloadTooLargeError, UnsupportedMediaTypeError
-from fanlight.files.images import convert_image, get_served_mime, open_image
+from fanlight.files.images import convert_open_image, get_served_mime, open_image
 from fanlight.files.models import JPEG_MIME, PDF_MIME, PNG_MIME, ImageSize
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
@@ -48,11 +48,13 @@ def identify_image(content: bytes) -> Image.Image | None:
         raise create_corruption_error(error) from error
 
 
-def check_image(image: Image.Image, content: bytes) -> None:
+def check_image(image: Image.Image) -> None:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise create_pixel_count_error()
     try:
-        convert_image(content, ImageSize.THUMBNAIL)
+        convert_open_image(image, ImageSize.THUMBNAIL)
+    except MemoryError:
+        raise
     except Exception as error:
         raise create_corruption_error(error) from error
 
@@ -88,8 +90,9 @@ def validate_upload(content: bytes, name: str, claimed_mime: str) -> str:
     if image is None:
         check_pdf(content)
         return PDF_MIME
-    check_image(image, content)
-    return get_served_mime(image)
+    mime = get_served_mime(image)
+    check_image(image)
+    return mime
 
 
 def remove_directories(upload_name: str) -> str:

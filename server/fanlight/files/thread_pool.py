@@ -9,7 +9,7 @@ from gevent.threadpool import ThreadPool
 
 Result = TypeVar("Result")
 
-# A decoded 64-megapixel image occupies 256 MB, so this also bounds memory.
+# Decoding a 64-megapixel image takes up to 800 MB, so this also bounds memory.
 MAX_THREAD_COUNT = 2
 
 

@@ -33,13 +33,13 @@ class LoadClient:
         self.message_bodies = []
 
     def send_request(self, client, method, path, json=None, **options):
-        """Return the reply's JSON, or None for an error."""
+        """Return the reply's JSON, or None for an error or an empty reply."""
         response = client.send_request(
             method, path, json, {"Idempotency-Key": str(uuid4())}, **options
         )
         error_code = None if response.ok else response.json()["error"]["code"]
         self.outcomes[response.status_code, error_code] += 1
-        return response.json() if response.ok else None
+        return response.json() if response.ok and response.content else None
 
     def choose_client(self):
         return self.random.choice([self.let.landlord, self.let.tenant])
