@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Row,
     Select,
     Uuid,
     and_,
@@ -101,18 +102,16 @@ def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, A
     }
     rows = db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
     members_by_thread = find_members(rows)
-    return [
-        {
-            **row._asdict(),
-            "tenant_names": row.tenant_names or [],
-            "last_message": row._asdict() if row.sent_at else None,
-            "members": members_by_thread[row.id],
-            "member_ids": list(
-                dict.fromkeys(member.user_id for member in members_by_thread[row.id])
-            ),
-        }
-        for row in rows
-    ]
+    return [describe_thread(row._asdict(), members_by_thread[row.id]) for row in rows]
+
+
+def describe_thread(values: dict[str, Any], members: list[Row[Any]]) -> dict[str, Any]:
+    return values | {
+        "tenant_names": values["tenant_names"] or [],
+        "last_message": values if values["sent_at"] else None,
+        "members": members,
+        "member_ids": list(dict.fromkeys(member.user_id for member in members)),
+    }
 
 
 def build_thread_search_filter(search: str) -> ColumnElement[bool]:

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from fanlight.core.access import Actor, Role
+from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.realtime import emit_after_commit
@@ -53,8 +54,10 @@ def send_message(
         raise ConflictError("threadClosed", f"The tenancy of thread {thread.id} has ended")
 
     thread.message_count += 1
+    thread.last_activity_at = get_now()
     message = add_record(
         Message(
+            created_at=thread.last_activity_at,
             thread_id=thread.id,
             sequence_number=thread.message_count,
             sender_id=actor.user_id,
@@ -65,7 +68,6 @@ def send_message(
             client_id=client_id,
         )
     )
-    thread.last_activity_at = message.created_at
     attach_files(file_ids, RecordType.MESSAGE, message.id)
     user_ids = [member.user_id for member in members]
     emit_after_commit(user_ids, "message.new", {"id": message.id, "threadId": thread.id})
