@@ -179,7 +179,7 @@ def select_duty_task(
     kind: str, due_date: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
 ) -> Select[Any]:
     """Select one row if the enclosing statement's tenancy meets `conditions`."""
-    statement = select(literal(kind, Text).label("kind"), due_date.label("due_date"))
+    statement: Select[Any] = select(literal(kind, Text).label("kind"), due_date.label("due_date"))
     return statement.where(*conditions).correlate(Tenancy, Property, MoveInRecord)
 
 

@@ -8,7 +8,19 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, event, func, make_url, select
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    ScalarSelect,
+    Select,
+    Text,
+    event,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -68,6 +80,11 @@ def execute_unprepared(cursor: Any, statement: str, parameters: Any, context: An
 def build_database_url(database_url: str, scheme: str = "postgresql+psycopg") -> str:
     """Return `database_url` with its scheme replaced by `scheme`."""
     return make_url(database_url).set(drivername=scheme).render_as_string(hide_password=False)
+
+
+def count_rows(statement: Select[Any]) -> ScalarSelect[int]:
+    """Return the subquery that counts the rows of `statement`."""
+    return select(func.count()).select_from(statement.subquery()).scalar_subquery()
 
 
 def acquire_transaction_lock(key: str) -> None:

@@ -4,13 +4,13 @@ from datetime import date
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ScalarSelect, Select, func, select, true
+from sqlalchemy import Select, func, select, true
 
 from fanlight.agreements.task_queries import select_agreements_awaiting_signature
 from fanlight.compliance.certificate_queries import build_in_date_filter
 from fanlight.core.access import Actor, Role
 from fanlight.core.clock import get_today
-from fanlight.core.database import db
+from fanlight.core.database import count_rows, db
 from fanlight.dashboard.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.dashboard.task_queries import fetch_task_page
 from fanlight.maintenance.queries import select_open_repairs
@@ -52,10 +52,6 @@ def select_figures(role: Role | None, today: date) -> Select[Any]:
         ),
     ).join_from(properties, tenancies, true())
     return statement.execution_options(is_unprepared=True)
-
-
-def count_rows(statement: Select[Any]) -> ScalarSelect[int]:
-    return select(func.count()).select_from(statement.subquery()).scalar_subquery()
 
 
 def select_property_figures(actor: Actor, today: date) -> Select[Any]:

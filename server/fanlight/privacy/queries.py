@@ -5,15 +5,14 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, select
 
 from fanlight.accounts.memberships import get_display_name
 from fanlight.accounts.models import Agency, Contact, Membership, User
 from fanlight.accounts.staff import has_staff, select_staff
 from fanlight.core.access import Role
 from fanlight.core.clock import get_today
-from fanlight.core.database import db
-from fanlight.core.records import RecordT
+from fanlight.core.database import count_rows, db
 from fanlight.marketplace.models import OPEN_STATUSES, ServiceOrder
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.tenancies.models import Tenancy, TenancyTenant
@@ -77,10 +76,6 @@ def find_successor(membership: Membership) -> Membership | None:
     return successor
 
 
-def count_rows(statement: Select[tuple[RecordT]]) -> int:
-    return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
-
-
 def get_agency_effect(membership: Membership) -> AgencyEffect:
     successor = find_successor(membership)
     return AgencyEffect(
@@ -99,12 +94,17 @@ def get_deletion_preview(user_id: UUID) -> DeletionPreview:
     open_orders = select(ServiceOrder).where(
         ServiceOrder.supplier_id.in_(supplier_ids), ServiceOrder.status.in_(OPEN_STATUSES)
     )
+    counts = select(
+        count_rows(select_live_tenancies(user_id)).label("live_tenancy_count"),
+        count_rows(properties.filter_by(agency_id=None)).label("self_managed_property_count"),
+        count_rows(properties.where(Property.agency_id.is_not(None))).label(
+            "agency_managed_property_count"
+        ),
+        count_rows(open_orders).label("open_order_count"),
+    )
     return DeletionPreview(
+        **db.session.execute(counts).one()._asdict(),
         erasure_date=get_erasure_date(),
-        live_tenancy_count=count_rows(select_live_tenancies(user_id)),
-        self_managed_property_count=count_rows(properties.where(Property.agency_id.is_(None))),
-        agency_managed_property_count=count_rows(properties.where(Property.agency_id.is_not(None))),
         is_supplier=bool(supplier_ids),
-        open_order_count=count_rows(open_orders),
         agencies=[get_agency_effect(item) for item in memberships if item.agency_id],
     )
