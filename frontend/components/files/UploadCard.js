@@ -1,8 +1,10 @@
 import { getErrorMessage } from '../../services/errorMessages';
-import { AppText, Button, Card, IconBox, IconButton, ProgressBar, Row, Stack } from '../ui';
+import { AppText, Button, Card, IconBox, IconButton, ProgressBar, Row, Stack, useAnnouncement } from '../ui';
 
 /** An upload in progress, or one that failed with `error` and stays until it is retried or removed. */
 export default function UploadCard({ title, progress, error, onRetry, onRemove }) {
+  useAnnouncement(error && `Upload failed. ${getErrorMessage(error)}`);
+
   return (
     <Card tone={error ? 'danger' : undefined}>
       <Row gap="md">

@@ -1,7 +1,9 @@
-import { AppText, Icon, Row, Stack } from '../ui';
+import { AppText, Icon, Row, Stack, useAnnouncement } from '../ui';
 
 /** The label above a control, and its `error` message or `hint` below. */
 export default function FieldFrame({ label, isOptional, hint, error, children }) {
+  useAnnouncement(error);
+
   return (
     <Stack gap="sm">
       {Boolean(label) && (

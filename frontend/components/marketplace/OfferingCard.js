@@ -6,7 +6,7 @@ import { AppText, Card, IconBox, Row, Stack } from '../ui';
 export default function OfferingCard({ offering, showsAreas, ...cardProps }) {
   const { label, icon } = SERVICE_TYPES[offering.serviceType];
   const credentials = joinDetails(
-    showsAreas && `Covers ${offering.coverageAreas.join(', ')}`,
+    showsAreas && `Postcodes ${offering.coverageAreas.join(', ')}`,
     offering.registrationNumber && `Reg. ${offering.registrationNumber}`,
   );
 

@@ -9,7 +9,7 @@ import LocalImage from '../files/LocalImage';
 import useFilePicker from '../files/useFilePicker';
 import { FormErrorBanner, useZodForm } from '../forms';
 import { ActionSheet } from '../modals';
-import { AppText, IconBox, IconButton, ListCard, Row } from '../ui';
+import { AppText, IconBox, IconButton, ListCard, Row, useAnnouncement } from '../ui';
 import ComposerInput from './ComposerInput';
 
 const MAX_BODY_LENGTH = 4000;
@@ -54,6 +54,7 @@ export default function MessageComposer({ threadId, onSend }) {
 
   const lengthError = getLengthError(body.value);
   const errorMessage = lengthError ?? picker.errorMessage;
+  useAnnouncement(errorMessage);
   const isEmpty = body.value.trim() === '' && !file.value;
   const sendDraft = form.createSubmitHandler(async (draft) => {
     picker.clearError();

@@ -19,7 +19,7 @@ export default function ReferenceTimeline({ reference: { timeline, status } }) {
     id: event.id,
     title: event.summary,
     ...EVENT_ITEMS[event.type],
-    caption: joinDetails(formatDateTime(event.createdAt), event.actorName),
+    caption: joinDetails(event.actorName, formatDateTime(event.createdAt)),
   }));
   const upcomingItems = EXPECTED_EVENT_TYPES.filter(
     (type) => status !== 'failed' && !timeline.some((event) => event.type === type),

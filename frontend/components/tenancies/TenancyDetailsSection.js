@@ -5,7 +5,7 @@ import { KeyValueRow, RowGroup, Section } from '../ui';
 export default function TenancyDetailsSection({ tenancy }) {
   const isSigned = Boolean(tenancy.signedAt);
   const rows = [
-    ['Let', tenancy.roomName ?? 'The whole home'],
+    ['Rented', tenancy.roomName ?? 'The whole home'],
     ['Start date', formatDate(tenancy.startDate)],
     ['Notice given', tenancy.noticeGivenAt && formatDate(tenancy.noticeGivenAt)],
     ['Last day', tenancy.endDate && formatDate(tenancy.endDate)],

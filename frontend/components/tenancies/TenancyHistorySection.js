@@ -17,7 +17,7 @@ function toTimelineItem(event) {
   return {
     id: event.id,
     title: event.summary,
-    caption: joinDetails(formatDateTime(event.createdAt), event.actorName),
+    caption: joinDetails(event.actorName, formatDateTime(event.createdAt)),
     icon: RECORD_ICONS[event.recordType] ?? 'ellipse-outline',
     tone: event.recordType === 'tenancy' ? 'success' : 'info',
   };

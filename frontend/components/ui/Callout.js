@@ -7,8 +7,10 @@ import Icon from './Icon';
 import Row from './Row';
 import Stack from './Stack';
 import { TONE_ICONS } from './toneIcons';
+import useAnnouncement from './useAnnouncement';
 
 export default function Callout({ tone = 'info', icon, title, message, action, children }) {
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
   const toneStyle = { backgroundColor: tones[tone].tint, borderColor: tones[tone].border };
 
   return (

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../services/errorMessages';
 import EmptyState from './EmptyState';
+import useAnnouncement from './useAnnouncement';
 
 const REFUSAL_STATES = {
   403: { illustration: 'locked', title: 'No access' },
@@ -11,6 +12,8 @@ export function isRefusal(error) {
 }
 
 export default function ErrorState({ error, onRetry, isCompact }) {
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
   const stateProps = isRefusal(error)
     ? { ...REFUSAL_STATES[error.status], tone: 'neutral' }
     : {
@@ -20,5 +23,5 @@ export default function ErrorState({ error, onRetry, isCompact }) {
         action: { title: 'Retry', icon: 'refresh', variant: 'secondary', onPress: () => onRetry() },
       };
 
-  return <EmptyState {...stateProps} message={getErrorMessage(error)} isCompact={isCompact} />;
+  return <EmptyState {...stateProps} message={message} isCompact={isCompact} />;
 }

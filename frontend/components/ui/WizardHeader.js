@@ -2,10 +2,12 @@ import AppText from './AppText';
 import ProgressBar from './ProgressBar';
 import Row from './Row';
 import Stack from './Stack';
+import useAnnouncement from './useAnnouncement';
 
 /** `step` is 1-based. */
 export default function WizardHeader({ step, stepCount, stepName }) {
   const position = `Step ${step} of ${stepCount}`;
+  useAnnouncement(`${position}: ${stepName}`);
 
   return (
     <Stack gap="sm">

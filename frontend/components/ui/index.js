@@ -39,4 +39,5 @@ export { default as StatisticTile } from './StatisticTile';
 export { default as TileGrid } from './TileGrid';
 export { default as Timeline } from './Timeline';
 export { default as Touchable } from './Touchable';
+export { default as useAnnouncement } from './useAnnouncement';
 export { default as WizardHeader } from './WizardHeader';

@@ -19,7 +19,7 @@ export default function OfferingListScreen({ navigation }) {
         <ListRow
           icon="map-outline"
           title="Areas and registration"
-          subtitle={areas ? `Covers ${areas}` : undefined}
+          subtitle={areas ? `Postcodes ${areas}` : undefined}
           caption={supplier?.registrationNumber}
           badge={areas === '' ? NO_AREAS_BADGE : undefined}
           onPress={() => navigation.navigate('SupplierProfile')}

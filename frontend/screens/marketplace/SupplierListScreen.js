@@ -66,7 +66,7 @@ function SupplierCard({ supplier, canManage }) {
       icon="briefcase-outline"
       title={name}
       subtitle={serviceTypes.map((type) => SERVICE_TYPES[type].label).join(', ') || 'No prices yet'}
-      caption={coverageAreas.length > 0 ? `Covers ${coverageAreas.join(', ')}` : 'No areas yet'}
+      caption={coverageAreas.length > 0 ? `Postcodes ${coverageAreas.join(', ')}` : 'No areas yet'}
       action={
         canManage && (
           <IconButton

@@ -27,7 +27,7 @@ function toTimelineItem({ id, type, summary, actorName, createdAt }) {
   return {
     id,
     title: summary,
-    caption: joinDetails(formatDateTime(createdAt), actorName),
+    caption: joinDetails(actorName, formatDateTime(createdAt)),
     ...EVENT_MARKERS[type],
   };
 }

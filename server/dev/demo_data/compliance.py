@@ -15,6 +15,7 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
         agent.patch(
             f"{path}/move-in",
             rightToRentDate=week_before,
+            gasSafetyGivenDate=week_before,
             epcGivenDate=week_before,
             eicrGivenDate=week_before,
             alarmsTestedDate=str(start_date),

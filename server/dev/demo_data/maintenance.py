@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from PIL import Image, ImageDraw, ImageFilter
 
+from dev.demo_data.backdating import backdate_records
 from dev.demo_data.portfolio import DemoPortfolio
 from fanlight.core.clock import get_today
 
@@ -61,69 +62,79 @@ def report_repair(
 
 def seed_leak_in_progress(portfolio: DemoPortfolio) -> None:
     tom, tenant = portfolio.clients["tom"], portfolio.clients["lukasz"]
-    path = report_repair(
-        portfolio,
-        "lukasz",
-        "albion",
-        draw_leaking_pipe(),
-        draw_water_stain(),
-        category="plumbing",
-        urgency="urgent",
-        description="The pipe under the bathroom basin drips, and has stained the ceiling below.",
-        allowsKeyAccess=True,
-        accessNotes="Please keep the kitchen door shut for the cat.",
-    )
+    with backdate_records(timedelta(days=2, hours=3)):
+        path = report_repair(
+            portfolio,
+            "lukasz",
+            "albion",
+            draw_leaking_pipe(),
+            draw_water_stain(),
+            category="plumbing",
+            urgency="urgent",
+            description="The pipe under the bathroom basin drips and has stained the ceiling.",
+            allowsKeyAccess=True,
+            accessNotes="Please keep the kitchen door shut for the cat.",
+        )
     with portfolio.app.app_context():
         visit_date = get_today() + timedelta(days=2)
-    tom.post(f"{path}/acknowledge")
-    tom.patch(
-        path,
-        assigneeId=tom.get("/me")["membershipId"],
-        contractorName="Aire Valley Plumbing",
-        contractorPhone="0113 496 0456",
-        visitDate=visit_date.isoformat(),
-    )
-    tom.post(f"{path}/start")
-    tom.post(f"{path}/comments", body="The plumber will come between 8 and 12.")
-    tom.post(f"{path}/comments", body="Quoted £95. Margaret has approved it.", isInternal=True)
-    tenant.post(f"{path}/comments", body="Thanks. We have put a bucket under it for now.")
+    with backdate_records(timedelta(days=2, hours=1)):
+        tom.post(f"{path}/acknowledge")
+    with backdate_records(timedelta(days=1, hours=2)):
+        tom.patch(
+            path,
+            assigneeId=tom.get("/me")["membershipId"],
+            contractorName="Aire Valley Plumbing",
+            contractorPhone="0113 496 0456",
+            visitDate=visit_date.isoformat(),
+        )
+        tom.post(f"{path}/start")
+        tom.post(f"{path}/comments", body="The plumber will come between 8 and 12.")
+        tom.post(f"{path}/comments", body="Quoted £95. Margaret has approved it.", isInternal=True)
+    with backdate_records(timedelta(hours=5)):
+        tenant.post(f"{path}/comments", body="Thanks. We have put a bucket under it for now.")
 
 
 def seed_feature(portfolio: DemoPortfolio) -> None:
     priya = portfolio.clients["priya"]
-    window_path = report_repair(
-        portfolio,
-        "sian",
-        "albion",
-        category="doorsAndWindows",
-        urgency="routine",
-        description="The handle on the back bedroom window has come loose.",
-    )
-    priya.post(f"{window_path}/resolve", note="A new handle was fitted this morning.")
-    oven_path = report_repair(
-        portfolio,
-        "zoe",
-        "queen",
-        category="appliances",
-        urgency="routine",
-        description="The oven fan runs but it does not heat up.",
-    )
-    priya.post(f"{oven_path}/resolve", note="Element replaced.")
-    portfolio.clients["zoe"].post(f"{oven_path}/confirm")
+    with backdate_records(timedelta(days=6, hours=4)):
+        window_path = report_repair(
+            portfolio,
+            "sian",
+            "albion",
+            category="doorsAndWindows",
+            urgency="routine",
+            description="The handle on the back bedroom window has come loose.",
+        )
+    with backdate_records(timedelta(hours=3)):
+        priya.post(f"{window_path}/resolve", note="A new handle was fitted this morning.")
+    with backdate_records(timedelta(days=19, hours=2)):
+        oven_path = report_repair(
+            portfolio,
+            "zoe",
+            "queen",
+            category="appliances",
+            urgency="routine",
+            description="The oven fan runs but it does not heat up.",
+        )
+    with backdate_records(timedelta(days=16)):
+        priya.post(f"{oven_path}/resolve", note="Element replaced.")
+        portfolio.clients["zoe"].post(f"{oven_path}/confirm")
     seed_leak_in_progress(portfolio)
-    report_repair(
-        portfolio,
-        "owen",
-        "wharf",
-        category="dampAndMould",
-        urgency="routine",
-        description="Black mould keeps coming back around the shower room window.",
-    )
-    report_repair(
-        portfolio,
-        "hannah",
-        "bishop",
-        category="heating",
-        urgency="emergency",
-        description="No heating or hot water since last night. The boiler shows F22.",
-    )
+    with backdate_records(timedelta(hours=27)):
+        report_repair(
+            portfolio,
+            "owen",
+            "wharf",
+            category="dampAndMould",
+            urgency="routine",
+            description="Black mould keeps coming back around the shower room window.",
+        )
+    with backdate_records(timedelta(minutes=40)):
+        report_repair(
+            portfolio,
+            "hannah",
+            "bishop",
+            category="heating",
+            urgency="emergency",
+            description="No heating or hot water since last night. The boiler shows F22.",
+        )

@@ -1,11 +1,11 @@
 """A reference in each state. The clock is moved back, so that the provider has had time."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
+from dev.demo_data.backdating import backdate_records
 from dev.demo_data.client import DemoClient
 from dev.demo_data.portfolio import DemoPortfolio
-from dev.stand_ins import clock
 from tests.fakes.payment_gateway import build_card_body
 from tests.fakes.referencing_provider import ABANDONED_TAG, UNANSWERED_TAG
 
@@ -30,15 +30,14 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
         "propertyId": portfolio.property_ids["orchard"],
         "rentPence": 105_000,
     }
-    clock.move_to(datetime.now(UTC) - timedelta(days=1))
-    paths = [
-        order_reference(agent, "creditOnly", "Jonas Weber", ABANDONED_TAG, **vacant_home),
-        order_reference(agent, "openBanking", "Maya Clarke", UNANSWERED_TAG, **vacant_home),
-        order_reference(
-            agent, "fullReport", "Noor Rahman", tenancyId=portfolio.tenancy_ids["victoria"]
-        ),
-    ]
-    for path in paths:
-        agent.post(f"{path}/pay", card=build_card_body())
-    clock.move_to(None)
+    with backdate_records(timedelta(days=1)):
+        paths = [
+            order_reference(agent, "creditOnly", "Jonas Weber", ABANDONED_TAG, **vacant_home),
+            order_reference(agent, "openBanking", "Maya Clarke", UNANSWERED_TAG, **vacant_home),
+            order_reference(
+                agent, "fullReport", "Noor Rahman", tenancyId=portfolio.tenancy_ids["victoria"]
+            ),
+        ]
+        for path in paths:
+            agent.post(f"{path}/pay", card=build_card_body())
     order_reference(agent, "fullReport", "Callum Shaw", **vacant_home)

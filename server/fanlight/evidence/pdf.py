@@ -108,9 +108,6 @@ def build_documents(documents: Sequence[Row[Any]]) -> pdf.Block:
     if not documents:
         return pdf.build_paragraph("No document has been shared with this tenancy.")
     return [
-        pdf.build_note(
-            "A document's SHA-256 is its fingerprint: a copy with the same one is identical."
-        ),
         [
             pdf.build_group(
                 [
@@ -131,6 +128,9 @@ def build_documents(documents: Sequence[Row[Any]]) -> pdf.Block:
             )
             for row in documents
         ],
+        pdf.build_note(
+            "A document's SHA-256 is its fingerprint: a copy with the same one is identical."
+        ),
     ]
 
 
