@@ -3,5 +3,6 @@ const config = require('./playwright.config');
 module.exports = {
   ...config,
   metadata: { hasDemoData: true },
-  projects: [{ name: 'screenshots', testDir: 'e2e/screenshots', workers: 1, timeout: 240_000 }],
+  workers: 2,
+  projects: [{ name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 }],
 };

@@ -1,4 +1,5 @@
 import { anonymousClient, createEmail, readInviteToken, signIn } from './api';
+import { expect } from './app';
 
 const LANDLORD_ADDRESS = { address1: '4 Mill Lane', town: 'Leeds', postcode: 'LS6 2AB' };
 
@@ -62,5 +63,11 @@ export async function createActiveTenancy(manager, property, { tenantName = 'Tia
 /** Return the session of the first demo account with `role`. Demo data exists only in screenshot runs. */
 export async function signInAsDemo(role) {
   const { items } = await anonymousClient.get('/dev/demo-accounts');
-  return signIn(items.find((account) => account.role === role).email);
+  const { email } = items.find((account) => account.role === role);
+  let session;
+  // Another worker's sign-in to the same account replaces this one's code.
+  await expect(async () => {
+    session = await signIn(email);
+  }).toPass({ timeout: 60_000 });
+  return session;
 }

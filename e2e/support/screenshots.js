@@ -1,11 +1,15 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import { findAccessibilityViolations } from './accessibility';
 import { expect, openApp } from './app';
 
 const RENDER_DELAY_MS = 400;
 
-/** Write `screenshots/NAME.png`, once `expected` (a locator or a text) is visible if it is given. */
+/**
+ * Write `screenshots/NAME.png`, once `expected` (a locator or a text) is visible if it is given.
+ * An accessibility violation fails the test without stopping it.
+ */
 export async function capture(page, name, expected) {
   if (expected) {
     const locator = expected.first ? expected : page.getByText(expected).filter({ visible: true });
@@ -13,33 +17,49 @@ export async function capture(page, name, expected) {
   }
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`) });
+  expect.soft(await findAccessibilityViolations(page), `axe violations in ${name}`).toEqual([]);
 }
 
-async function captureIntercepted(page, name, { session, screenPath, apiPath }, handleRoute) {
-  const isTarget = (url) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
-  await page.route(isTarget, handleRoute);
-  const request = page.waitForRequest((candidate) => isTarget(new URL(candidate.url())));
+const isApiUrl = (url, apiPath) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
+
+/** Hold the requests to `apiPath` until `respondWith(status)` fails them, and all later ones, with `status`. */
+export async function interceptRequests(page, apiPath) {
+  const isTarget = (url) => isApiUrl(url, apiPath);
+  let respondWith;
+  const pendingStatus = new Promise((resolve) => {
+    respondWith = resolve;
+  });
+  await page.route(isTarget, (route) => {
+    pendingStatus.then((status) =>
+      route.fulfill({
+        status,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { error: { code: 'simulatedFailure', message: `Simulated status ${status}`, details: {} } },
+      }),
+    );
+  });
+  return { respondWith, remove: () => page.unroute(isTarget) };
+}
+
+async function captureIntercepted(page, name, { session, screenPath, apiPath }, status) {
+  const interception = await interceptRequests(page, apiPath);
+  if (status) interception.respondWith(status);
+  const request = page.waitForRequest((candidate) => isApiUrl(new URL(candidate.url()), apiPath));
   await openApp(page, session, screenPath);
   await request;
   await page.waitForTimeout(2 * RENDER_DELAY_MS);
   await capture(page, name);
-  await page.unroute(isTarget);
+  await interception.remove();
 }
 
 /** Open `target.screenPath` as `target.session` and capture it while `target.apiPath` does not answer. */
 export function captureLoading(page, name, target) {
-  return captureIntercepted(page, name, target, () => {});
+  return captureIntercepted(page, name, target);
 }
 
 /** Like `captureLoading`, with `target.apiPath` answering `status`. */
 export function captureError(page, name, target, status = 500) {
-  return captureIntercepted(page, name, target, (route) =>
-    route.fulfill({
-      status,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { error: { code: 'simulatedFailure', message: `Simulated status ${status}`, details: {} } },
-    }),
-  );
+  return captureIntercepted(page, name, target, status);
 }
 
 /** Capture the current screen without a connection. */
