@@ -126,6 +126,14 @@ def test_a_vacant_homes_report_is_finalised_unshared(house, agent):
     assert (report["status"], report["sharedWithTenant"]) == ("final", False)
 
 
+def test_a_report_for_an_ended_tenancy_is_finalised_unshared(house, agent, path):
+    house.tenancy.status, house.tenancy.end_date = TenancyStatus.ENDED, house.tenancy.start_date
+
+    report = finalise(agent, path, sharedWithTenant=True)
+
+    assert (report["status"], report["sharedTenancyIds"]) == ("final", [])
+
+
 def test_an_inspection_in_progress_cannot_be_shared(agent, path):
     assert get_error(agent.post(f"{path}/share", {})) == (409, "inspectionNotFinal")
 

@@ -8,7 +8,7 @@ from fanlight.core.access import Actor
 from fanlight.core.audit import record_event
 from fanlight.core.clock import get_now
 from fanlight.core.database import db
-from fanlight.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from fanlight.core.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
 from fanlight.core.formatting import format_date
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.records import RecordType, add_record, update_record
@@ -106,13 +106,13 @@ def share_if_occupied(
     *,
     is_shared_with_all_tenancies: bool,
 ) -> None:
-    """Leave a vacant home's report unshared: an offline phone cannot know that it is vacant."""
+    """Leave the report unshared if its tenants have gone, which an offline phone cannot know."""
     try:
         share_report(
             actor, inspection, tenancy_id, is_shared_with_all_tenancies=is_shared_with_all_tenancies
         )
-    except InvalidInputError as error:
-        if error.code != "noTenancyToShareWith":
+    except ApiError as error:
+        if error.code not in ("noTenancyToShareWith", "sharedTenancyClosed"):
             raise
 
 
