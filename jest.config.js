@@ -31,5 +31,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a run with a cold cache includes the transformation of React Native.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

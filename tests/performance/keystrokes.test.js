@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import NoticeAddressScreen from '../../frontend/screens/accounts/NoticeAddressScreen';
 import PropertyWizardScreen from '../../frontend/screens/properties/PropertyWizardScreen';
 import TenancyWizardScreen from '../../frontend/screens/tenancies/TenancyWizardScreen';
+import { fillField } from '../support/actions';
 import { renderScreen } from '../support/render';
 
 const mockOnRender = jest.fn();
@@ -21,11 +20,6 @@ jest.mock('../../frontend/components/forms/FieldFrame', () => {
 
 const PROPERTY = { id: 'property-1', address1: '14 Albion Terrace', nation: 'england' };
 
-async function enterText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 test.each([
   ['an address form', NoticeAddressScreen, 'Address line 1', undefined],
   ['the property wizard', PropertyWizardScreen, 'Address line 1', undefined],
@@ -33,10 +27,10 @@ test.each([
 ])('a keystroke in %s renders only its own field', async (_, Component, label, params) => {
   await renderScreen(Component, { params, api: { 'GET /properties/property-1': PROPERTY } });
   // The first character also marks the form as changed.
-  await enterText(label, 'A');
+  await fillField(label, 'A');
   mockOnRender.mockClear();
 
-  await enterText(label, 'Al');
+  await fillField(label, 'Al');
 
   expect(new Set(mockOnRender.mock.calls.map(([id]) => id))).toEqual(new Set([label]));
 });

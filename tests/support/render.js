@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 
 import { AppProviders } from '../../frontend/app/AppProviders';
@@ -14,6 +14,9 @@ import { mockApi } from './mockApi';
 const Stack = createNativeStackNavigator();
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// By default a query notifies its components from a timer, which can fire after the `act` that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 // The cache's garbage-collection timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import { useFormDraft } from '../../../hooks/useFormDraft';
@@ -36,7 +37,6 @@ function NoteScreen() {
   );
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const typeNote = () => fireEvent.changeText(screen.getByLabelText('Text'), 'Leak');
 
 async function sendNote(options) {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { createPage, failWith, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import OrderCompletionScreen from '../OrderCompletionScreen';
@@ -27,8 +28,6 @@ const ORDER = {
   allowedActions: ['acceptProposal', 'reschedule', 'cancel'],
 };
 const ACCEPT_ROUTE = 'POST /orders/order-1/accept-proposal';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderMarketplace(role, offerings) {
   return renderScreen(ServicesScreen, {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../../../tests/support/actions';
 import { failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import ReferenceDetailScreen from '../ReferenceDetailScreen';
@@ -18,9 +19,6 @@ const UNPAID_REFERENCE = {
   timeline: [],
 };
 const PAID_VALUES = { status: 'submitted', paymentStatus: 'paid', paymentId: 'ch_1', paidDate: '2027-01-10' };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function renderReferenceScreen(component, api) {
   return renderScreen(component, {

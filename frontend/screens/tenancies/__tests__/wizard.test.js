@@ -1,12 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../../../tests/support/actions';
 import { createPage, failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import TenancyWizardScreen from '../TenancyWizardScreen';
 import { createTenancy } from './createTenancy';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function renderNewWizard(api) {
   return renderScreen(TenancyWizardScreen, {
