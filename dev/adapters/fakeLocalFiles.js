@@ -24,6 +24,11 @@ async function getUri(file) {
 export const fakeLocalFiles = {
   copyFile: async (file) => writeBlob({ ...file, area: 'document', id: randomUUID() }, await readBlob(file)),
   writeFile: writeBlob,
+  async downloadFile(file, { url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned status=${response.status}`);
+    return writeBlob(file, await response.blob());
+  },
   hasFile: async (file) => (await readBlob(file)) !== undefined,
   removeFile: (file) => del(getKey(file)),
   clearCache: async () => delMany((await keys()).filter((key) => key.startsWith('cache/'))),

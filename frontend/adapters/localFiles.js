@@ -10,8 +10,8 @@ const getDirectory = ({ area, id }) => new Directory(getAreaDirectory(area), id)
 
 export const getDeviceFile = (file) => new File(getDirectory(file), getSafeFileName(file.name));
 
-function removeIfPresent(directory) {
-  if (directory.exists) directory.delete();
+function removeIfPresent(fileOrDirectory) {
+  if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
 
 /** Let `writeContent` fill a temporary file, then rename it, so that `file` is never partly written. */
@@ -19,7 +19,12 @@ async function createFile(file, writeContent) {
   const directory = getDirectory(file);
   directory.create({ intermediates: true, idempotent: true });
   const temporaryFile = new File(directory, `${randomUUID()}.tmp`);
-  await writeContent(temporaryFile);
+  try {
+    await writeContent(temporaryFile);
+  } catch (error) {
+    removeIfPresent(temporaryFile);
+    throw error;
+  }
   await temporaryFile.move(getDeviceFile(file), { overwrite: true });
   return { ...file, sizeBytes: getDeviceFile(file).size };
 }
@@ -36,6 +41,9 @@ export const localFiles = {
     createFile({ ...file, area: 'document', id: randomUUID() }, (target) => getDeviceFile(file).copy(target)),
   /** Store `bytes`, a Uint8Array, as `file`. */
   writeFile: (file, bytes) => createFile(file, (target) => target.write(bytes)),
+  /** Stream `url` to disk as `file`. A failure carries no HTTP status. */
+  downloadFile: (file, { url, headers }) =>
+    createFile(file, (target) => File.downloadFileAsync(url, target, { headers })),
   hasFile: async (file) => getDeviceFile(file).exists,
   removeFile: async (file) => removeIfPresent(getDirectory(file)),
   clearCache: async () => removeIfPresent(getAreaDirectory('cache')),

@@ -16,7 +16,7 @@ export function useFileMetadata(fileId) {
   });
 }
 
-function useDownload({ fileId, size, version, name, mime }) {
+function useDownload({ fileId, size, sizeBytes, version, name, mime }) {
   const { localFiles } = useAdapters();
   const { scopeKey } = useAuth();
   const target = { area: 'cache', id: [scopeKey.replace('/', '_'), fileId, version].join('_'), name, mime };
@@ -25,7 +25,7 @@ function useDownload({ fileId, size, version, name, mime }) {
     ...LOCAL_QUERY_OPTIONS,
     queryKey: ['fileDownloads', fileId, version],
     async queryFn() {
-      await downloadFile(localFiles, { fileId, size, target });
+      await downloadFile(localFiles, { fileId, size, sizeBytes, target });
       return { file: target, uri: await localFiles.getUri(target) };
     },
     refetchOnReconnect: true,
@@ -33,8 +33,8 @@ function useDownload({ fileId, size, version, name, mime }) {
 }
 
 /** Download the file that `metadata` describes, once per user. The data is `{file, uri}`. */
-export function useDownloadedFile({ id, sha256, name, mime }) {
-  return useDownload({ fileId: id, version: sha256, name, mime });
+export function useDownloadedFile({ id, sha256, sizeBytes, name, mime }) {
+  return useDownload({ fileId: id, version: sha256, sizeBytes, name, mime });
 }
 
 /** Download one `size` of an image, once per user. The data is `{file, uri}`. */

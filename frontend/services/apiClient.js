@@ -36,7 +36,7 @@ export function getApiUrl(path = '') {
   return httpClient.getUri({ url: path });
 }
 
-function getAuthorizationHeaders() {
+export function getAuthorizationHeaders() {
   return activeSession ? { Authorization: `Bearer ${activeSession.token}` } : {};
 }
 

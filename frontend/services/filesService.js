@@ -1,10 +1,14 @@
-import { api } from './apiClient';
+import { api, getApiUrl, getAuthorizationHeaders } from './apiClient';
+import { ApiError } from './ApiError';
 
 /** @typedef {import('./schema').components['schemas']['File']} StoredFile */
 /** @typedef {import('../utils/localFile').LocalFile} LocalFile */
 
 // Long enough for a 20 MB PDF at 0.5 Mbit/s.
 const TRANSFER_TIMEOUT_MS = 6 * 60_000;
+
+// React Native holds an axios response in memory several times over, which an export can exhaust.
+const MAX_BUFFERED_BYTES = 5 * 1024 * 1024;
 
 /**
  * Upload `file`. A repeat with the same `idempotencyKey` returns the first result.
@@ -36,11 +40,21 @@ export function fetchFileMetadata(fileId) {
 /**
  * Download the file `fileId` into the LocalFile `target`, unless `target` exists.
  *
- * @param {{fileId: string, size?: 'thumbnail' | 'preview', target: LocalFile}} download
+ * @param {{fileId: string, size?: 'thumbnail' | 'preview', sizeBytes?: number, target: LocalFile}} download
  */
-export async function downloadFile(localFiles, { fileId, size, target }) {
+export async function downloadFile(localFiles, { fileId, size, sizeBytes = 0, target }) {
   if (await localFiles.hasFile(target)) return;
-  await downloadResource(localFiles, { path: `/files/${fileId}`, params: { size }, target });
+  const path = `/files/${fileId}`;
+  if (sizeBytes > MAX_BUFFERED_BYTES) await streamResource(localFiles, { path, target });
+  else await downloadResource(localFiles, { path, params: { size }, target });
+}
+
+async function streamResource(localFiles, { path, target }) {
+  try {
+    await localFiles.downloadFile(target, { url: getApiUrl(path), headers: getAuthorizationHeaders() });
+  } catch ({ message }) {
+    throw new ApiError({ status: null, code: 'networkError', message });
+  }
 }
 
 /** Write the bytes that the API returns for `path` to the LocalFile `target`. */

@@ -31,6 +31,7 @@ export function createTestAdapters({ isOnline = true } = {}) {
     localFiles: {
       copyFile: jest.fn(async (file) => ({ ...file, area: 'document', id: randomUUID() })),
       writeFile: jest.fn(async (file) => file),
+      downloadFile: jest.fn(async (file) => file),
       hasFile: jest.fn(async () => true),
       removeFile: jest.fn(async () => {}),
       clearCache: jest.fn(async () => {}),

@@ -14,6 +14,22 @@ test('a written file has its bytes and no temporary file beside it', async () =>
   expect(getDeviceFile(file).parentDirectory.list()).toHaveLength(1);
 });
 
+test('a download becomes the file', async () => {
+  await localFiles.downloadFile(FILE, { url: 'https://api.example.test/files/file-1' });
+
+  expect(await localFiles.hasFile(FILE)).toBe(true);
+});
+
+test('an interrupted download leaves nothing behind', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_, target) => {
+    target.write(BYTES);
+    throw new Error('Connection reset');
+  });
+
+  await expect(localFiles.downloadFile(FILE, {})).rejects.toThrow('Connection reset');
+  expect(getDeviceFile(FILE).parentDirectory.list()).toEqual([]);
+});
+
 test('a copy outlives the cache', async () => {
   const copy = await localFiles.copyFile(await localFiles.writeFile(FILE, BYTES));
 

@@ -1,14 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestAdapters } from '../../../../tests/support/createTestAdapters';
 import { createFileMetadata } from '../../../../tests/support/files';
 import { failWith, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen, renderWithProviders } from '../../../../tests/support/render';
 import FileViewerScreen from '../FileViewerScreen';
 
-function renderViewer(metadata = createFileMetadata()) {
+function renderViewer(metadata = createFileMetadata(), adapters) {
   return renderScreen(FileViewerScreen, {
     params: { fileId: 'file-1' },
     api: { 'GET /files/file-1/metadata': metadata },
+    adapters,
   });
 }
 
@@ -17,6 +19,17 @@ test('a file that is on the phone is not downloaded again', async () => {
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   expect(getRequests('GET /files/file-1')).toEqual([]);
+});
+
+test('a large file is streamed to disk with the session’s token', async () => {
+  const localFiles = { ...createTestAdapters().localFiles, hasFile: async () => false };
+  await renderViewer(createFileMetadata({ sizeBytes: 200_000_000 }), { localFiles });
+  await screen.findByTestId('pdf-view');
+
+  expect(localFiles.downloadFile.mock.lastCall[1]).toEqual({
+    url: 'https://api.example.test/files/file-1',
+    headers: { Authorization: 'Bearer test-token' },
+  });
 });
 
 test('a cached file is not shown once access has ended', async () => {
