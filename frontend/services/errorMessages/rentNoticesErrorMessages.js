@@ -13,6 +13,8 @@ export const rentNoticesErrorMessages = {
   noticeInvalid:
     'This notice would not be valid, so nothing was served. Fix the problem shown and try again.',
   rentChangeTooEarly: ({ previousDate }) => `Choose a date after ${formatDate(previousDate)}.`,
+  noticeServedAtEmail:
+    'A rent increase notice went to this address. If it’s wrong, withdraw the notice and serve a new one. If not, change it once the new rent starts.',
   rentIncreasePending: 'A change of rent is waiting to start. Withdraw or cancel it first.',
   rentUnchanged: 'That is the current rent. Enter the new one.',
 };

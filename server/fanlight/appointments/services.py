@@ -13,6 +13,7 @@ from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.realtime import disconnect_after_commit
 from fanlight.core.records import RecordType, add_record, check_transition
+from fanlight.documents.sharing import share_tenant_documents_with_landlord
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.models import Property, PropertyStatus
@@ -85,6 +86,7 @@ def end_appointment(actor: Actor, home: Property) -> None:
     if owner_user_id is None or db.session.get_one(User, owner_user_id).deletion_requested_at:
         raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
 
+    share_tenant_documents_with_landlord(home)
     hand_over_property(home, None)
     record_property_event(actor, home, "appointmentEnded", "Agency’s appointment ended")
     notify_managers(actor, home, "appointmentEnded", "You now manage this property yourself")
@@ -92,14 +94,15 @@ def end_appointment(actor: Actor, home: Property) -> None:
 
 
 def remove_owner_access(actor: Actor, home: Property) -> None:
-    """Unlink the owner's account from the agency's contact, after an invite to a wrong address."""
+    """Remove the account and the email from the owner's contact, after a misaddressed invite."""
     owner = db.session.get(Contact, home.landlord_id) if home.landlord_id else None
     if owner is None or owner.user_id is None:
         raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
     if owner.has_appointed_agency:
         raise ConflictError("ownerAppointedAgency", f"Contact {owner.id} appointed the agency")
     disconnect_after_commit(owner.user_id)
-    owner.user_id = None
+    # An owner without an account is emailed emergencies and signed agreements.
+    owner.user_id = owner.email = None
     record_property_event(actor, home, "ownerAccessRemoved", "Owner’s access removed")
 
 

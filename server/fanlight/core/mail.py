@@ -16,6 +16,7 @@ from fanlight.core.config import get_config
 
 # Shorter than a job's lease, so that no second worker starts while a server is silent.
 SMTP_TIMEOUT_SECONDS = 20
+FIRST_PERMANENT_SMTP_CODE = 500
 
 # Flask-Mail turns body encoding off, and SMTP servers refuse a line of over 1,000 bytes.
 charset.add_charset("utf-8", charset.SHORTEST, charset.QP, "utf-8")
@@ -90,3 +91,7 @@ def build_message_id(identity: str) -> str:
     """Return an id that a job's retry repeats, so that a mailbox can discard the second copy."""
     unique_part = uuid5(g.get("job_id") or uuid4(), identity)
     return f"<{unique_part}@{urlsplit(get_config().public_url).hostname}>"
+
+
+def is_permanent_refusal(error: smtplib.SMTPRecipientsRefused) -> bool:
+    return all(code >= FIRST_PERMANENT_SMTP_CODE for code, _ in error.recipients.values())

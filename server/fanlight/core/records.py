@@ -34,6 +34,15 @@ class RecordType(StrEnum):
     TENANCY = "tenancy"
 
 
+def lock_record(model: type[Record], record_id: UUID) -> None:
+    """Lock the row until commit. Read it in a later statement.
+
+    A statement that waits for a lock sees other tables as they were before the wait, so its joins
+    and subqueries would miss what the previous holder committed.
+    """
+    db.session.execute(select(model.id).filter_by(id=record_id).with_for_update(key_share=True))
+
+
 def get_visible_record(
     model: type[RecordT],
     record_id: UUID,
@@ -46,9 +55,9 @@ def get_visible_record(
 
     With `lock`, the row is locked until commit and read after any concurrent change.
     """
-    statement = select(model, visibility_filter.label("is_visible")).where(model.id == record_id)
     if lock:
-        statement = statement.with_for_update(of=model, key_share=True)
+        lock_record(model, record_id)
+    statement = select(model, visibility_filter.label("is_visible")).where(model.id == record_id)
     statement = statement.options(*options).execution_options(populate_existing=True)
     row = db.session.execute(statement).unique().one_or_none()
     if row is None:

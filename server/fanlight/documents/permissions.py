@@ -23,12 +23,25 @@ def build_owner_filter(actor: Actor) -> ColumnElement[bool]:
     return false()
 
 
+def build_manager_share_filter(actor: Actor) -> ColumnElement[bool]:
+    """Return the condition that the document is shared with the role of the manager `actor`.
+
+    An uploader who names their own role means themselves, and not a later owner or agency.
+    """
+    names_landlord = Document.visible_to.any_() == str(Role.LANDLORD)
+    if not actor.is_agent:
+        return names_landlord & (Document.agency_id.is_not(None) | Document.uploaded_by.is_(None))
+    # An admin has every job of the staff.
+    roles = sorted({str(actor.role), str(Role.AGENT_STAFF)})
+    names_agent = or_(*(Document.visible_to.any_() == role for role in roles))
+    return names_agent & (Document.agency_id.is_(None) | names_landlord)
+
+
 def build_document_filter(actor: Actor) -> ColumnElement[bool]:
     if actor.is_manager:
-        is_shared = Document.visible_to.any_() == str(actor.role)
         return and_(
             build_manager_filter(actor, Document.property_id),
-            or_(is_shared, build_owner_filter(actor)),
+            or_(build_manager_share_filter(actor), build_owner_filter(actor)),
         )
     is_own_share = build_tenant_filter(actor, DocumentShare.tenancy_id)
     return Document.id.in_(select(DocumentShare.document_id).where(is_own_share).correlate(None))

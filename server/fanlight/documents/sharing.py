@@ -13,6 +13,7 @@ from fanlight.core.records import RecordType
 from fanlight.documents.models import CATEGORY_LABELS, Document, DocumentOpening, DocumentShare
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
+from fanlight.properties.models import Property
 from fanlight.tenancies.permissions import build_tenant_filter
 from fanlight.tenancies.recipients import get_tenant_membership_ids
 
@@ -86,6 +87,14 @@ def unshare_document(
         )
     if not retained_tenancy_ids:
         document.visible_to = sorted(set(document.visible_to) - {Role.TENANT})
+
+
+def share_tenant_documents_with_landlord(home: Property) -> None:
+    """Let the landlord read what the departing agency gave tenants, which is their evidence."""
+    statement = select(Document).filter_by(property_id=home.id, agency_id=home.agency_id)
+    for document in db.session.scalars(statement.with_for_update(key_share=True)):
+        if Role.TENANT in document.visible_to:
+            document.visible_to = sorted({*document.visible_to, Role.LANDLORD})
 
 
 def record_first_opening(actor: Actor, file_id: UUID) -> None:

@@ -43,9 +43,14 @@ def get_readable_file(actor: Actor, file_id: UUID) -> File:
 
 
 def authorize_files(actor: Actor, file_ids: Collection[UUID], *, mime_prefix: str = "") -> None:
-    """Refuse ids from a request body unless each is a readable file of type `mime_prefix`."""
+    """Refuse ids from a request body unless each is a readable upload of type `mime_prefix`.
+
+    A generated file, such as a reference report or an export, has only its own record's readers.
+    """
     for file_id in file_ids:
         file = get_readable_file(actor, file_id)
+        if file.owner_id is None:
+            raise ForbiddenError("forbidden", f"File {file_id} was generated, not uploaded")
         if not file.mime.startswith(mime_prefix):
             message = f"File {file_id} has type {file.mime}, expected {mime_prefix}"
             raise UnsupportedMediaTypeError("wrongFileType", message, {"expected": mime_prefix})

@@ -5,13 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from fanlight.accounts.models import Contact
-from fanlight.core.access import Actor
+from fanlight.accounts.models import Contact, Membership
+from fanlight.core.access import Actor, Role
 from fanlight.core.audit import record_event
 from fanlight.core.database import db
 from fanlight.core.mail import MailContent
 from fanlight.core.records import RecordType
 from fanlight.maintenance.models import MaintenanceRequest, MaintenanceShare, Urgency
+from fanlight.maintenance.permissions import select_residents
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import (
     NotificationContent,
@@ -19,8 +20,7 @@ from fanlight.notifications.services import (
     notify_members,
 )
 from fanlight.properties.recipients import get_manager_membership_ids
-from fanlight.tenancies.models import Tenancy
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.models import Tenancy, TenancyTenant
 from fanlight.tenancies.sharing import CLOSED_STATUSES
 
 MAX_EXCERPT_LENGTH = 300
@@ -73,12 +73,14 @@ def build_content(
 
 
 def notify_tenants(actor: Actor, repair: MaintenanceRequest, content: NotificationContent) -> None:
-    membership_ids = [
-        membership_id
-        for tenancy_id in get_current_tenancy_ids(repair)
-        for membership_id in get_tenant_membership_ids(tenancy_id)
-    ]
-    notify_members(membership_ids, content, actor)
+    statement = (
+        select_residents(Membership.id)
+        .join(MaintenanceShare, MaintenanceShare.tenancy_id == TenancyTenant.tenancy_id)
+        .join(Contact, Contact.id == TenancyTenant.contact_id)
+        .join(Membership, Membership.user_id == Contact.user_id)
+        .where(MaintenanceShare.request_id == repair.id, Membership.role == Role.TENANT)
+    )
+    notify_members(db.session.scalars(statement).all(), content, actor)
 
 
 def notify_responsible_managers(

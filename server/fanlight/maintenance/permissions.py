@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select
+from sqlalchemy.orm import aliased, joinedload
 
 from fanlight.core.access import Actor
 from fanlight.core.database import db
@@ -13,7 +13,7 @@ from fanlight.files.attachments import register_file_policy
 from fanlight.files.models import FileAttachment
 from fanlight.maintenance.models import MaintenanceRequest, MaintenanceShare
 from fanlight.properties.permissions import build_manager_filter
-from fanlight.tenancies.models import Tenancy, TenancyStatus
+from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.tenancies.permissions import build_tenant_filter
 from fanlight.tenancies.sharing import CLOSED_STATUSES
 
@@ -23,15 +23,34 @@ def build_current_tenancy_filter(actor: Actor) -> ColumnElement[bool]:
     return and_(build_tenant_filter(actor, Tenancy.id), Tenancy.status.not_in(CLOSED_STATUSES))
 
 
+def select_residents(column: SQLColumnExpression[UUID]) -> Select[tuple[UUID]]:
+    """Select `column` of each `TenancyTenant` whose tenancy, or its successor, has not ended.
+
+    A sharer who stays keeps their contact, and so keeps following the repairs of the old tenancy.
+    """
+    current = aliased(TenancyTenant)
+    current_tenancy = (
+        select(current.tenancy_id)
+        .join(Tenancy, Tenancy.id == current.tenancy_id)
+        .where(current.contact_id == TenancyTenant.contact_id)
+        .where(Tenancy.status.not_in(CLOSED_STATUSES))
+        .correlate(TenancyTenant)
+    )
+    return select(column).select_from(TenancyTenant).where(current_tenancy.exists())
+
+
 def build_repair_filter(actor: Actor, *, is_write: bool = False) -> ColumnElement[bool]:
     """Return the condition that `actor` may read the request. A former tenant may not write."""
     if actor.is_manager:
         return build_manager_filter(actor, MaintenanceRequest.property_id)
-    shares = select(MaintenanceShare.request_id)
+    shares = select(MaintenanceShare.request_id).where(
+        build_tenant_filter(actor, MaintenanceShare.tenancy_id)
+    )
     if is_write:
-        shares = shares.join(Tenancy).where(build_current_tenancy_filter(actor))
-    else:
-        shares = shares.where(build_tenant_filter(actor, MaintenanceShare.tenancy_id))
+        tenancy_ids = select_residents(TenancyTenant.tenancy_id).where(
+            TenancyTenant.contact_id.in_(actor.contact_ids)
+        )
+        shares = shares.where(MaintenanceShare.tenancy_id.in_(tenancy_ids))
     return MaintenanceRequest.id.in_(shares.correlate(None))
 
 

@@ -3,7 +3,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, case, func, null, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, case, func, null, or_, select
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Agency, Contact, Membership, User
@@ -12,6 +12,7 @@ from fanlight.core.audit import get_timeline
 from fanlight.core.clock import LONDON
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.records import is_record_visible
 from fanlight.core.search import build_search_filter, split_search_terms
 from fanlight.maintenance.models import (
     OPEN_STATUSES,
@@ -106,8 +107,12 @@ def list_repairs(actor: Actor, query: Mapping[str, Any]) -> Page:
 def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any]:
     """Return `repair` as `actor` sees it. A former tenant sees no activity after their end date."""
     tenancies = get_shared_tenancies(actor, repair)
-    is_former_tenant = not actor.is_manager and all(
-        tenancy.status in CLOSED_STATUSES for tenancy in tenancies
+    is_former_tenant = (
+        not actor.is_manager
+        and all(tenancy.status in CLOSED_STATUSES for tenancy in tenancies)
+        and not is_record_visible(
+            MaintenanceRequest, repair.id, build_repair_filter(actor, is_write=True)
+        )
     )
     detail = {
         **{column.key: getattr(repair, column.key) for column in DETAIL_COLUMNS},
@@ -149,9 +154,13 @@ def get_shared_tenancies(actor: Actor, repair: MaintenanceRequest) -> Sequence[R
 
 
 def get_people(repair: MaintenanceRequest) -> Row[Any]:
-    """Return the reporter and the assignee. A removed member is no longer the assignee."""
+    """Return the reporter and the assignee. A removed member or former agency has no repairs."""
     assignee = aliased(User)
-    is_assignee = (Membership.id == repair.assignee_id) & Membership.removed_at.is_(None)
+    is_assignee = and_(
+        Membership.id == repair.assignee_id,
+        Membership.removed_at.is_(None),
+        Membership.agency_id.is_(None) | (Membership.agency_id == repair.property.agency_id),
+    )
     statement = (
         select(
             User.name.label("reporter_name"),

@@ -21,6 +21,7 @@ from fanlight.properties.schemas import (
     PropertySummarySchema,
     PropertyUpdateSchema,
 )
+from fanlight.rent_notices.services.corrections import check_nation_change
 
 blueprint = Blueprint("properties", __name__)
 
@@ -63,6 +64,7 @@ def update_property(body: dict[str, Any], property_id: UUID) -> dict[str, Any]:
         authorize_landlord_change(actor, home, body["landlord_id"])
     if body.get("cover_file_id"):
         authorize_files(actor, [body["cover_file_id"]], mime_prefix="image/")
+    check_nation_change(home, body)
     services.update_property(actor, home, body)
     return queries.get_property_detail(actor, property_id)
 

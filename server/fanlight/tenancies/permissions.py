@@ -54,4 +54,18 @@ def build_history_filter(actor: Actor) -> ColumnElement[bool]:
     """Return the condition that `actor` may see an `AuditEvent` of a visible tenancy."""
     if actor.is_manager:
         return true()
-    return and_(AuditEvent.record_type.in_(TENANT_HISTORY_RECORD_TYPES), ~AuditEvent.is_internal)
+    # Earlier events may name an applicant whom this tenant replaced.
+    earlier_own_contact = (
+        select(Contact.id)
+        .join(TenancyTenant)
+        .where(
+            TenancyTenant.tenancy_id == AuditEvent.tenancy_id,
+            Contact.id.in_(actor.contact_ids),
+            Contact.created_at <= AuditEvent.created_at,
+        )
+    )
+    return and_(
+        AuditEvent.record_type.in_(TENANT_HISTORY_RECORD_TYPES),
+        ~AuditEvent.is_internal,
+        earlier_own_contact.exists(),
+    )

@@ -15,7 +15,7 @@ from fanlight.documents.models import DocumentCategory
 from fanlight.documents.services import file_protected_document
 from fanlight.files.attachments import authorize_files
 from fanlight.properties.permissions import get_managed_property
-from fanlight.rent_notices.services.corrections import check_correction
+from fanlight.rent_notices.services.corrections import check_correction, check_email_change
 from fanlight.tenancies import queries, schemas
 from fanlight.tenancies.models import Tenancy
 from fanlight.tenancies.permissions import get_tenant_contact, get_visible_tenancy
@@ -121,7 +121,9 @@ def correct_tenant(body: dict[str, Any], tenancy_id: UUID, contact_id: UUID) -> 
     """Correct a tenant's name, email or phone. A new email unlinks the tenant's account."""
     actor = get_actor()
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
-    tenants.correct_tenant(tenancy, actor, get_tenant_contact(tenancy, contact_id), body)
+    contact = get_tenant_contact(tenancy, contact_id)
+    check_email_change(contact, body)
+    tenants.correct_tenant(tenancy, actor, contact, body)
     refresh_tenancy_agreement(tenancy, actor)
     return queries.get_tenancy_detail(actor, tenancy)
 

@@ -1,7 +1,9 @@
 from datetime import date
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 
+from fanlight.compliance import jobs
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_tenant
 from tests.factories.files import create_file
@@ -82,6 +84,28 @@ def test_tenant_without_an_account_is_emailed_a_copy(home, upload_certificate, o
     assert [(item.recipients, len(item.attachments)) for item in outbox] == [
         ([tenancy.tenants[0].email], 1)
     ]
+
+
+@pytest.mark.parametrize(("smtp_code", "expected_indexes"), [(451, [0]), (550, [0, 2])])
+def test_refused_address_repeats_no_other_tenants_copy(
+    home, upload_certificate, clock, monkeypatch, smtp_code, expected_indexes
+):
+    tenancy = create_tenancy(home, create_tenant(), create_tenant(), create_tenant())
+    emails = [tenant.email for tenant in tenancy.tenants]
+    recipients = []
+
+    def send_or_refuse(recipient, *_arguments):
+        if recipient == emails[1]:
+            raise SMTPRecipientsRefused({recipient: (smtp_code, b"Refused")})
+        recipients.append(recipient)
+
+    monkeypatch.setattr(jobs, "send_mail", send_or_refuse)
+    upload_certificate()
+    run_jobs()
+    clock.advance(minutes=1)
+    run_jobs()
+
+    assert recipients == [emails[index] for index in expected_indexes]
 
 
 def test_only_current_tenants_can_read_the_copy(home, upload_certificate):

@@ -14,7 +14,7 @@ from tests.factories.documents import create_document
 from tests.factories.files import create_file
 from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
-from tests.support.client import get_error, get_item_ids, sign_in
+from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
 
 WHOLE_HOUSE = {"visibleTo": ["tenant"], "isSharedWithAllTenancies": True}
 
@@ -230,3 +230,23 @@ def test_only_a_tenants_first_download_is_recorded(house, clock):
     row = sign_in(house.admin).get(f"/documents/{document.id}").json
     assert row["firstOpenedAt"].startswith(f"{expected_time:%Y-%m-%dT%H:%M}")
     assert get_event_types(house.tenancy).count("document.opened") == 1
+
+
+def test_share_with_agency_staff_includes_their_admin(house):
+    document = create_document(house.landlord, house.property, visible_to=["agentStaff"])
+
+    assert sign_in(house.admin).get(f"/documents/{document.id}").status_code == 200
+
+
+def test_generated_file_cannot_be_filed_for_other_readers(house):
+    client = sign_in(house.admin)
+    pack_id = client.post("/evidence-packs", {"tenancyId": str(house.tenancy.id)}).json["id"]
+    run_jobs()
+    body = {
+        "propertyId": str(house.property.id),
+        "fileId": client.get(f"/evidence-packs/{pack_id}").json["pdfFileId"],
+        "title": "History",
+        "category": "other",
+    }
+
+    assert get_error(client.post("/documents", body)) == (403, "forbidden")

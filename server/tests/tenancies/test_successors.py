@@ -5,6 +5,7 @@ import pytest
 from fanlight.tenancies.models import TenancyStatus
 from fanlight.tenancies.services.lifecycle import lock_tenancy, mark_signed
 from tests.factories.accounts import create_tenant
+from tests.factories.maintenance import create_repair
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
 
@@ -129,3 +130,34 @@ def test_one_sharer_must_stay(post_successor, predecessor):
 
 def test_leaving_contact_must_be_tenant(post_successor, home):
     assert post_successor(leavingTenantIds=[str(home.landlord_id)]).status_code == 403
+
+
+@pytest.fixture
+def earlier_repair_path(home, tenant, predecessor, post_successor):
+    """A repair of a tenancy that has since ended, with the leaver replaced."""
+    repair = create_repair(home, tenant, predecessor)
+    sign_successor(post_successor(startDate="2027-01-10"))
+    return f"/maintenance-requests/{repair.id}"
+
+
+def test_only_the_staying_tenant_can_comment_on_an_earlier_repair(
+    earlier_repair_path, tenant, leaver
+):
+    clients = [sign_in(tenant), sign_in(leaver)]
+    body = {"body": "It still drips."}
+
+    can_comment = [client.get(earlier_repair_path).json["canComment"] for client in clients]
+    replies = [client.post(f"{earlier_repair_path}/comments", body) for client in clients]
+
+    assert can_comment == [True, False]
+    assert [reply.status_code for reply in replies] == [201, 403]
+
+
+def test_only_the_staying_tenant_is_told_of_an_earlier_repair(
+    earlier_repair_path, landlord_client, tenant, leaver
+):
+    landlord_client.post(f"{earlier_repair_path}/resolve")
+
+    newest = [sign_in(item).get("/notifications").json["items"][0] for item in (tenant, leaver)]
+
+    assert [item["kind"] for item in newest] == ["repairResolved", "tenancyEnded"]

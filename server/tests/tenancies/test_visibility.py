@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
+from fanlight.accounts.models import Contact
 from fanlight.core.audit import record_event
+from fanlight.core.database import db
 from fanlight.core.records import RecordType
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_tenant
@@ -103,3 +105,16 @@ def test_query_count_is_small(landlord_client, room_lets, sql_statements, path):
 
     assert response.status_code == 200
     assert len(sql_statements) <= 5
+
+
+def test_tenant_who_was_added_later_sees_no_earlier_history(home, landlord_client, tenant):
+    tenancy = create_tenancy(home, status=TenancyStatus.DRAFT)
+    path = f"/tenancies/{tenancy.id}"
+    landlord_client.post(f"{path}/invites")
+    body = {"tenants": [{"name": "Noor Rahman", "email": "noor@example.test"}]}
+    contact_id = landlord_client.patch(path, body).json["tenantIds"][0]
+    db.session.get_one(Contact, contact_id).user_id = tenant.user_id
+
+    events = sign_in(tenant).get(f"{path}/events").json["items"]
+
+    assert [event["type"] for event in events] == ["tenancyEdited"]

@@ -9,7 +9,7 @@ from fanlight.core.addresses import format_address
 from fanlight.core.clock import get_now, get_today
 from fanlight.core.formatting import format_date, format_instant, format_pence
 from fanlight.core.jobs import enqueue_job
-from fanlight.core.mail import MailAttachment, MailContent, send_mail
+from fanlight.core.mail import MailAttachment, MailContent, is_permanent_refusal, send_mail
 from fanlight.core.records import RecordType, add_record, update_record
 from fanlight.core.signatures import Strokes, render_signature_png
 from fanlight.documents.models import DocumentCategory
@@ -31,7 +31,6 @@ from fanlight.rent_notices.services.proposals import Proposal
 from fanlight.tenancies.models import Tenancy
 
 SEND_EMAIL_JOB = "rent_notices.send_email"
-FIRST_PERMANENT_SMTP_CODE = 500
 # The notice itself has just been emailed, so a second email is only a reminder to respond.
 REMINDER_DELAY = timedelta(days=3)
 
@@ -72,7 +71,7 @@ def email_notice(notice: RentNotice, recipient: RentNoticeRecipient) -> None:
     try:
         send_mail(recipient.email, _build_mail_content(notice, recipient), [attachment])
     except SMTPRecipientsRefused as error:
-        if any(code < FIRST_PERMANENT_SMTP_CODE for code, _ in error.recipients.values()):
+        if not is_permanent_refusal(error):
             raise
         mark_not_served(notice)
         return

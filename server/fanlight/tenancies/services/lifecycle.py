@@ -9,7 +9,7 @@ from fanlight.core.access import Actor
 from fanlight.core.clock import get_now, get_today
 from fanlight.core.database import db
 from fanlight.core.formatting import format_date
-from fanlight.core.records import check_transition, update_record
+from fanlight.core.records import check_transition, lock_record, update_record
 from fanlight.tenancies.models import EndReason, Tenancy, TenancyStatus
 from fanlight.tenancies.rules import ONE_DAY
 from fanlight.tenancies.services.events import announce_tenancy_event, record_tenancy_event
@@ -28,11 +28,11 @@ TRANSITIONS = {
 
 def lock_tenancy(tenancy_id: UUID) -> Tenancy:
     """Lock and return the tenancy with its `property` and `tenants`, without authorizing."""
+    lock_record(Tenancy, tenancy_id)
     statement = (
         select(Tenancy)
         .filter_by(id=tenancy_id)
         .options(joinedload(Tenancy.property), joinedload(Tenancy.tenants))
-        .with_for_update(of=Tenancy, key_share=True)
         .execution_options(populate_existing=True)
     )
     return db.session.scalars(statement).unique().one()
