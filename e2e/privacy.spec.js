@@ -31,6 +31,7 @@ test('a deletion request signs the user out and disables the account', async ({ 
 
   await expect(page.getByText('Your account is closed.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  await expect(page.getByText('You’ve been signed out')).toBeHidden();
   expect((await landlord.send('GET', '/me')).status).toBe(401);
 });
 

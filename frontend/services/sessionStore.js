@@ -81,7 +81,11 @@ export function createSessionStore(secureStorage) {
     },
 
     async signOut() {
-      if (!state.user) return;
+      if (!state.user) {
+        // After an account deletion the server may end the session first, which needs no warning.
+        publishState({ user: null });
+        return;
+      }
       // Signing out must work offline; a token that the server never revokes expires unused.
       revokeSession().catch(() => {});
       await endSession({ wasSessionRevoked: false });
