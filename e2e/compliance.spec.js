@@ -14,6 +14,7 @@ test('uploading a certificate from its task clears the task', async ({ page }) =
   await page.getByRole('button', { name: 'Upload certificate' }).click();
   await page.getByRole('button', { name: /Add a file/ }).click();
   await chooseFiles(page, createPdfFile('gas.pdf'));
+  await expect(page.getByText('1 KB')).toBeVisible();
   await chooseDate(page, 'Date of the check', getToday());
   await page.getByRole('button', { name: 'Save certificate' }).click();
   await expect(page.getByText('In date', { exact: true })).toBeVisible();
