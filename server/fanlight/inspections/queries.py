@@ -30,6 +30,15 @@ from fanlight.tenancies.permissions import build_tenancy_filter
 from fanlight.tenancies.sharing import CLOSED_STATUSES
 
 INSPECTION_COLUMNS = tuple(Inspection.__table__.columns)
+BASELINE_ITEM_COLUMNS = (
+    InspectionItem.inspection_id,
+    InspectionItem.id,
+    InspectionItem.kind,
+    InspectionItem.room,
+    InspectionItem.item,
+    InspectionItem.rating,
+    InspectionItem.photo_file_ids,
+)
 ITEM_FIELD_NAMES = tuple(InspectionItem.__table__.columns.keys())
 
 
@@ -71,7 +80,10 @@ def list_baselines(actor: Actor, query: Mapping[str, Any]) -> Page:
     page = fetch_page(statement, query, sort_key, is_descending=False)
 
     items_by_inspection_id = defaultdict(list)
-    for item in get_items(*(row.id for row in page["items"])):
+    items = select_items([row.id for row in page["items"]]).with_only_columns(
+        *BASELINE_ITEM_COLUMNS
+    )
+    for item in db.session.execute(items):
         items_by_inspection_id[item.inspection_id].append(item)
     page["items"] = [
         {**row._asdict(), "items": items_by_inspection_id[row.id]} for row in page["items"]
@@ -79,11 +91,15 @@ def list_baselines(actor: Actor, query: Mapping[str, Any]) -> Page:
     return page
 
 
-def get_items(*inspection_ids: UUID) -> Sequence[InspectionItem]:
+def select_items(inspection_ids: Sequence[UUID]) -> Select[tuple[InspectionItem]]:
     statement = select(InspectionItem).where(
         InspectionItem.inspection_id.in_(inspection_ids), ~InspectionItem.is_removed
     )
-    return db.session.scalars(statement.order_by(InspectionItem.position)).all()
+    return statement.order_by(InspectionItem.position)
+
+
+def get_items(inspection_id: UUID) -> Sequence[InspectionItem]:
+    return db.session.scalars(select_items([inspection_id])).all()
 
 
 def get_shared_tenancies(
