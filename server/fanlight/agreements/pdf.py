@@ -9,11 +9,12 @@ from uuid import UUID
 from pypdf import PdfWriter
 
 from fanlight.agreements.models import SignerRole
-from fanlight.agreements.template.payments import describe_rent, describe_rent_day
+from fanlight.agreements.template.payments import describe_rent_day
 from fanlight.agreements.terms import Section, Tenant, Terms
 from fanlight.core import pdf
 from fanlight.core.formatting import format_date, format_instant, format_pence
 from fanlight.core.pdf.blocks import Cell
+from fanlight.tenancies.formatting import format_rent
 
 CAPACITY_LABELS = {
     SignerRole.TENANT: "Tenant",
@@ -80,7 +81,10 @@ def build_key_terms_table(terms: Terms) -> pdf.Block:
         ("Room", terms.room_name),
         ("First day of possession", format_date(terms.start_date)),
         ("Length", f"Rolling from {terms.period_name} to {terms.period_name}, with no fixed term"),
-        ("Rent", f"{describe_rent(terms)}, due {describe_rent_day(terms)}"),
+        (
+            "Rent",
+            f"{format_rent(terms.rent_pence, terms.rent_period)}, due {describe_rent_day(terms)}",
+        ),
         ("Deposit", format_pence(terms.deposit_pence) if terms.deposit_pence else "None"),
         ("Tenant's minimum notice", "Two months, in writing"),
     ]

@@ -7,6 +7,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from fanlight.core.database import JsonObject
+from fanlight.tenancies.formatting import PERIOD_NAMES
 from fanlight.tenancies.models import RentPeriod
 
 
@@ -79,7 +80,7 @@ class Terms:
 
     @property
     def period_name(self) -> str:
-        return "week" if self.rent_period is RentPeriod.WEEKLY else "month"
+        return PERIOD_NAMES[self.rent_period]
 
     @property
     def premises(self) -> str:

@@ -12,9 +12,9 @@ from fanlight.core.addresses import format_address
 from fanlight.core.clock import LONDON
 from fanlight.core.formatting import format_date, format_instant, format_pence
 from fanlight.core.records import RecordType
-from fanlight.tenancies.models import RentPeriod, Tenancy
+from fanlight.tenancies.formatting import format_rent
+from fanlight.tenancies.models import Tenancy
 
-PERIOD_LABELS = {RentPeriod.WEEKLY: "a week", RentPeriod.MONTHLY: "a month"}
 SCHEME_NAMES = {
     DepositScheme.DPS: "Deposit Protection Service",
     DepositScheme.MYDEPOSITS: "mydeposits",
@@ -77,7 +77,7 @@ def list_terms(
         ("Tenants", ", ".join(tenant.name for tenant in tenancy.tenants)),
         ("Start date", format_date(tenancy.start_date)),
         ("End date", format_date(tenancy.end_date) if tenancy.end_date else "Continuing"),
-        ("Rent", f"{format_pence(tenancy.rent_pence)} {PERIOD_LABELS[tenancy.rent_period]}"),
+        ("Rent", format_rent(tenancy.rent_pence, tenancy.rent_period)),
         ("Deposit", format_pence(tenancy.deposit_pence)),
     ]
     record = checklist["record"]

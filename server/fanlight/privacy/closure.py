@@ -111,7 +111,7 @@ def close_landlord_role(actor: Actor, erasure_date: date) -> None:
 
 
 def close_supplier_role(actor: Actor) -> None:
-    call_off_orders(actor, ServiceOrder.supplier_id == actor.supplier_id)
+    cancel_open_orders(actor, ServiceOrder.supplier_id == actor.supplier_id)
     withdraw_all_approvals(db.session.get_one(Supplier, actor.supplier_id), actor.email)
     offerings = update(ServiceOffering).filter_by(supplier_id=actor.supplier_id)
     db.session.execute(offerings.values(is_active=False))
@@ -156,7 +156,7 @@ def close_agency(actor: Actor) -> None:
 def archive_unmanaged_property(actor: Actor, home: Property) -> None:
     if home.status != PropertyStatus.ACTIVE:
         return
-    call_off_orders(actor, ServiceOrder.property_id == home.id)
+    cancel_open_orders(actor, ServiceOrder.property_id == home.id)
     home.status = PropertyStatus.ARCHIVED
     summary = "Archived because its manager closed their account"
     record_property_event(actor, home, "propertyArchived", summary)
@@ -173,7 +173,7 @@ def archive_unmanaged_property(actor: Actor, home: Property) -> None:
         )
 
 
-def call_off_orders(actor: Actor, condition: ColumnElement[bool]) -> None:
+def cancel_open_orders(actor: Actor, condition: ColumnElement[bool]) -> None:
     statement = (
         select(ServiceOrder)
         .where(condition, ServiceOrder.status.in_(OPEN_STATUSES))

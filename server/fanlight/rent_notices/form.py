@@ -25,7 +25,6 @@ class ChargeType(StrEnum):
     FIXED_SERVICE = "fixedService"
 
 
-PERIOD_NAMES = {RentPeriod.WEEKLY: "week", RentPeriod.MONTHLY: "month"}
 SERVICE_METHOD_PHRASES = {
     ServiceMethod.EMAIL: "by email",
     ServiceMethod.HAND_DELIVERY: "by hand",

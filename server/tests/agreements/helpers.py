@@ -1,10 +1,7 @@
-from io import BytesIO
-
-from pypdf import PdfReader
-
 from tests.factories.agreements import sign_agreement
 from tests.factories.files import build_pdf_content, upload_file
 from tests.support.client import run_jobs
+from tests.support.pdf import extract_pdf_text
 
 
 def get_path(agreement, action=None):
@@ -24,10 +21,6 @@ def sign_as_all(clients, agreement):
     return reload_agreement(clients[-1], agreement)
 
 
-def extract_pages(content):
-    return [" ".join(page.extract_text().split()) for page in PdfReader(BytesIO(content)).pages]
-
-
 def download_pdf(client, agreement):
     response = client.get(f"/files/{agreement['pdfFileId']}")
     assert response.status_code == 200, response.text
@@ -35,7 +28,7 @@ def download_pdf(client, agreement):
 
 
 def download_text(client, agreement):
-    return " ".join(extract_pages(download_pdf(client, agreement)))
+    return extract_pdf_text(download_pdf(client, agreement))
 
 
 def upload_pdf(client, **encryption):

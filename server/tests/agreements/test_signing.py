@@ -9,7 +9,6 @@ from fanlight.agreements.models import AgreementSigner
 from fanlight.core.database import db
 from tests.agreements.helpers import (
     download_pdf,
-    extract_pages,
     get_path,
     get_recipients,
     reload_agreement,
@@ -23,6 +22,7 @@ from tests.factories.agreements import (
     sign_agreement,
 )
 from tests.support.client import get_error, run_concurrently, run_jobs
+from tests.support.pdf import extract_pdf_pages
 
 ALL_EMAILS = ["landlord@example.test", "lukasz@example.test", "sian@example.test"]
 
@@ -87,11 +87,11 @@ def test_signature_stores_its_evidence(letting, agreement, clock):
 
 
 def test_completed_pdf_is_the_signed_pages_followed_by_the_evidence(letting, agreement):
-    signed_pages = extract_pages(download_pdf(letting.lukasz, agreement))
+    signed_pages = extract_pdf_pages(download_pdf(letting.lukasz, agreement))
 
     completed = sign_as_all(letting.parties, agreement)
 
-    *pages, evidence_page = extract_pages(download_pdf(letting.lukasz, completed))
+    *pages, evidence_page = extract_pdf_pages(download_pdf(letting.lukasz, completed))
     assert pages == signed_pages
     for expected_text in [agreement["pdfSha256"], "Siân Ŵyn", "127.0.0.1", *ALL_EMAILS]:
         assert expected_text in evidence_page
@@ -106,7 +106,7 @@ def test_uploaded_pdf_gains_the_evidence_page(letting, encryption):
 
     completed = sign_as_all(letting.parties, agreement)
 
-    assert "Signing record" in extract_pages(download_pdf(letting.sian, completed))[1]
+    assert "Signing record" in extract_pdf_pages(download_pdf(letting.sian, completed))[1]
 
 
 def test_completed_pdf_is_emailed_to_every_party(letting, agreement, outbox):

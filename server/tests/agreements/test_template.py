@@ -13,7 +13,7 @@ from fanlight.agreements.terms import Bill, BillCharge, BillType, Options, Tenan
 from fanlight.agreements.terms_schemas import TERMS_SNAPSHOT_SCHEMA
 from fanlight.core.pdf import Branding
 from fanlight.tenancies.models import RentPeriod
-from tests.agreements.helpers import extract_pages
+from tests.support.pdf import extract_pdf_pages
 
 TERMS = Terms(
     landlord_id=uuid4(),
@@ -43,7 +43,9 @@ def get_wording(**changes):
 
 @pytest.fixture(scope="module")
 def pdf_text():
-    return " ".join(extract_pages(render_agreement_pdf(TERMS, build_sections(TERMS), Branding())))
+    return " ".join(
+        extract_pdf_pages(render_agreement_pdf(TERMS, build_sections(TERMS), Branding()))
+    )
 
 
 @pytest.mark.parametrize(
@@ -124,7 +126,9 @@ def test_pseudonym_in_the_terms_removes_the_name_from_the_pdf():
     pseudonymised = replace(TERMS.tenants[0], name="Former tenant 1", email=None)
     terms = replace(TERMS, tenants=[pseudonymised, TERMS.tenants[1]])
 
-    text = " ".join(extract_pages(render_agreement_pdf(terms, build_sections(TERMS), Branding())))
+    text = " ".join(
+        extract_pdf_pages(render_agreement_pdf(terms, build_sections(TERMS), Branding()))
+    )
 
     assert "Former tenant 1" in text
     assert "ukasz" not in text

@@ -1,7 +1,4 @@
-from io import BytesIO
-
 import pytest
-from pypdf import PdfReader
 
 from fanlight.accounts.models import Agency
 from fanlight.core.audit import record_event
@@ -13,6 +10,7 @@ from tests.factories.documents import create_document
 from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import run_jobs, sign_in
+from tests.support.pdf import extract_pdf_text
 
 
 @pytest.fixture
@@ -36,9 +34,7 @@ def generate_pack(client, tenancy):
 def read_pack_text(agent, tenancy):
     client = sign_in(agent)
     content = client.get(f"/files/{generate_pack(client, tenancy)['pdfFileId']}").data
-    return " ".join(
-        " ".join(page.extract_text() for page in PdfReader(BytesIO(content)).pages).split()
-    )
+    return extract_pdf_text(content)
 
 
 def record_repair_event(tenancy, summary, **options):

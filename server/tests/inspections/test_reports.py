@@ -1,7 +1,4 @@
-from io import BytesIO
-
 import pytest
-from pypdf import PdfReader
 
 from fanlight.accounts.models import Agency
 from fanlight.core.database import db
@@ -14,9 +11,10 @@ from tests.factories.inspections import InspectionItemFactory, build_item, creat
 from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_error, run_jobs, sign_in
+from tests.support.pdf import extract_pdf_pages
 
 
-def finalise(client, path, *items, **body):
+def finalise_inspection(client, path, *items, **body):
     client.patch(path, {"items": list(items)})
     response = client.post(f"{path}/finalise", {"sharedWithTenant": False, **body})
     assert response.status_code == 200, response.text
@@ -26,7 +24,7 @@ def finalise(client, path, *items, **body):
 
 def read_pages(client, report):
     content = client.get(f"/files/{report['pdfFileId']}").data
-    return [" ".join(page.extract_text().split()) for page in PdfReader(BytesIO(content)).pages]
+    return extract_pdf_pages(content)
 
 
 @pytest.fixture
@@ -42,7 +40,9 @@ def test_a_tenant_reads_a_shared_report_with_the_footer(house, agent, photo_id, 
     inspection = agent.post("/inspections", {"propertyId": str(home.id), "type": inspection_type})
     item = build_item(rating=2, note="<b>Drips</b>", photoFileIds=[photo_id])
 
-    report = finalise(agent, f"/inspections/{inspection.json['id']}", item, sharedWithTenant=True)
+    report = finalise_inspection(
+        agent, f"/inspections/{inspection.json['id']}", item, sharedWithTenant=True
+    )
 
     pages = read_pages(sign_in(tenant), report)
     assert all("Smith & <Sons> Ltd" in page for page in pages)
@@ -50,7 +50,7 @@ def test_a_tenant_reads_a_shared_report_with_the_footer(house, agent, photo_id, 
 
 
 def test_an_unrated_item_is_reported_as_not_inspected(agent, path):
-    report = finalise(agent, path, build_item(rating=None))
+    report = finalise_inspection(agent, path, build_item(rating=None))
 
     assert "Sink and taps Not inspected" in read_pages(agent, report)[1]
 
@@ -60,13 +60,13 @@ def test_the_report_lists_what_changed(house, agent):
     body = {"propertyId": str(house.property.id), "type": "midTerm"}
     path = f"/inspections/{agent.post('/inspections', body).json['id']}"
 
-    report = finalise(agent, path, build_item(rating=3))
+    report = finalise_inspection(agent, path, build_item(rating=3))
 
     assert "Sink and taps Kitchen Excellent Fair Worse" in read_pages(agent, report)[1]
 
 
 def test_an_unshared_report_and_its_photos_are_refused_to_tenants(house, agent, path, photo_id):
-    report = finalise(agent, path, build_item(photoFileIds=[photo_id]))
+    report = finalise_inspection(agent, path, build_item(photoFileIds=[photo_id]))
     tenant = sign_in(house.tenant)
 
     for refused_path in (path, f"/files/{report['pdfFileId']}", f"/files/{photo_id}"):
@@ -78,13 +78,13 @@ def test_an_unshared_report_and_its_photos_are_refused_to_tenants(house, agent, 
 def test_a_removed_photo_is_not_shared(house, agent, path, photo_id):
     [item] = agent.patch(path, {"items": [build_item(photoFileIds=[photo_id])]}).json["items"]
 
-    finalise(agent, path, {"id": item["id"], "photoFileIds": []}, sharedWithTenant=True)
+    finalise_inspection(agent, path, {"id": item["id"], "photoFileIds": []}, sharedWithTenant=True)
 
     assert sign_in(house.tenant).get(f"/files/{photo_id}").status_code == 404
 
 
 def test_sharing_later_notifies_files_and_records_once(house, agent, path):
-    report = finalise(agent, path)
+    report = finalise_inspection(agent, path)
     tenant = sign_in(house.tenant)
 
     for _ in range(2):
@@ -99,7 +99,7 @@ def test_sharing_later_notifies_files_and_records_once(house, agent, path):
 
 
 def test_a_whole_house_share_reaches_only_current_tenancies(house, agent, path):
-    finalise(agent, path, sharedWithTenant=True, isSharedWithAllTenancies=True)
+    finalise_inspection(agent, path, sharedWithTenant=True, isSharedWithAllTenancies=True)
     later_tenant = create_tenant()
     create_tenancy(house.property, later_tenant, room_name="Room 3")
 
@@ -121,7 +121,7 @@ def test_a_vacant_homes_report_is_finalised_unshared(house, agent):
     body = {"propertyId": str(create_property(house.admin, house.landlord).id), "type": "hmo"}
     path = f"/inspections/{agent.post('/inspections', body).json['id']}"
 
-    report = finalise(agent, path, sharedWithTenant=True)
+    report = finalise_inspection(agent, path, sharedWithTenant=True)
 
     assert (report["status"], report["sharedWithTenant"]) == ("final", False)
 
@@ -129,7 +129,7 @@ def test_a_vacant_homes_report_is_finalised_unshared(house, agent):
 def test_a_report_for_an_ended_tenancy_is_finalised_unshared(house, agent, path):
     house.tenancy.status, house.tenancy.end_date = TenancyStatus.ENDED, house.tenancy.start_date
 
-    report = finalise(agent, path, sharedWithTenant=True)
+    report = finalise_inspection(agent, path, sharedWithTenant=True)
 
     assert (report["status"], report["sharedTenancyIds"]) == ("final", [])
 
@@ -139,7 +139,7 @@ def test_an_inspection_in_progress_cannot_be_shared(agent, path):
 
 
 def test_a_tenants_comment_is_hidden_from_other_tenancies(house, agent, path):
-    finalise(agent, path, sharedWithTenant=True, isSharedWithAllTenancies=True)
+    finalise_inspection(agent, path, sharedWithTenant=True, isSharedWithAllTenancies=True)
     housemate = sign_in(house.housemate)
 
     sign_in(house.tenant).post(f"{path}/comments", {"body": "Not my mess."})
@@ -150,7 +150,7 @@ def test_a_tenants_comment_is_hidden_from_other_tenancies(house, agent, path):
 
 
 def test_a_former_tenant_reads_but_cannot_comment(house, agent, path):
-    finalise(agent, path, sharedWithTenant=True)
+    finalise_inspection(agent, path, sharedWithTenant=True)
     house.tenancy.status, house.tenancy.end_date = TenancyStatus.ENDED, house.tenancy.start_date
     tenant = sign_in(house.tenant)
 
@@ -161,7 +161,7 @@ def test_a_former_tenant_reads_but_cannot_comment(house, agent, path):
 
 def test_an_item_becomes_one_repair_with_its_photos(agent, path, photo_id):
     item = build_item(kind="alarm", rating=1, note="No sound", photoFileIds=[photo_id])
-    [item] = finalise(agent, path, item)["items"]
+    [item] = finalise_inspection(agent, path, item)["items"]
 
     for _ in range(2):
         report = agent.post(f"{path}/items/{item['id']}/repair").json
@@ -173,6 +173,8 @@ def test_an_item_becomes_one_repair_with_its_photos(agent, path, photo_id):
 
 
 def test_a_long_note_is_printed_in_full_once(agent, path):
-    report = finalise(agent, path, build_item(rating=1, note="Mould. " * 500 + "Last words."))
+    report = finalise_inspection(
+        agent, path, build_item(rating=1, note="Mould. " * 500 + "Last words.")
+    )
 
     assert " ".join(read_pages(agent, report)).count("Last words.") == 1

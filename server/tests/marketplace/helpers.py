@@ -9,11 +9,3 @@ def send_action(membership, order, action, **body):
 def send_completion(supplier, order, **body):
     file_ids = [str(create_file(supplier).id)]
     return send_action(supplier, order, "complete", **{"deliverableFileIds": file_ids, **body})
-
-
-def get_notifications(membership):
-    return sign_in(membership).get("/notifications").json["items"]
-
-
-def get_notification_kinds(membership):
-    return [notification["kind"] for notification in get_notifications(membership)]

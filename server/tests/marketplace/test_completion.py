@@ -5,8 +5,9 @@ import pytest
 from fanlight.marketplace.models import OrderStatus, ServiceType
 from tests.factories.files import create_file
 from tests.factories.marketplace import create_offering, create_order
-from tests.marketplace.helpers import get_notification_kinds, send_completion
+from tests.marketplace.helpers import send_completion
 from tests.support.client import get_error, sign_in
+from tests.support.notifications import get_notification_kinds
 from tests.support.tasks import get_task_kinds
 
 

@@ -10,8 +10,9 @@ from tests.factories.marketplace import (
     create_order,
 )
 from tests.factories.properties import create_property
-from tests.marketplace.helpers import get_notification_kinds, send_action, send_completion
+from tests.marketplace.helpers import send_action, send_completion
 from tests.support.client import get_error, get_item_ids, sign_in
+from tests.support.notifications import get_notification_kinds
 
 
 def post_order(manager, home, offering, **values):

@@ -9,11 +9,10 @@ from fanlight.marketplace.models import OrderStatus
 from tests.factories.accounts import create_tenant
 from tests.factories.tenancies import create_tenancy
 from tests.marketplace.helpers import (
-    get_notification_kinds,
-    get_notifications,
     send_action,
 )
 from tests.support.client import get_error, get_item_ids, run_concurrently, sign_in
+from tests.support.notifications import get_notification_kinds, get_notifications
 from tests.support.tasks import get_task_kinds
 
 NEW_DATE = "2027-02-01"

@@ -8,10 +8,7 @@ from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
 from tests.privacy.support import EMAIL, PERSON, request_deletion
 from tests.support.client import ApiClient, get_item_ids, run_concurrently, run_jobs, sign_in
-
-
-def get_notifications(membership):
-    return sign_in(membership).get("/notifications").json["items"]
+from tests.support.notifications import get_notifications
 
 
 def test_request_revokes_every_session_and_socket(monkeypatch):

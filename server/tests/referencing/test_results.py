@@ -1,8 +1,6 @@
 from functools import partial
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 
 from fanlight.core.clock import get_now
 from tests.factories.accounts import create_agent, create_landlord, create_tenant
@@ -10,6 +8,7 @@ from tests.factories.properties import create_property
 from tests.factories.tenancies import create_tenancy
 from tests.referencing.support import get_statuses, order_paid_reference, run_jobs_after
 from tests.support.client import get_error, get_item_ids, run_concurrently, sign_in
+from tests.support.pdf import extract_pdf_pages
 from tests.support.tasks import get_task_kinds
 
 UNANSWERED_EMAIL = "sam+unanswered@example.test"
@@ -39,9 +38,9 @@ def test_finished_check_has_a_report_marked_as_a_sample(client, clock):
     run_jobs_after(clock, minutes=1)
 
     reference = client.get(path).json
-    report = PdfReader(BytesIO(client.get(f"/files/{reference['resultFileId']}").data))
+    pages = extract_pdf_pages(client.get(f"/files/{reference['resultFileId']}").data)
     assert (reference["status"], reference["outcome"]) == ("completed", "acceptable")
-    assert "This is a sample report" in report.pages[0].extract_text()
+    assert "This is a sample report" in pages[0]
 
 
 def test_result_reaches_only_the_orderer_once(agent, client, clock, outbox):

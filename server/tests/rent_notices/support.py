@@ -1,14 +1,5 @@
-from io import BytesIO
-
-from pypdf import PdfReader
-
 from fanlight.core.database import db
 from tests.support.client import run_jobs
-
-
-def extract_text(content, first_page_index=0):
-    pages = PdfReader(BytesIO(content)).pages[first_page_index:]
-    return " ".join(word for page in pages for word in page.extract_text().split())
 
 
 def get_rent_pence(tenancy):

@@ -17,7 +17,7 @@ from fanlight.rent_notices.form_schemas import FORM_SNAPSHOT_SCHEMA
 from fanlight.rent_notices.pdf import official_fields, render_notice_pdf
 from fanlight.rent_notices.pdf.template import load_template
 from tests.factories.agreements import STROKES
-from tests.rent_notices.support import extract_text
+from tests.support.pdf import extract_pdf_text
 
 BRANDING = Branding(name="Northgate Lettings", footer="Registered in England")
 PARTY_VALUES = [
@@ -71,11 +71,11 @@ def test_equivalent_form_prints_every_value(form):
         "after 11 February 2003 1 April 2024",
         "The new rent will start on 1 April 2027",
     ]
-    assert find_missing_values(extract_text(render_form(form), 1), expected_values) == []
+    assert find_missing_values(extract_pdf_text(render_form(form), 1), expected_values) == []
 
 
 def test_equivalent_form_has_the_official_parts_in_order(form):
-    text = extract_text(render_form(form), 1)
+    text = extract_pdf_text(render_form(form), 1)
     headings = [
         *("Form 4A", "Housing Act 1988 section 13(2), as amended", "Information for the tenant"),
         *("1. The tenant(s) details", "1.1 Name(s)", "1.2 Address", "2. Details of the landlord"),
@@ -91,7 +91,7 @@ def test_equivalent_form_has_the_official_parts_in_order(form):
 
 
 def test_missing_charges_print_as_nil(form):
-    assert "Council tax nil nil" in extract_text(render_form(replace(form, charges=[])))
+    assert "Council tax nil nil" in extract_pdf_text(render_form(replace(form, charges=[])))
 
 
 @pytest.mark.parametrize("template", [None, build_blank()], ids=["equivalent", "official"])
@@ -104,7 +104,7 @@ def test_signature_is_embedded(form, template):
 def test_longest_names_are_printed_in_full(form, template):
     names = [f"Tenant{index:02} {'Wolfeschlegel ' * 8}".strip() for index in range(12)]
     content = render_form(replace(form, tenants=[Party(name=name) for name in names]), template)
-    assert find_missing_values(extract_text(content, 1), names) == []
+    assert find_missing_values(extract_pdf_text(content, 1), names) == []
 
 
 def test_stored_snapshot_renders_the_same_bytes(form):
@@ -113,7 +113,7 @@ def test_stored_snapshot_renders_the_same_bytes(form):
 
 
 def test_official_form_prints_every_value(form):
-    text = extract_text(render_form(form, build_blank()), 1)
+    text = extract_pdf_text(render_form(form, build_blank()), 1)
     cell_values = [
         *("LS62AB", "LS299EG", "HG28QP"),
         *("01042023", "01042024", "01042026", "01042027", "10012027"),

@@ -8,8 +8,9 @@ from tests.factories.accounts import create_agent
 from tests.factories.properties import create_property
 from tests.factories.rent_notices import build_notice_body, build_proposal_body, create_notice
 from tests.factories.tenancies import create_tenancy
-from tests.rent_notices.support import extract_text, get_rent_pence, run_jobs_on
+from tests.rent_notices.support import get_rent_pence, run_jobs_on
 from tests.support.client import get_error, run_jobs, sign_in
+from tests.support.pdf import extract_pdf_text
 
 
 @pytest.fixture
@@ -32,7 +33,7 @@ def get_notice_recipients(outbox):
 
 
 def read_pdf_text(client, path):
-    return extract_text(client.get(f"/files/{client.get(path).json['pdfFileId']}").data)
+    return extract_pdf_text(client.get(f"/files/{client.get(path).json['pdfFileId']}").data)
 
 
 def test_each_tenant_is_emailed_the_stored_pdf(outbox, landlord, manager, tenancy):
@@ -142,7 +143,7 @@ def test_landlord_can_leave_their_email_off_the_form(landlord, manager, tenancy)
 def test_preview_is_marked_and_serves_nothing(manager, tenancy):
     body = build_proposal_body(tenancy, serviceMethod="email")
     file_id = manager.post("/rent-notices/preview", body).json["fileId"]
-    assert "Preview only" in extract_text(manager.get(f"/files/{file_id}").data)
+    assert "Preview only" in extract_pdf_text(manager.get(f"/files/{file_id}").data)
     assert manager.get("/rent-notices").json["items"] == []
 
 

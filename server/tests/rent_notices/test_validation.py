@@ -8,8 +8,8 @@ from fanlight.core.database import db
 from fanlight.properties.models import Nation
 from fanlight.tenancies.models import TenancyStatus
 from tests.factories.rent_notices import build_notice_body, build_proposal_body
-from tests.rent_notices.support import extract_text
 from tests.support.client import get_error, run_concurrently, sign_in
+from tests.support.pdf import extract_pdf_text
 
 BY_HAND = {"serviceMethod": "handDelivery", "servedDate": "2027-01-10"}
 
@@ -104,7 +104,7 @@ def test_notice_names_an_erased_tenant_by_their_legal_name(manager, tenancy):
     erase_contact(tenancy.tenants[0])
     legal_names = [{"contactId": str(tenancy.tenants[0].id), "name": "Jan Kowalski"}]
     notice = serve_notice(manager, tenancy, **BY_HAND, legalNames=legal_names).json
-    text = extract_text(manager.get(f"/files/{notice['pdfFileId']}").data)
+    text = extract_pdf_text(manager.get(f"/files/{notice['pdfFileId']}").data)
     assert "Jan Kowalski Siân Ŵyn" in text
     assert "7F3A" not in text
 

@@ -2,6 +2,7 @@
 
 from fanlight.agreements.terms import Bill, BillCharge, BillType, Section, Terms
 from fanlight.core.formatting import format_date, format_pence
+from fanlight.tenancies.formatting import format_rent
 from fanlight.tenancies.models import RentPeriod
 
 SHORTEST_MONTH_DAY_COUNT = 28
@@ -15,11 +16,6 @@ BILL_LABELS = {
     BillType.TV_LICENCE: "TV licence",
     BillType.GREEN_DEAL: "Green Deal energy efficiency charge",
 }
-
-
-def describe_rent(terms: Terms) -> str:
-    """Return the rent with its frequency, such as "£1,300.00 a month"."""
-    return f"{format_pence(terms.rent_pence)} a {terms.period_name}"
 
 
 def describe_rent_day(terms: Terms) -> str:
@@ -52,7 +48,8 @@ def build_rent_section(terms: Terms) -> Section:
     return Section(
         "Rent",
         (
-            f"The rent is {describe_rent(terms)}. It is due {describe_rent_day(terms)}, for the "
+            f"The rent is {format_rent(terms.rent_pence, terms.rent_period)}. "
+            f"It is due {describe_rent_day(terms)}, for the "
             f"{terms.period_name} that begins on that day.",
             describe_first_payment(terms),
             "No rent is due before this agreement is signed, or before the period that it covers.",

@@ -76,7 +76,7 @@ def check_visit_date(visit_date: date, field_name: str) -> None:
 def transition_order(
     actor: Actor, order: ServiceOrder, action: OrderAction, note: str | None
 ) -> None:
-    """Apply the transition table, and tell tenants if that calls off a visit they expect."""
+    """Apply the transition table, and notify tenants if that cancels an accepted visit."""
     new_status = get_transitions(is_manager=actor.is_manager)[action].get(order.status)
     if new_status is None:
         message = f"Action {action} is not allowed in status {order.status}"

@@ -1,7 +1,7 @@
 """Who is being erased, and where other people may have written about them.
 
 Names and phone numbers are neither unique nor verified. Free text is therefore searched only in
-the properties that the person had to do with, or an erasure could alter a stranger's records.
+the properties that are related to the person, so that an erasure cannot alter unrelated records.
 """
 
 from collections.abc import Sequence

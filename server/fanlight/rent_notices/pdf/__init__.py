@@ -2,11 +2,12 @@
 
 from fanlight.core import pdf
 from fanlight.core.addresses import format_address
-from fanlight.core.formatting import format_date, format_pence
-from fanlight.rent_notices.form import PERIOD_NAMES, SERVICE_METHOD_PHRASES, Form
+from fanlight.core.formatting import format_date
+from fanlight.rent_notices.form import SERVICE_METHOD_PHRASES, Form
 from fanlight.rent_notices.pdf.answers import format_landlord_names
 from fanlight.rent_notices.pdf.equivalent_form import build_equivalent_form
 from fanlight.rent_notices.pdf.official_form import append_official_form
+from fanlight.tenancies.formatting import format_rent
 
 
 def render_notice_pdf(
@@ -28,7 +29,6 @@ def render_notice_pdf(
 
 
 def _build_cover(form: Form) -> pdf.Block:
-    period_name = PERIOD_NAMES[form.rent_period]
     effective_date = format_date(form.effective_date)
     service_method = SERVICE_METHOD_PHRASES[form.service_method]
     preview_warning = pdf.build_callout(
@@ -42,10 +42,10 @@ def _build_cover(form: Form) -> pdf.Block:
             [
                 ("To", "\n".join(tenant.name for tenant in form.tenants)),
                 ("From", format_landlord_names(form)),
-                ("Current rent", f"{format_pence(form.current_rent_pence)} a {period_name}"),
+                ("Current rent", format_rent(form.current_rent_pence, form.rent_period)),
                 (
                     "Proposed rent",
-                    pdf.Bold(f"{format_pence(form.proposed_rent_pence)} a {period_name}"),
+                    pdf.Bold(format_rent(form.proposed_rent_pence, form.rent_period)),
                 ),
                 ("Proposed start", pdf.Bold(effective_date)),
                 ("Service", f"{format_date(form.served_date)}, {service_method}"),

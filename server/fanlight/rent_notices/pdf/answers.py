@@ -2,7 +2,8 @@
 
 from fanlight.core.database import JsonObject
 from fanlight.core.formatting import format_pence
-from fanlight.rent_notices.form import PERIOD_NAMES, ChargeType, Form, Party
+from fanlight.rent_notices.form import ChargeType, Form, Party
+from fanlight.tenancies.formatting import PERIOD_NAMES
 
 
 def format_landlord_names(form: Form) -> str:

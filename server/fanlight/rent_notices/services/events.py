@@ -4,22 +4,22 @@ from datetime import timedelta
 
 from fanlight.core.access import Actor
 from fanlight.core.audit import record_event
-from fanlight.core.formatting import format_date, format_pence
+from fanlight.core.formatting import format_date
 from fanlight.core.records import RecordType
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.recipients import get_manager_membership_ids
-from fanlight.rent_notices.form import PERIOD_NAMES
 from fanlight.rent_notices.models import RentNotice
 from fanlight.rent_notices.rules import NewRent
+from fanlight.tenancies.formatting import format_rent
 from fanlight.tenancies.models import RentPeriod
 from fanlight.tenancies.recipients import get_tenant_membership_ids
 from fanlight.tenancies.services.events import format_home_name
 
 
 def format_new_rent(new_rent: NewRent, rent_period: RentPeriod) -> str:
-    amount = format_pence(new_rent.rent_pence)
-    return f"{amount} a {PERIOD_NAMES[rent_period]} from {format_date(new_rent.start_date)}"
+    rent = format_rent(new_rent.rent_pence, rent_period)
+    return f"{rent} from {format_date(new_rent.start_date)}"
 
 
 def format_proposal(notice: RentNotice) -> str:

@@ -58,7 +58,7 @@ def correct_tenant(
 ) -> None:
     """Correct a tenant's details.
 
-    A changed email unlinks the account, which may be a stranger's, and moves any invite to the
+    A changed email unlinks the account, which may be another person's, and moves any invite to the
     new address.
     """
     changes = {name: value for name, value in values.items() if getattr(contact, name) != value}
