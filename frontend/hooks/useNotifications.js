@@ -2,7 +2,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAuth } from '../contexts/AuthContext';
 import { useToast } from '../contexts/ToastContext';
-import { getErrorMessage } from '../services/errorMessages';
 import {
   fetchNotificationPreferences,
   fetchNotifications,
@@ -13,15 +12,11 @@ import {
 } from '../services/notificationsService';
 import { useSwitchMembership } from './useAccount';
 import { useApiMutation } from './useApiMutation';
+import { useErrorToast } from './useErrorToast';
 import { useOpenPath } from './useOpenPath';
 import { usePagedQuery } from './usePagedQuery';
 
 const PREFERENCES_QUERY_KEY = ['notificationPreferences'];
-
-function useErrorToast() {
-  const { showToast } = useToast();
-  return (error) => showToast(getErrorMessage(error), 'danger');
-}
 
 export function useNotifications(params) {
   return usePagedQuery({ queryKey: ['notifications', 'list'], fetchPage: fetchNotifications, params });

@@ -1,6 +1,6 @@
 import { useDialog } from '../contexts/DialogContext';
 import { useToast } from '../contexts/ToastContext';
-import { getErrorMessage } from '../services/errorMessages';
+import { useErrorToast } from './useErrorToast';
 
 /**
  * Return `runAction(action, {confirmation, successMessage})` for an action outside a form. It asks with
@@ -9,13 +9,14 @@ import { getErrorMessage } from '../services/errorMessages';
 export function useRunAction() {
   const { confirm } = useDialog();
   const { showToast } = useToast();
+  const showError = useErrorToast();
 
   return async function runAction(action, { confirmation, successMessage } = {}) {
     if (confirmation && !(await confirm(confirmation))) return false;
     try {
       await action();
     } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
+      showError(error);
       return false;
     }
     if (successMessage) showToast(successMessage);

@@ -5,6 +5,7 @@ import {
   addressSchema,
   createChoiceSchema,
   createRequiredTextSchema,
+  createSwitchedSchema,
   moneySchema,
   nameSchema,
 } from './fieldSchemas';
@@ -21,14 +22,6 @@ const billSchema = z.discriminatedUnion('payment', [
   }),
 ]);
 
-/** A group of fields behind a switch. `schema` applies to its `value` only while `isEnabled`. */
-function createSwitchedSchema(schema) {
-  return z.discriminatedUnion('isEnabled', [
-    z.object({ isEnabled: z.literal(false) }),
-    z.object({ isEnabled: z.literal(true), value: schema }),
-  ]);
-}
-
 export const agreementFormSchema = z.discriminatedUnion('source', [
   z.object({ source: z.literal('upload'), uploadedFileId: createChoiceSchema('Choose the PDF to sign.') }),
   z.object({
@@ -38,10 +31,10 @@ export const agreementFormSchema = z.discriminatedUnion('source', [
       z.object({ text: createRequiredTextSchema('Write the clause, or remove it.', MAX_CLAUSE_LENGTH) }),
     ),
     jointLandlordNames: z.array(z.object({ text: nameSchema })),
-    serviceAddress: createSwitchedSchema(addressSchema),
-    supportDescription: createSwitchedSchema(
-      createRequiredTextSchema('Say who gives the support, and why.', MAX_CLAUSE_LENGTH),
-    ),
+    serviceAddress: createSwitchedSchema('isEnabled', { value: addressSchema }),
+    supportDescription: createSwitchedSchema('isEnabled', {
+      value: createRequiredTextSchema('Say who gives the support, and why.', MAX_CLAUSE_LENGTH),
+    }),
   }),
 ]);
 

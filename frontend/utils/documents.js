@@ -1,9 +1,9 @@
-import Fuse from 'fuse.js';
 import { z } from 'zod';
 
 import { DOCUMENT_CATEGORIES } from '../data/documentCategories';
 import { createChoiceSchema, createRequiredTextSchema } from './fieldSchemas';
 import { AGENT_ROLES, isAgent } from './roles';
+import { searchItems } from './search';
 import { formatTenancyDates } from './tenancies';
 import { formatList, joinDetails } from './text';
 
@@ -22,8 +22,7 @@ const SEARCH_OPTIONS = {
 
 /** Return the `documents` that match `searchText` by title or category, best first, allowing for typos. */
 export function searchDocuments(documents, searchText) {
-  const pattern = searchText.trim();
-  return pattern ? new Fuse(documents, SEARCH_OPTIONS).search(pattern).map(({ item }) => item) : documents;
+  return searchItems(documents, searchText, SEARCH_OPTIONS);
 }
 
 /** Return the property's other manager as `user` sees it, or null if a landlord has no agency. */

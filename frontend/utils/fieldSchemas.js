@@ -62,3 +62,11 @@ export const addressSchema = z.object({
   town: createRequiredTextSchema('Enter the town or city.', 80),
   postcode: z.string().transform(parsePostcode).pipe(z.string('Enter a full UK postcode, like LS6 2AB.')),
 });
+
+/** Returns a schema that applies `shape` only while the boolean field `switchName` is on. */
+export function createSwitchedSchema(switchName, shape) {
+  return z.discriminatedUnion(switchName, [
+    z.object({ [switchName]: z.literal(false) }),
+    z.object({ [switchName]: z.literal(true), ...shape }),
+  ]);
+}

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import { searchItems } from './search';
 
 const SEARCH_OPTIONS = {
   keys: [{ name: 'question', weight: 2 }, 'answer'],
@@ -8,15 +8,11 @@ const SEARCH_OPTIONS = {
 
 /** Return the topics of `role`, each with the `{question, answer}` articles that match `search`. */
 export function searchHelp(topics, role, search) {
-  const pattern = search.trim();
   return topics
     .filter(({ roles }) => roles.includes(role))
     .map(({ title, articles }) => {
       const entries = Object.entries(articles).map(([question, answer]) => ({ question, answer }));
-      const matches = pattern
-        ? new Fuse(entries, SEARCH_OPTIONS).search(pattern).map(({ item }) => item)
-        : entries;
-      return { title, articles: matches };
+      return { title, articles: searchItems(entries, search, SEARCH_OPTIONS) };
     })
     .filter(({ articles }) => articles.length > 0);
 }

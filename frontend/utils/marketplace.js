@@ -1,8 +1,8 @@
-import Fuse from 'fuse.js';
 import { z } from 'zod';
 
 import postTowns from '../data/postTowns.json';
 import { SERVICE_TYPES } from '../data/serviceTypes';
+import { searchItems } from './search';
 
 export const AWAITING_REPLY_STATUSES = ['requested', 'dateProposed'];
 export const OPEN_STATUSES = [...AWAITING_REPLY_STATUSES, 'accepted'];
@@ -22,8 +22,7 @@ const SERVICE_ORDER = Object.keys(SERVICE_TYPES);
 
 /** Return the matches for `searchText`, best first, or without one all `offerings` in display order. */
 export function searchOfferings(offerings, searchText) {
-  const pattern = searchText.trim();
-  if (pattern) return new Fuse(offerings, SEARCH_OPTIONS).search(pattern).map(({ item }) => item);
+  if (searchText.trim()) return searchItems(offerings, searchText, SEARCH_OPTIONS);
   return SERVICE_ORDER.flatMap((type) => offerings.filter(({ serviceType }) => serviceType === type));
 }
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createChoiceSchema, createOptionalSchema, moneySchema, nameSchema } from './fieldSchemas';
+import {
+  createChoiceSchema,
+  createOptionalSchema,
+  createSwitchedSchema,
+  moneySchema,
+  nameSchema,
+} from './fieldSchemas';
 import { formatPenceInput, parsePence } from './money';
 import { signatureShape } from './signature';
 
@@ -13,14 +19,6 @@ export const CHARGE_LABELS = {
 };
 
 const optionalMoneySchema = createOptionalSchema(moneySchema);
-
-/** Returns a schema that applies `shape` only while the boolean field `switchName` is on. */
-function createSwitchedSchema(switchName, shape) {
-  return z.discriminatedUnion(switchName, [
-    z.object({ [switchName]: z.literal(false) }),
-    z.object({ [switchName]: z.literal(true), ...shape }),
-  ]);
-}
 
 const increaseHistorySchema = z.intersection(
   createSwitchedSchema('hasPastIncrease', {

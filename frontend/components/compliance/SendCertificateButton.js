@@ -1,11 +1,12 @@
 import { useToast } from '../../contexts/ToastContext';
 import { usePropertyCertificates, useSendCertificate } from '../../hooks/useCompliance';
-import { getErrorMessage } from '../../services/errorMessages';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { Button } from '../ui';
 
 /** Renders nothing unless the property has a copy of the certificate `kind` on file. */
 export default function SendCertificateButton({ tenancy, kind, onSent }) {
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const { data } = usePropertyCertificates(tenancy.propertyId);
   const sendCertificate = useSendCertificate(tenancy.id);
 
@@ -17,7 +18,7 @@ export default function SendCertificateButton({ tenancy, kind, onSent }) {
         showToast('Copy sent to the tenants');
         onSent();
       },
-      onError: (error) => showToast(getErrorMessage(error), 'danger'),
+      onError: showError,
     });
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDialog } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useDeleteDocument } from '../../hooks/useDocuments';
-import { getErrorMessage } from '../../services/errorMessages';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { ActionSheet } from '../modals';
 import RenameDocumentSheet from './RenameDocumentSheet';
 import ShareDocumentSheet from './ShareDocumentSheet';
@@ -12,6 +12,7 @@ import ShareDocumentSheet from './ShareDocumentSheet';
 export default function DocumentMenu({ document, sheetProps, ...sharingProps }) {
   const { confirm } = useDialog();
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const deleteMutation = useDeleteDocument();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -26,7 +27,7 @@ export default function DocumentMenu({ document, sheetProps, ...sharingProps }) 
     if (!isConfirmed) return;
     deleteMutation.mutate(document.id, {
       onSuccess: () => showToast('Document deleted'),
-      onError: (error) => showToast(getErrorMessage(error), 'danger'),
+      onError: showError,
     });
   }
 

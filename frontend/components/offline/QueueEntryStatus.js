@@ -1,5 +1,5 @@
 import { useDialog } from '../../contexts/DialogContext';
-import { useToast } from '../../contexts/ToastContext';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useOfflineQueue } from '../../hooks/useOfflineQueue';
 import { getErrorMessage } from '../../services/errorMessages';
 import { hasUnusableFile } from '../../services/offlineQueue/queueErrors';
@@ -18,11 +18,9 @@ const DISCARD_DIALOG = {
 export default function QueueEntryStatus({ entry, onDiscarded }) {
   const { retryEntry, skipUnusableFile, discardEntry } = useOfflineQueue();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const showError = useErrorToast();
 
   if (entry.status === 'pending') return <QueueBadge entry={entry} />;
-
-  const showError = (error) => showToast(getErrorMessage(error), 'danger');
 
   async function confirmDiscard() {
     if (await confirm(DISCARD_DIALOG)) await discardEntry(entry.id).then(() => onDiscarded?.(), showError);

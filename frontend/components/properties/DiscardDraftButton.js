@@ -1,12 +1,13 @@
 import { useDialog } from '../../contexts/DialogContext';
 import { useToast } from '../../contexts/ToastContext';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useDiscardDraftProperty } from '../../hooks/useProperties';
-import { getErrorMessage } from '../../services/errorMessages';
 import { IconButton } from '../ui';
 
 export default function DiscardDraftButton({ draft, onDiscarded }) {
   const { confirm } = useDialog();
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const discardDraft = useDiscardDraftProperty();
 
   async function requestDiscard() {
@@ -24,7 +25,7 @@ export default function DiscardDraftButton({ draft, onDiscarded }) {
         showToast('Draft discarded');
         onDiscarded();
       },
-      onError: (error) => showToast(getErrorMessage(error), 'danger'),
+      onError: showError,
     });
   }
 

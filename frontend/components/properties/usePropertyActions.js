@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDialog } from '../../contexts/DialogContext';
-import { useToast } from '../../contexts/ToastContext';
 import { useArchiveProperty, useRestoreProperty, useUpdateProperty } from '../../hooks/useProperties';
+import { useRunAction } from '../../hooks/useRunAction';
 import { getErrorMessage } from '../../services/errorMessages';
 import { isLet } from '../../utils/properties';
 
@@ -10,16 +10,13 @@ import { isLet } from '../../utils/properties';
 export default function usePropertyActions(property) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const runAction = useRunAction();
   const updateMutation = useUpdateProperty();
   const archiveMutation = useArchiveProperty();
   const restoreMutation = useRestoreProperty();
 
   function runMutation(mutation, variables, successMessage) {
-    return mutation.mutateAsync(variables).then(
-      () => showToast(successMessage),
-      (error) => showToast(getErrorMessage(error), 'danger'),
-    );
+    return runAction(() => mutation.mutateAsync(variables), { successMessage });
   }
 
   async function archiveProperty() {

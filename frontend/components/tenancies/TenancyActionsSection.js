@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useDialog } from '../../contexts/DialogContext';
-import { useToast } from '../../contexts/ToastContext';
+import { useRunAction } from '../../hooks/useRunAction';
 import { useTenancyAction } from '../../hooks/useTenancies';
-import { getErrorMessage } from '../../services/errorMessages';
 import { isClosed, isUnsigned } from '../../utils/tenancies';
 import { ListRow, RowGroup, Section } from '../ui';
 
@@ -21,16 +19,12 @@ const WITHDRAW_DIALOG = {
 };
 
 function useConfirmedAction(tenancy, action, dialog, successMessage) {
-  const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const runAction = useRunAction();
   const mutation = useTenancyAction(tenancy.id, action);
 
-  return async function runAction() {
-    if (mutation.isPending || !(await confirm(dialog))) return;
-    await mutation.mutateAsync().then(
-      () => showToast(successMessage),
-      (error) => showToast(getErrorMessage(error), 'danger'),
-    );
+  return async function runConfirmedAction() {
+    if (mutation.isPending) return;
+    await runAction(() => mutation.mutateAsync(), { confirmation: dialog, successMessage });
   };
 }
 

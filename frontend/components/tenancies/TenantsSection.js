@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../../contexts/ToastContext';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useResendTenantInvite } from '../../hooks/useTenancies';
-import { getErrorMessage } from '../../services/errorMessages';
 import { joinDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
 import useEraseContactAction from '../privacy/useEraseContactAction';
@@ -53,6 +53,7 @@ function TenantRow({ tenant, badge, onPress }) {
 function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const menu = useDisclosure();
   const invitation = useResendTenantInvite(tenancyId);
   const eraseAction = useEraseContactAction(tenant);
@@ -60,7 +61,7 @@ function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
   function sendInvite() {
     invitation.mutate(tenant.id, {
       onSuccess: () => showToast(`Invite sent to ${tenant.email}`),
-      onError: (error) => showToast(getErrorMessage(error), 'danger'),
+      onError: showError,
     });
   }
 

@@ -9,7 +9,6 @@ import { inspectionsErrorMessages } from './inspectionsErrorMessages';
 import { maintenanceErrorMessages } from './maintenanceErrorMessages';
 import { marketplaceErrorMessages } from './marketplaceErrorMessages';
 import { messagingErrorMessages } from './messagingErrorMessages';
-import { notificationsErrorMessages } from './notificationsErrorMessages';
 import { offlineErrorMessages } from './offlineErrorMessages';
 import { privacyErrorMessages } from './privacyErrorMessages';
 import { propertiesErrorMessages } from './propertiesErrorMessages';
@@ -29,7 +28,6 @@ const ERROR_MESSAGES = {
   ...maintenanceErrorMessages,
   ...marketplaceErrorMessages,
   ...messagingErrorMessages,
-  ...notificationsErrorMessages,
   ...offlineErrorMessages,
   ...privacyErrorMessages,
   ...propertiesErrorMessages,

@@ -47,7 +47,7 @@ export default function FinaliseForm({ inspection }) {
   const inspectionId = inspection.id;
   const unratedItems = inspection.items.filter((item) => !isInspected(item));
 
-  async function submit() {
+  async function submitForm() {
     const body = { sharedWithTenant: audience !== null, ...(audience && toAudienceBody(audience)) };
     if (!(await runAction(() => finaliseInspection(body), { confirmation: CONFIRMATION }))) return;
     haptics.playLightImpact();
@@ -58,7 +58,7 @@ export default function FinaliseForm({ inspection }) {
     <Screen
       title="Review and finalise"
       subtitle={inspection.address1}
-      footer={<Button title={audience ? 'Finalise and share' : 'Finalise report'} onPress={submit} />}
+      footer={<Button title={audience ? 'Finalise and share' : 'Finalise report'} onPress={submitForm} />}
     >
       {unratedItems.length > 0 ? (
         <Callout

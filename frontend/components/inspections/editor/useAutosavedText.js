@@ -12,25 +12,25 @@ export default function useAutosavedText(savedText, saveText) {
   const [draft, setDraft] = useState(null);
   const pendingSaveRef = useRef(null);
 
-  useEffect(() => () => void pendingSaveRef.current?.run(), []);
+  useEffect(() => () => void pendingSaveRef.current?.runSave(), []);
 
   function onChangeText(typedText) {
     const text = typedText.replace(UNPRINTABLE_CHARACTERS, '');
     setDraft(text);
     clearTimeout(pendingSaveRef.current?.timer);
-    const timer = setTimeout(run, SAVE_DELAY_MS);
+    const timer = setTimeout(runSave, SAVE_DELAY_MS);
     let result;
-    function run() {
+    function runSave() {
       clearTimeout(timer);
       result = result ?? saveText(text);
       return result;
     }
-    pendingSaveRef.current = { timer, run };
+    pendingSaveRef.current = { timer, runSave };
   }
 
   async function onBlur() {
     const pendingSave = pendingSaveRef.current;
-    const isSaved = await pendingSave?.run();
+    const isSaved = await pendingSave?.runSave();
     if (isSaved && pendingSaveRef.current === pendingSave) setDraft(null);
   }
 

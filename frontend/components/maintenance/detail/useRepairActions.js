@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useRepairAction } from '../../../hooks/useMaintenance';
-import { getErrorMessage } from '../../../services/errorMessages';
 import { useDisclosure } from '../../modals';
 import { REPAIR_ACTIONS } from './repairActions';
 
@@ -11,6 +11,7 @@ import { REPAIR_ACTIONS } from './repairActions';
 export default function useRepairActions(repair) {
   const { haptics } = useAdapters();
   const { showToast } = useToast();
+  const showError = useErrorToast();
   const mutation = useRepairAction(repair.id);
   const noteSheet = useDisclosure();
   const [noteAction, setNoteAction] = useState('resolve');
@@ -26,7 +27,7 @@ export default function useRepairActions(repair) {
       setNoteAction(action);
       noteSheet.open();
     } else {
-      await sendAction(action).catch((error) => showToast(getErrorMessage(error), 'danger'));
+      await sendAction(action).catch(showError);
     }
   }
 
