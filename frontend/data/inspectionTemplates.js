@@ -1,6 +1,6 @@
 // A section is `{room, items}`. An item is a name, or `{item, kind}` for anything but a rated condition.
 
-const withKind = (kind, names) => names.map((item) => ({ item, kind }));
+const buildItemsOfKind = (kind, names) => names.map((item) => ({ item, kind }));
 
 const SURFACES = ['Walls and ceiling', 'Floor', 'Windows and doors', 'Lights and sockets'];
 const LIVING_ITEMS = [...SURFACES, 'Heating', 'Furniture'];
@@ -27,7 +27,7 @@ const HMO_MANAGEMENT_SECTIONS = [
       'Escape routes clear',
       'Fire doors',
       'Fire equipment and notices',
-      ...withKind('alarm', ['Fire alarms', 'Carbon monoxide alarms']),
+      ...buildItemsOfKind('alarm', ['Fire alarms', 'Carbon monoxide alarms']),
     ],
   },
   { room: 'Water and drainage', items: ['Water supply', 'Drains and waste pipes'] },
@@ -59,7 +59,7 @@ const HAZARD_SECTIONS = Object.entries({
     'Collisions, entrapment and ergonomics',
     'Structural collapse',
   ],
-}).map(([room, names]) => ({ room, items: withKind('hazard', names) }));
+}).map(([room, names]) => ({ room, items: buildItemsOfKind('hazard', names) }));
 
 function listBedrooms({ type, bedrooms }) {
   if (type === 'studio') return ['Studio room'];
@@ -85,8 +85,8 @@ export function getTemplateSections(type, property) {
   if (type === 'hhsrs') return HAZARD_SECTIONS;
   if (type === 'hmo') {
     const items = [
-      ...withKind('occupancy', ['People living here']),
-      ...withKind('bedroomSize', listBedrooms(property)),
+      ...buildItemsOfKind('occupancy', ['People living here']),
+      ...buildItemsOfKind('bedroomSize', listBedrooms(property)),
     ];
     return [
       { room: 'Occupiers and sizes', items },
@@ -96,7 +96,7 @@ export function getTemplateSections(type, property) {
   }
   return [
     ...listRoomSections(property),
-    { room: 'Alarms', items: withKind('alarm', ['Smoke alarms', 'Carbon monoxide alarms']) },
-    { room: 'Meter readings', items: withKind('meter', ['Electricity', 'Gas', 'Water']) },
+    { room: 'Alarms', items: buildItemsOfKind('alarm', ['Smoke alarms', 'Carbon monoxide alarms']) },
+    { room: 'Meter readings', items: buildItemsOfKind('meter', ['Electricity', 'Gas', 'Water']) },
   ];
 }

@@ -1,4 +1,4 @@
-/** How each category of notification is named and drawn, in the order of the preferences screen. */
+/** The label and icon of each notification category, in the order of the preferences screen. */
 export const NOTIFICATION_CATEGORIES = {
   messages: { label: 'Messages', icon: 'chatbubbles-outline', tone: 'success' },
   maintenance: { label: 'Repairs', icon: 'construct-outline', tone: 'warning' },

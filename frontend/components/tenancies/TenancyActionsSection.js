@@ -28,7 +28,7 @@ function useConfirmedAction(tenancy, action, dialog, successMessage) {
   };
 }
 
-/** What a manager can do to the tenancy in its current state. */
+/** A manager's actions for the current status of `tenancy`. */
 export default function TenancyActionsSection({ tenancy }) {
   const navigation = useNavigation();
   const cancelTenancy = useConfirmedAction(tenancy, 'cancel', CANCEL_DIALOG, 'Tenancy cancelled');

@@ -63,7 +63,7 @@ class ContactKind(StrEnum):
 
 
 class Contact(Record):
-    """A person as an agency or an independent landlord knows them, with or without an account."""
+    """An agency's or independent landlord's record of a person, with or without an account."""
 
     __tablename__ = "contacts"
     __table_args__ = (

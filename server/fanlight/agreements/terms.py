@@ -37,7 +37,7 @@ class Bill:
 
 @dataclass(frozen=True, kw_only=True)
 class Options:
-    """What the manager enters in the Agreement Builder."""
+    """The options that the manager enters in the Agreement Builder."""
 
     # The manager's own PDF, which replaces the template and every other option.
     uploaded_file_id: UUID | None = None

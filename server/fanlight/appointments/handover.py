@@ -11,7 +11,7 @@ from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyTenant
 
 
-def hand_over_property(home: Property, agency_id: UUID | None) -> None:
+def transfer_property(home: Property, agency_id: UUID | None) -> None:
     """Give `home`, whose owner has an account, to `agency_id`, or to the owner if that is None."""
     owner = db.session.get_one(Contact, home.landlord_id)
     holder = {"agency_id": agency_id, "owner_user_id": None if agency_id else owner.user_id}

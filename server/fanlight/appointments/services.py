@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from fanlight.accounts.models import Contact, Membership, User
-from fanlight.appointments.handover import hand_over_property
+from fanlight.appointments.handover import transfer_property
 from fanlight.appointments.models import Appointment, AppointmentStatus
 from fanlight.core.access import Actor, Role
 from fanlight.core.audit import record_event
@@ -61,7 +61,7 @@ def accept_appointment(actor: Actor, appointment: Appointment) -> None:
     db.session.refresh(home, ["status", "agency_id"], with_for_update={"key_share": True})
     check_appointable(home)
     notify_managers(actor, home, "appointmentAccepted", "The agency has accepted your appointment")
-    hand_over_property(home, actor.agency_id)
+    transfer_property(home, actor.agency_id)
     record_property_event(actor, home, "agencyAppointed", "Agency appointed")
 
 
@@ -87,7 +87,7 @@ def end_appointment(actor: Actor, home: Property) -> None:
         raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
 
     share_tenant_documents_with_landlord(home)
-    hand_over_property(home, None)
+    transfer_property(home, None)
     record_property_event(actor, home, "appointmentEnded", "Agency’s appointment ended")
     notify_managers(actor, home, "appointmentEnded", "You now manage this property yourself")
     notify_former_agency(actor, home, former_manager_ids - set(get_manager_membership_ids(home.id)))

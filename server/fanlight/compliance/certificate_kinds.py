@@ -1,4 +1,4 @@
-"""Where each kind of certificate is stored, and when a property needs it."""
+"""The columns of each certificate kind, and the condition under which a property needs it."""
 
 from dataclasses import dataclass
 from datetime import date

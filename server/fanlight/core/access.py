@@ -1,4 +1,4 @@
-"""Who is calling, and the access policy that every route declares."""
+"""The authenticated actor, and the access policy that every route declares."""
 
 from collections.abc import Callable
 from dataclasses import dataclass

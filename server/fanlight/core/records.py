@@ -16,7 +16,7 @@ StatusT = TypeVar("StatusT", bound=StrEnum)
 
 
 class RecordType(StrEnum):
-    """What an audit event or a file attachment refers to."""
+    """The type of the record that an audit event or a file attachment refers to."""
 
     AGENCY = "agency"
     AGREEMENT = "agreement"

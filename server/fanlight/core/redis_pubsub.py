@@ -16,7 +16,7 @@ HEALTH_CHECK_INTERVAL_SECONDS = 30
 
 
 class ResyncingRedisManager(RedisManager):  # type: ignore[misc]
-    """Tells this process's clients to refetch whenever its subscription has been renewed."""
+    """Signals this process's clients to refetch whenever its subscription has been renewed."""
 
     def __init__(self, redis_url: str) -> None:
         timeouts = {

@@ -22,7 +22,7 @@ SCHEME_NAMES = {
     DepositScheme.SAFEDEPOSITS_SCOTLAND: "SafeDeposits Scotland",
     DepositScheme.LPS_SCOTLAND: "Letting Protection Service Scotland",
 }
-# Records of which a tenancy may have many, so that their events need a number to tell them apart.
+# Records of which a tenancy may have many, so that their events are numbered.
 NUMBERED_RECORD_LABELS = {
     RecordType.MAINTENANCE_REQUEST: "Repair",
     RecordType.INSPECTION: "Inspection",

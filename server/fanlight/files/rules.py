@@ -1,4 +1,4 @@
-"""Which uploads are accepted. The content decides a file's type; its name is only a claim."""
+"""Upload validation. A file's type is detected from its content, never from its name."""
 
 import unicodedata
 from io import BytesIO

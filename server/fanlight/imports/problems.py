@@ -1,4 +1,4 @@
-"""What can be wrong with a row. The preview and the file of rejected rows share this wording."""
+"""The validation errors of a row. The preview and the file of rejected rows share this wording."""
 
 from dataclasses import dataclass, field
 

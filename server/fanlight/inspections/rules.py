@@ -1,4 +1,4 @@
-"""What an item's recorded values mean."""
+"""Thresholds and labels for an item's recorded values."""
 
 from fanlight.inspections.hazards import HazardBand, get_hazard_band
 from fanlight.inspections.models import InspectionItem, InspectionType, ItemKind

@@ -44,7 +44,7 @@ def replace_content(file_id: UUID, content: bytes) -> None:
 
 
 def withdraw_content(file_id: UUID) -> None:
-    """Replace the PDF, unless it has been deleted, with a page that says why it is gone."""
+    """Replace the PDF, unless it has been deleted, with a page that states why it was withdrawn."""
     if db.session.get(File, file_id) is None:
         return
     explanation = pdf.build_callout(

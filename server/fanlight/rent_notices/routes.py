@@ -95,7 +95,7 @@ def accept_rent_notice(body: dict[str, Any], notice_id: UUID) -> JsonObject:
 @blueprint.arguments(request_schemas.RentNoticeResponseSchema, required=False)
 @blueprint.response(200, schemas.RentNoticeSchema)
 def challenge_rent_notice(body: dict[str, Any], notice_id: UUID) -> JsonObject:
-    """Tell the landlord of a challenge, which holds the rent until its outcome is recorded."""
+    """Notify the landlord of a challenge, which holds the rent until its outcome is recorded."""
     return record_response(notice_id, TenantResponse.CHALLENGED, body["note"])
 
 

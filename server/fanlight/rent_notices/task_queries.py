@@ -17,7 +17,7 @@ from fanlight.tenancies.models import RentPeriod, Tenancy, TenancyStatus
 from fanlight.tenancies.rules import ASSURED_MAX_ANNUAL_RENT_PENCE, calculate_annual_rent
 
 NOT_SERVED_REMINDER_PERIOD = timedelta(days=30)
-# How long before a notice could first be served in time that the manager is told.
+# The task appears this long before the first date on which a notice could be served in time.
 REVIEW_LEAD_TIME = relativedelta(months=2)
 
 

@@ -20,7 +20,7 @@ blueprint = Blueprint("tenancy_endings", __name__, url_prefix="/tenancies/<uuid:
 @allow_roles(*MANAGER_ROLES)
 @blueprint.response(200, schemas.TenancySchema)
 def cancel_tenancy(tenancy_id: UUID) -> JsonObject:
-    """Cancel a tenancy that has not started, revoke its invites and tell its signers."""
+    """Cancel a tenancy that has not started, revoke its invites and notify its signers."""
     actor = get_actor()
     tenancy = get_visible_tenancy(actor, tenancy_id, lock=True)
     lifecycle.cancel_tenancy(tenancy, actor)

@@ -1,4 +1,4 @@
-"""Which tenancies a record of a property is shared with."""
+"""Resolves the tenancies that a property's record is shared with."""
 
 from uuid import UUID
 

@@ -1,6 +1,6 @@
 import re
 
-from fanlight.appointments.handover import hand_over_property
+from fanlight.appointments.handover import transfer_property
 from fanlight.core.access import Role
 from tests.agreements.helpers import get_path, get_recipients, reload_agreement, sign_as_all
 from tests.factories.accounts import create_agent, create_landlord, create_tenant
@@ -119,7 +119,7 @@ def test_appointing_an_agency_keeps_the_signatures(letting):
     agreement = create_sent_agreement(letting.landlord, letting.tenancy)
     sign_agreement(letting.lukasz, agreement)
 
-    hand_over_property(letting.home, create_agent().agency_id)
+    transfer_property(letting.home, create_agent().agency_id)
 
     assert sign_as_all([letting.sian, letting.landlord], agreement)["status"] == "signed"
 

@@ -7,7 +7,7 @@ import BillsField from './BillsField';
 const MAX_CLAUSE_COUNT = 30;
 const MAX_JOINT_LANDLORD_COUNT = 5;
 
-/** What the template needs beyond the details of `tenancy`. */
+/** The fields that the template needs beyond the details of `tenancy`. */
 export default function TemplateFields({ control, tenancy }) {
   const [hasServiceAddress, isSupported] = useWatch({
     control,

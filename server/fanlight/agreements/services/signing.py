@@ -116,7 +116,7 @@ def complete_agreement(agreement: Agreement, actor: Actor) -> None:
 def decline_agreement(
     agreement: Agreement, signer: AgreementSigner, actor: Actor, reason: str
 ) -> None:
-    """Void the agreement, and tell every party who declined and why."""
+    """Void the agreement, and notify every party of the declining signer and the reason."""
     check_is_pending(agreement, signer)
     update_record(signer, {"declined_at": get_now(), "decline_reason": reason})
     mark_voided(agreement, actor, VoidReason.DECLINED)

@@ -24,7 +24,7 @@ def mark_voided(agreement: Agreement, actor: Actor | None, reason: VoidReason) -
 
 
 def void_agreement(agreement: Agreement, actor: Actor | None, reason: VoidReason) -> None:
-    """Void the agreement, and tell every party if its current version was sent."""
+    """Void the agreement, and notify every party if its current version was sent."""
     mark_voided(agreement, actor, reason)
     if agreement.current_version.sent_at is not None:
         notify_all_parties(

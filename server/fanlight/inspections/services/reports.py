@@ -106,7 +106,7 @@ def share_if_occupied(
     *,
     is_shared_with_all_tenancies: bool,
 ) -> None:
-    """Leave the report unshared if its tenants have gone, which an offline phone cannot know."""
+    """Leave the report unshared if its tenancy has ended, which an offline client cannot detect."""
     try:
         share_report(
             actor, inspection, tenancy_id, is_shared_with_all_tenancies=is_shared_with_all_tenancies

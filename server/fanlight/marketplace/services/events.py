@@ -28,7 +28,7 @@ from fanlight.tenancies.recipients import get_tenant_membership_ids
 
 
 def announce_order_event(actor: Actor, order: ServiceOrder, kind: str, summary: str) -> None:
-    """Record the event and tell the other party. A failed check alerts every manager."""
+    """Record the event and notify the other party. A failed check alerts every manager."""
     db.session.flush()
     tenancy_ids = get_occupying_tenancy_ids(order)
     label = SERVICE_LABELS[order.service_type]
@@ -83,7 +83,7 @@ def get_occupying_tenancy_ids(order: ServiceOrder) -> Sequence[UUID]:
 
 
 def notify_tenants(actor: Actor, order: ServiceOrder, kind: str, outcome: str, body: str) -> None:
-    """Tell the tenants on `order.requested_date`. One without an account gets only the email."""
+    """Notify the tenants on `order.requested_date`. One without an account gets only the email."""
     tenancy_ids = get_occupying_tenancy_ids(order)
     content = NotificationContent(
         category=NotificationCategory.ORDERS,

@@ -1,4 +1,4 @@
-"""Who is being erased, and where other people may have written about them.
+"""The subject of an erasure, and the records whose free text may name them.
 
 Names and phone numbers are neither unique nor verified. Free text is therefore searched only in
 the properties that are related to the person, so that an erasure cannot alter unrelated records.

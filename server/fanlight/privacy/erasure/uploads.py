@@ -38,7 +38,7 @@ CONTRACT_CATEGORIES = (DocumentCategory.AGREEMENT, DocumentCategory.NOTICE)
 
 
 def build_related_file_filter(subject: Subject, property_ids: set[UUID]) -> ColumnElement[bool]:
-    """Match the files of `property_ids`, and the unused uploads of the people around them."""
+    """Match the files of `property_ids`, and the unused uploads of the related users."""
     record_ids = union(
         select(Property.id).where(build_id_filter(Property.id, property_ids)),
         select(Message.id).join(Thread).where(build_id_filter(Thread.property_id, property_ids)),

@@ -29,7 +29,7 @@ class IncreaseHistory:
 
 @dataclass(frozen=True, kw_only=True)
 class Proposal:
-    """What a manager enters. Without `service_method`, the rules of service are not checked."""
+    """A manager's input. Without `service_method`, the rules of service are not checked."""
 
     proposed_rent_pence: int
     effective_date: date

@@ -1,4 +1,4 @@
-"""What tenants and managers do with an issued notice. The caller has locked it."""
+"""Tenants' and managers' actions on an issued notice. The caller has locked it."""
 
 from datetime import date
 from enum import StrEnum

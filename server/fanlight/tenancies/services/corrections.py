@@ -27,7 +27,7 @@ LABELS_AND_FORMATTERS: dict[str, tuple[str, Callable[[Any], str]]] = {
 
 
 def correct_terms(tenancy: Tenancy, actor: Actor, terms: Mapping[str, Any]) -> None:
-    """Store `terms`, and tell every party each previous and corrected value."""
+    """Store `terms`, and notify every party of each previous and corrected value."""
     require_status(tenancy, TenancyStatus.ACTIVE)
     if not tenancy.is_already_signed and not terms.keys() <= AMOUNT_NAMES:
         names = sorted(map(convert_to_camel_case, terms.keys() - AMOUNT_NAMES))
