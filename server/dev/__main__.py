@@ -5,6 +5,7 @@ import contextlib
 import os
 import shutil
 import signal
+import socket
 import subprocess
 import sys
 import threading
@@ -80,15 +81,23 @@ def build_commands(host: str) -> list[list[str]]:
     ]
 
 
-def supervise_processes(commands: list[list[str]]) -> int:
+def is_api_listening() -> bool:
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", API_PORT)) == 0
+
+
+def supervise_processes(commands: list[list[str]], ready_message: str) -> int:
     """Run `commands` until a signal arrives or one exits, then stop all. Return the exit status."""
     stop_requested = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
         signal.signal(signal_number, lambda *_: stop_requested.set())
     processes = [subprocess.Popen(command, cwd=SERVER_DIRECTORY) for command in commands]
 
+    is_ready = False
     while not stop_requested.wait(0.2) and all(process.poll() is None for process in processes):
-        pass
+        if not is_ready and is_api_listening():
+            is_ready = True
+            print(ready_message, flush=True)
     for process in processes:
         process.terminate()
     for process in processes:
@@ -106,12 +115,9 @@ def main() -> int:
     os.environ["DEV_INBOX_PORT"] = str(inbox_server.port)
     prepare_database(should_seed=not arguments.no_demo_data)
 
-    print(f"API    http://{arguments.host}:{API_PORT}")
-    print(
-        f"Inbox  http://{arguments.host}:{API_PORT}/dev/mail (SMTP port {inbox_server.port})",
-        flush=True,
-    )
-    return supervise_processes(build_commands(arguments.host))
+    api_url = f"http://{arguments.host}:{API_PORT}"
+    addresses = f"API    {api_url}\nInbox  {api_url}/dev/mail (SMTP port {inbox_server.port})"
+    return supervise_processes(build_commands(arguments.host), addresses)
 
 
 sys.exit(main())
