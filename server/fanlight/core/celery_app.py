@@ -5,7 +5,7 @@ from uuid import UUID
 
 from celery import Celery
 from flask import Flask
-from kombu.transport.sqlalchemy import Transport
+from kombu.transport import TRANSPORT_ALIASES
 
 from fanlight.core.config import Config
 from fanlight.core.database import build_database_url
@@ -15,20 +15,16 @@ from fanlight.core.periodic import PERIODIC_TASKS, run_periodic_task
 RUN_PERIODIC_TASK_NAME = "run_periodic_task"
 
 
-class PostgresTransport(Transport):
-    # The transport passes its options to `create_engine`, which rejects `polling_interval`.
-    polling_interval = 0.05
-
-
 def build_broker_settings(config: Config) -> dict[str, Any]:
     if config.redis_url:
         # A request must not wait for the broker, since its job is republished from the row.
         options = {"max_retries": 0, "socket_connect_timeout": 3, "socket_timeout": 5}
         return {"broker_url": config.redis_url, "broker_transport_options": options}
+    # The first part of a compound scheme selects the transport, and overrides `broker_transport`.
+    TRANSPORT_ALIASES["fanlight"] = "fanlight.core.postgres_broker:PostgresTransport"
     return {
-        "broker_url": build_database_url(config.database_url, "sqla+postgresql+psycopg"),
-        "broker_transport": f"{__name__}:PostgresTransport",
-        "broker_transport_options": {"pool_pre_ping": True},
+        "broker_url": build_database_url(config.database_url, "fanlight+postgresql+psycopg"),
+        "broker_transport_options": {"max_retries": 0, "pool_pre_ping": True},
         # This transport has no event loop, so a worker at its prefetch limit stalls for seconds.
         "worker_prefetch_multiplier": 0,
         # Without an event loop, the prefork pool hangs for good once an idle child is killed.
@@ -43,6 +39,8 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
         broker_connection_max_retries=None,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         task_ignore_result=True,
+        # After its retries run out, beat keeps a closed channel and never publishes again.
+        task_publish_retry=False,
         task_soft_time_limit=900,
         worker_concurrency=4,
         worker_enable_remote_control=False,

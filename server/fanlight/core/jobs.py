@@ -111,7 +111,7 @@ def enqueue_job(
 def publish_after_commit(job: Job) -> None:
     job.published_at = func.now()
     send_task = current_app.extensions["celery"].send_task
-    call_after_commit(partial(send_task, RUN_JOB_TASK_NAME, [str(job.id)], retry=False))
+    call_after_commit(partial(send_task, RUN_JOB_TASK_NAME, [str(job.id)]))
 
 
 def build_runnable_job_filter() -> ColumnElement[bool]:

@@ -33,6 +33,7 @@ EMAIL = "sam@example.test"
 ANONYMOUS_CASES = {
     "GET /app/{screen_path}": AccessCase(party=None, path="/app/invites/token"),
     "GET /health": AccessCase(party=None, path="/health"),
+    "GET /privacy-contact": AccessCase(party=None, path="/privacy-contact"),
     "GET /invites/{token}/preview": AccessCase(party=None, path="/invites/token/preview"),
     "POST /auth/request-code": AccessCase(
         party=None, path="/auth/request-code", json={"email": EMAIL}
