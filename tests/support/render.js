@@ -13,7 +13,8 @@ import { mockApi } from './mockApi';
 
 const Stack = createNativeStackNavigator();
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, React Native transforms its components during the first `findBy` query.
+configure({ asyncUtilTimeout: 120_000 });
 
 // By default a query notifies its components from a timer, which can fire after the `act` that caused it.
 notifyManager.setScheduler(queueMicrotask);
