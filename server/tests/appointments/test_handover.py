@@ -9,6 +9,7 @@ from tests.factories.accounts import ContactFactory, create_agent, create_landlo
 from tests.factories.appointments import create_appointment
 from tests.factories.documents import create_document
 from tests.factories.maintenance import build_report, create_repair
+from tests.factories.tenancies import build_tenancy_body
 from tests.support.client import get_item_ids, run_jobs, sign_in
 
 AGENT_ROLES = ["agentAdmin", "agentStaff"]
@@ -75,3 +76,12 @@ def test_address_of_a_removed_owner_is_not_emailed_an_emergency(house, outbox):
     run_jobs()
 
     assert [wrong_email] not in [message.recipients for message in outbox]
+
+
+def test_removed_owner_cannot_read_a_tenant_whom_they_added(house):
+    owner = sign_in(house.landlord)
+    tenancy = owner.post("/tenancies", build_tenancy_body(house.property, roomName="Room 3")).json
+
+    sign_in(house.admin).post(f"/properties/{house.property.id}/remove-owner-access")
+
+    assert owner.get(f"/contacts/{tenancy['tenantIds'][0]}").status_code == 403

@@ -24,7 +24,7 @@ def create_tenancy(
 ) -> Tenancy:
     """Create a draft, or with `terms["is_already_signed"]` a tenancy that needs no signatures."""
     tenancy = _add_tenancy(home, terms)
-    set_tenants(tenancy, [create_tenant_contact(actor, values) for values in tenants])
+    set_tenants(tenancy, [create_tenant_contact(home, actor, values) for values in tenants])
     if not tenancy.is_already_signed:
         record_tenancy_event(tenancy, actor, "tenancyCreated", "Draft tenancy created")
         return tenancy
@@ -65,7 +65,9 @@ def create_successor(
         "deposit_pence": deposit_pence,
     }
     successor = _add_tenancy(predecessor.property, terms)
-    new_contacts = [create_tenant_contact(actor, values) for values in new_tenants]
+    new_contacts = [
+        create_tenant_contact(predecessor.property, actor, values) for values in new_tenants
+    ]
     set_tenants(successor, [*staying_tenants, *new_contacts])
     summary = (
         f"Change of sharer drafted, with {format_pence(deposit_pence)} of deposit carried over"

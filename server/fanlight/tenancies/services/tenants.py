@@ -5,11 +5,11 @@ from typing import Any
 
 from sqlalchemy import delete
 
-from fanlight.accounts.contacts import create_contact
 from fanlight.accounts.models import Contact, ContactKind
 from fanlight.core.access import Actor
 from fanlight.core.database import db
-from fanlight.core.records import update_record
+from fanlight.core.records import add_record, update_record
+from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyTenant
 from fanlight.tenancies.rules import find_email_violations
 from fanlight.tenancies.services.events import record_tenancy_event
@@ -17,8 +17,10 @@ from fanlight.tenancies.services.invites import resend_tenant_invite, revoke_ten
 from fanlight.tenancies.services.validation import raise_first_violation
 
 
-def create_tenant_contact(actor: Actor, values: Mapping[str, Any]) -> Contact:
-    return create_contact(actor, ContactKind.TENANT, **values)
+def create_tenant_contact(home: Property, actor: Actor, values: Mapping[str, Any]) -> Contact:
+    """The agency of `home` holds the contact, so that an owner who is replaced cannot reach it."""
+    holder = {"agency_id": home.agency_id} if home.agency_id else {"owner_user_id": actor.user_id}
+    return add_record(Contact(kind=ContactKind.TENANT, **holder, **values))
 
 
 def set_tenants(tenancy: Tenancy, contacts: Sequence[Contact]) -> None:
@@ -45,7 +47,7 @@ def replace_tenants(tenancy: Tenancy, actor: Actor, tenants: Sequence[Mapping[st
     for values in tenants:
         contact = unmatched_contacts.pop(values["email"], None)
         if contact is None:
-            contact = create_tenant_contact(actor, values)
+            contact = create_tenant_contact(tenancy.property, actor, values)
         else:
             update_record(contact, values)
         contacts.append(contact)
