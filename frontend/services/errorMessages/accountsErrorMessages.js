@@ -1,9 +1,11 @@
+import { formatCount } from '../../utils/text';
+
 const NEW_CODE_PROMPT = 'Ask for a new one below.';
 
 function describeIncorrectCode({ remainingAttemptCount }) {
   if (remainingAttemptCount === 0)
     return `That code isn’t right, and that was its last try. ${NEW_CODE_PROMPT}`;
-  const tries = remainingAttemptCount === 1 ? '1 try' : `${remainingAttemptCount} tries`;
+  const tries = formatCount(remainingAttemptCount, 'try', 'tries');
   return `That code isn’t right. You have ${tries} left.`;
 }
 

@@ -1,4 +1,5 @@
 import { formatFileSize } from '../../utils/fileSize';
+import { formatCount } from '../../utils/text';
 
 export const filesErrorMessages = {
   fileTooLarge: ({ limitBytes }) =>
@@ -20,5 +21,5 @@ export const filesErrorMessages = {
   pdfViewerFailed: 'This PDF couldn’t be shown. Try again, or use Share to open it in another app.',
   pickerFailed: 'That file couldn’t be read from your phone. Check that you have free space, then try again.',
   tooManyFiles: ({ limit }) =>
-    `You can add up to ${limit} ${limit === 1 ? 'photo' : 'photos'}. The extra ones weren’t added.`,
+    `You can add up to ${formatCount(limit, 'photo', 'photos')}. The extra ones weren’t added.`,
 };

@@ -7,17 +7,17 @@ from fanlight.accounts.models import Contact, Membership, User
 from fanlight.appointments.handover import transfer_property
 from fanlight.appointments.models import Appointment, AppointmentStatus
 from fanlight.core.access import Actor, Role
-from fanlight.core.audit import record_event
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.realtime import disconnect_after_commit
-from fanlight.core.records import RecordType, add_record, check_transition
+from fanlight.core.records import add_record, check_transition
 from fanlight.documents.sharing import share_tenant_documents_with_landlord
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.services import record_property_event
 
 APPOINTMENT_TRANSITIONS = {
     AppointmentStatus.PENDING: set(AppointmentStatus) - {AppointmentStatus.PENDING}
@@ -116,10 +116,6 @@ def check_appointable(home: Property) -> None:
 def transition_appointment(appointment: Appointment, status: AppointmentStatus) -> None:
     check_transition(APPOINTMENT_TRANSITIONS, appointment.status, status)
     appointment.status = status
-
-
-def record_property_event(actor: Actor, home: Property, event_type: str, summary: str) -> None:
-    record_event(actor, RecordType.PROPERTY, home.id, event_type, summary, property_id=home.id)
 
 
 def notify_managers(actor: Actor, home: Property, kind: str, title: str) -> None:

@@ -20,7 +20,7 @@ from fanlight.accounts.models import (
 from fanlight.accounts.sessions import find_membership_actor
 from fanlight.accounts.staff import change_staff_role, revoke_staff_invites
 from fanlight.appointments.models import Appointment, AppointmentStatus
-from fanlight.appointments.services import end_appointment, record_property_event
+from fanlight.appointments.services import end_appointment
 from fanlight.core.access import Actor, Role
 from fanlight.core.clock import get_now, get_today
 from fanlight.core.database import db
@@ -39,6 +39,7 @@ from fanlight.privacy.exports import delete_exports
 from fanlight.privacy.models import DataExport, Erasure
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.services import record_property_event
 from fanlight.tenancies.models import Tenancy
 from fanlight.tenancies.recipients import get_tenant_membership_ids
 
@@ -159,7 +160,7 @@ def archive_unmanaged_property(actor: Actor, home: Property) -> None:
     cancel_open_orders(actor, ServiceOrder.property_id == home.id)
     home.status = PropertyStatus.ARCHIVED
     summary = "Archived because its manager closed their account"
-    record_property_event(actor, home, "propertyArchived", summary)
+    record_property_event(actor, home, "archived", summary)
     tenancy_ids = select(Tenancy.id).where(Tenancy.property_id == home.id, queries.IS_LIVE_TENANCY)
     for tenancy_id in db.session.scalars(tenancy_ids).all():
         notify_of_closure(

@@ -1,11 +1,10 @@
-import re
-
 import pytest
 
 from fanlight.core.access import Role
 from tests.factories.accounts import ContactFactory, create_agent, create_landlord, create_tenant
 from tests.factories.properties import create_property
 from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
+from tests.support.mail import extract_invite_token
 
 EMAIL = "sam@example.test"
 
@@ -22,7 +21,7 @@ def send_invite(admin, role="agentStaff", **values):
 
 
 def accept_invite(client, message):
-    token = re.search(r"/invites/([\w-]+)", message.body)[1]
+    token = extract_invite_token(message)
     return client.post(f"/invites/{token}/accept")
 
 

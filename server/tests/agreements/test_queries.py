@@ -1,10 +1,7 @@
 from uuid import UUID
 
 from fanlight.accounts.sessions import authenticate_token
-from fanlight.agreements.task_queries import (
-    select_agreement_tasks,
-    select_agreements_awaiting_signature,
-)
+from fanlight.agreements.task_queries import select_agreements_awaiting_signature
 from fanlight.core.database import db
 from tests.agreements.helpers import get_path
 from tests.factories.agreements import (
@@ -15,30 +12,26 @@ from tests.factories.agreements import (
 )
 from tests.factories.properties import PropertyFactory
 from tests.support.client import get_item_ids, run_jobs
+from tests.support.tasks import get_task_kinds
 
 MAX_QUERY_COUNT = 8
 
 
-def get_task_kinds(letting):
-    statements = select_agreement_tasks(authenticate_token(letting.landlord.token), None)
-    return [row.kind for statement in statements for row in db.session.execute(statement)]
-
-
 def test_task_follows_the_agreement(letting):
     agreement = create_draft_agreement(letting.landlord, letting.tenancy)
-    assert get_task_kinds(letting) == ["agreementToSend"]
+    assert get_task_kinds(letting.landlord, "agreement") == ["agreementToSend"]
 
     letting.landlord.post(get_path(agreement, "send"))
-    assert get_task_kinds(letting) == ["agreementToSign"]
+    assert get_task_kinds(letting.landlord, "agreement") == ["agreementToSign"]
 
     sign_agreement(letting.landlord, agreement)
-    assert get_task_kinds(letting) == ["agreementAwaitingSignature"]
+    assert get_task_kinds(letting.landlord, "agreement") == ["agreementAwaitingSignature"]
 
     letting.sian.post(get_path(agreement, "decline"), {"reason": "Wrong rent"})
-    assert get_task_kinds(letting) == ["agreementDeclined"]
+    assert get_task_kinds(letting.landlord, "agreement") == ["agreementDeclined"]
 
     create_draft_agreement(letting.landlord, letting.tenancy)
-    assert get_task_kinds(letting) == ["agreementToSend"]
+    assert get_task_kinds(letting.landlord, "agreement") == ["agreementToSend"]
 
 
 def test_only_a_sent_agreement_awaits_signature(letting):

@@ -8,12 +8,11 @@ from fanlight.core.audit import AuditEvent
 from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.notifications.models import Notification
-from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_agent, create_landlord, create_tenant
 from tests.factories.documents import create_document
 from tests.factories.files import create_file
 from tests.factories.properties import create_property
-from tests.factories.tenancies import create_tenancy
+from tests.factories.tenancies import create_tenancy, end_tenancy
 from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
 
 WHOLE_HOUSE = {"visibleTo": ["tenant"], "isSharedWithAllTenancies": True}
@@ -43,10 +42,6 @@ def can_read(membership, document):
         client.get(f"/files/{document['fileId']}").status_code == 200,
     }
     return answer
-
-
-def end_tenancy(tenancy):
-    tenancy.status, tenancy.end_date = TenancyStatus.ENDED, date(2026, 12, 31)
 
 
 def let_room(house, room_name):

@@ -49,3 +49,7 @@ def build_tenancy_body(home, **values):
         "depositPence": 150_000,
         **values,
     }
+
+
+def end_tenancy(tenancy):
+    tenancy.status, tenancy.end_date = TenancyStatus.ENDED, date(2026, 12, 31)

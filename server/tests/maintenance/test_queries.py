@@ -64,7 +64,9 @@ def test_a_tenant_sees_the_newest_first(house, repair_ids):
         ("search=%25", ["routine"]),
     ],
 )
-def test_list_filters(house, repair_ids, query_string, expected_names):
+def test_a_list_filter_returns_only_matching_repairs(
+    house, repair_ids, query_string, expected_names
+):
     response = sign_in(house.admin).get(f"{PATH}?{query_string}")
 
     assert get_item_ids(response) == [repair_ids[name] for name in expected_names]

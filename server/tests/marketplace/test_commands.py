@@ -1,9 +1,8 @@
-import re
-
 from fanlight.accounts.models import User
 from fanlight.core.database import db
 from tests.factories.accounts import create_agent, create_tenant
 from tests.support.client import commit_test_session, get_item_ids, run_jobs, sign_in
+from tests.support.mail import extract_invite_token
 
 
 def run_command(app, *arguments):
@@ -19,7 +18,7 @@ def test_an_operators_invite_approves_for_everybody(app, outbox):
     client = sign_in(create_tenant(email="sam@example.test"))
     run_command(app, "invite", "Sam@Example.test", "--name", "Aire Gas")
     run_jobs()
-    token = re.search(r"/invites/(\S+)", outbox[0].body)[1]
+    token = extract_invite_token(outbox[0])
 
     client.post(f"/invites/{token}/accept")
 

@@ -1,5 +1,3 @@
-from datetime import date
-
 import pytest
 from sqlalchemy import delete
 
@@ -8,11 +6,11 @@ from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.messaging.models import Thread
 from fanlight.messaging.threads import create_missing_threads
-from fanlight.tenancies.models import TenancyStatus, TenancyTenant
+from fanlight.tenancies.models import TenancyTenant
 from tests.factories.accounts import create_agent, create_landlord, create_supplier, create_tenant
 from tests.factories.messaging import create_message, create_supplier_thread
 from tests.factories.properties import create_property
-from tests.factories.tenancies import create_tenancy
+from tests.factories.tenancies import create_tenancy, end_tenancy
 from tests.support.client import get_error, get_item_ids, sign_in
 
 
@@ -22,10 +20,6 @@ def get_member_ids(membership, thread_id):
 
 def get_user_ids(*memberships):
     return {str(membership.user_id) for membership in memberships}
-
-
-def end_tenancy(tenancy):
-    tenancy.status, tenancy.end_date = TenancyStatus.ENDED, date(2026, 12, 31)
 
 
 def test_a_manager_lists_the_threads_of_a_new_property_and_tenancy(agent, home, tenancy):

@@ -89,7 +89,7 @@ def test_interval_is_never_below_the_statutory_52_weeks(example):
 
 
 @pytest.mark.parametrize("case", CASES["tribunalOutcomes"])
-def test_tribunal_rent(case):
+def test_a_tribunal_decision_sets_the_rent_and_its_start_date(case):
     new_rent = calculate_tribunal_rent(
         read_schedule(case),
         NewRent(case["proposedRentPence"], read_date(case, "effectiveDate")),

@@ -5,11 +5,11 @@ import pytest
 from fanlight.properties.models import Nation
 from tests.factories.rent_notices import build_notice_body, create_notice
 from tests.rent_notices.support import run_jobs_on
+from tests.support.tasks import get_tasks
 
 
 def get_rent_tasks(client):
-    tasks = client.get("/tasks").json["items"]
-    return [(task["kind"], task["dueDate"]) for task in tasks if task["kind"].startswith("rent")]
+    return [(task["kind"], task["dueDate"]) for task in get_tasks(client, "rent")]
 
 
 @pytest.mark.parametrize(

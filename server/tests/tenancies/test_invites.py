@@ -1,4 +1,3 @@
-import re
 from datetime import UTC, datetime
 
 import pytest
@@ -7,6 +6,7 @@ from fanlight.tenancies.models import TenancyStatus
 from tests.factories.accounts import create_tenant
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_error, get_item_ids, run_jobs, sign_in
+from tests.support.mail import extract_invite_token
 
 
 @pytest.fixture
@@ -23,7 +23,7 @@ def send_invites(client, tenancy):
 def accept_invite(message):
     """Accept the invite in `message` as its recipient, and return their client and the reply."""
     client = sign_in(create_tenant(email=message.recipients[0]))
-    token = re.search(r"/invites/([\w-]+)", message.body)[1]
+    token = extract_invite_token(message)
     return client, client.post(f"/invites/{token}/accept")
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from fanlight.tenancies.models import EndReason, TenancyStatus
 from tests.factories.tenancies import create_tenancy
+from tests.support.tasks import get_task_kinds
 
 TENANCY_TASK_KINDS = {"tenancyDraft", "tenantNoticeToRecord", "tenancyEnding"}
 
@@ -22,6 +23,4 @@ TENANCY_TASK_KINDS = {"tenancyDraft", "tenantNoticeToRecord", "tenancyEnding"}
 def test_tenancy_state_gives_tasks(landlord_client, home, values, expected_kinds):
     create_tenancy(home, **values)
 
-    tasks = landlord_client.get("/tasks").json["items"]
-
-    assert {task["kind"] for task in tasks} & TENANCY_TASK_KINDS == expected_kinds
+    assert set(get_task_kinds(landlord_client)) & TENANCY_TASK_KINDS == expected_kinds

@@ -36,7 +36,7 @@ VALID_TERMS = Terms(
         ),
     ],
 )
-def test_terms_violations(changes, expected_codes):
+def test_each_invalid_term_reports_its_violation(changes, expected_codes):
     violations = find_terms_violations(replace(VALID_TERMS, **changes), Nation.SCOTLAND, TODAY)
 
     assert [violation.code for violation in violations] == expected_codes
