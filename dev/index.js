@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { createApp } from '../frontend/app/createApp';
 import { SignInTools } from './signIn/SignInTools';
@@ -12,5 +12,10 @@ const adapters =
 
 // Browser tests set `fanlightApiUrl` before the page loads, so that one export serves any API port.
 const apiUrl = globalThis.fanlightApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+
+// A browser has no system text size. Screenshots set `fanlightFontScale`, then resize the window.
+Dimensions.addEventListener('change', ({ window: metrics }) => {
+  if (globalThis.fanlightFontScale) metrics.fontScale = globalThis.fanlightFontScale;
+});
 
 registerRootComponent(createApp({ adapters: { ...adapters, SignInTools }, apiUrl }));

@@ -42,7 +42,9 @@ async function lengthenNames(page) {
     origin === process.env.E2E_API_URL && !/^\/(files|socket\.io)\//.test(pathname);
   await page.route(isJsonRoute, async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.text()).replace(namePattern, LONG_NAME) });
+    // Serializing again replaces the server's \u escapes, which `namePattern` would not match.
+    const body = JSON.stringify(JSON.parse((await response.text()) || 'null'));
+    await route.fulfill({ response, body: body.replace(namePattern, LONG_NAME) });
   });
 }
 
@@ -55,9 +57,7 @@ for (const [role, screens] of Object.entries(BUSIEST_SCREENS)) {
       await openApp(page, session, await resolvePath(session, pathPattern, listPath));
       await waitForContent(page);
       await capture(page, `small-${role}-${name}`);
-      await page.setViewportSize(SMALL_TALL_VIEWPORT);
-      await waitForContent(page);
-      await enlargeText(page);
+      await enlargeText(page, SMALL_TALL_VIEWPORT);
       await capture(page, `large-text-${role}-${name}`);
     }
     await page.unrouteAll({ behavior: 'ignoreErrors' });

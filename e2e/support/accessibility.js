@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { typography } from '../../frontend/styles/theme';
 
+const LAYOUT_DELAY_MS = 800;
 const REPORTED_IMPACTS = ['serious', 'critical'];
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // A native scroll view needs no tab stop; this rule describes only its browser rendering.
@@ -23,12 +24,17 @@ export async function findAccessibilityViolations(page) {
 }
 
 /**
- * Emulate the system's 200% text size on the rendered text. react-native-web ignores
+ * Emulate the system's 200% text size in a new `viewport`. react-native-web ignores
  * `maxFontSizeMultiplier`, so the limits of AppText and TabBar are applied here by font size.
  */
-export function enlargeText(page) {
+export async function enlargeText(page, viewport) {
+  await page.evaluate(() => {
+    globalThis.fanlightFontScale = 2;
+  });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   const fontSizes = { display: typography.statistic.fontSize, tabLabel: typography.tabLabel.fontSize };
-  return page.evaluate(({ display, tabLabel }) => {
+  await page.evaluate(({ display, tabLabel }) => {
     const measurements = [...document.querySelectorAll('[dir="auto"]')]
       .filter((element) => !element.closest('[aria-hidden="true"], [role="progressbar"]'))
       .map((element) => {

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { formatPence } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { AppText, Card, Divider, Icon, ProgressRing, Row, Stack } from '../ui';
+import { AppText, Card, Divider, Icon, ProgressRing, Row, Stack, useIsLargeText } from '../ui';
 
 export default function PortfolioCard({ dashboard }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { propertyCount, compliantPropertyCount, activeTenancyCount, monthlyRentRollPence } = dashboard;
   const isCompliant = compliantPropertyCount === propertyCount;
 
@@ -20,12 +21,14 @@ export default function PortfolioCard({ dashboard }) {
       </Stack>
       <Divider />
       <Row gap="lg">
-        <ProgressRing
-          progress={compliantPropertyCount / propertyCount}
-          label="Homes with every certificate in date"
-          tone={isCompliant ? 'success' : 'warning'}
-          size={68}
-        />
+        {!isLargeText && (
+          <ProgressRing
+            progress={compliantPropertyCount / propertyCount}
+            label="Homes with every certificate in date"
+            tone={isCompliant ? 'success' : 'warning'}
+            size={68}
+          />
+        )}
         <Stack gap="none" flex={1}>
           <AppText variant="cardTitle">
             {compliantPropertyCount} of {formatCount(propertyCount, 'home')}

@@ -7,7 +7,7 @@ export default function FieldFrame({ label, isOptional, hint, error, children })
   return (
     <Stack gap="sm">
       {Boolean(label) && (
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <AppText variant="label">{label}</AppText>
           {isOptional && (
             <AppText variant="caption" color="textMuted">

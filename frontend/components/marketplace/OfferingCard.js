@@ -1,10 +1,8 @@
-import { SERVICE_TYPES } from '../../data/serviceTypes';
-import { formatPence } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { AppText, Card, IconBox, Row, Stack } from '../ui';
+import { AppText, Card, Stack } from '../ui';
+import ServiceSummary from './ServiceSummary';
 
 export default function OfferingCard({ offering, showsAreas, ...cardProps }) {
-  const { label, icon } = SERVICE_TYPES[offering.serviceType];
   const credentials = joinDetails(
     showsAreas && `Postcodes ${offering.coverageAreas.join(', ')}`,
     offering.registrationNumber && `Reg. ${offering.registrationNumber}`,
@@ -12,16 +10,13 @@ export default function OfferingCard({ offering, showsAreas, ...cardProps }) {
 
   return (
     <Card {...cardProps}>
-      <Row gap="md" align="flex-start">
-        <IconBox icon={icon} size={44} />
-        <Stack gap="none" flex={1}>
-          <AppText variant="cardTitle">{label}</AppText>
-          <AppText>{offering.supplierName}</AppText>
-        </Stack>
-        <AppText variant="cardTitle" color="primary">
-          {formatPence(offering.pricePence)}
-        </AppText>
-      </Row>
+      <ServiceSummary
+        serviceType={offering.serviceType}
+        pricePence={offering.pricePence}
+        priceColor="primary"
+      >
+        <AppText>{offering.supplierName}</AppText>
+      </ServiceSummary>
       {Boolean(offering.description || credentials) && (
         <Stack gap="xs">
           {Boolean(offering.description) && <AppText color="textPrimary">{offering.description}</AppText>}

@@ -15,11 +15,12 @@ import {
   isLet,
 } from '../../utils/properties';
 import { formatList, joinDetails } from '../../utils/text';
-import { AppText, Badge, Card, Row, Stack } from '../ui';
+import { AppText, Badge, Card, Row, Stack, useIsLargeText } from '../ui';
 import PropertyThumbnail from './PropertyThumbnail';
 
 export default function PropertyCard({ property }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isDraft = property.status === 'draft';
   const openProperty = () =>
     navigation.navigate(isDraft ? 'PropertyWizard' : 'PropertyDetail', { propertyId: property.id });
@@ -27,7 +28,7 @@ export default function PropertyCard({ property }) {
   return (
     <Card onPress={openProperty} style={styles.card}>
       <Row gap="md">
-        <PropertyThumbnail property={property} size={84} />
+        {!isLargeText && <PropertyThumbnail property={property} size={84} />}
         <Stack gap="none" flex={1} style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {formatStreet(property)}

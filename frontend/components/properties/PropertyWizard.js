@@ -90,7 +90,7 @@ export default function PropertyWizard({ draft }) {
         <>
           <OfflineNotice action="save this step" />
           <FormErrorBanner control={form.control} />
-          <Row>
+          <Row wrap>
             {step > 1 && <Button title="Previous" variant="secondary" onPress={showPreviousStep} />}
             <Button
               title={isLastStep ? 'Finish' : 'Continue'}
@@ -109,5 +109,5 @@ export default function PropertyWizard({ draft }) {
 }
 
 const styles = StyleSheet.create({
-  mainAction: { flex: 1 },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
 });

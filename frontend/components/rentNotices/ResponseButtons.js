@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useNetwork } from '../../contexts/NetworkContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -7,7 +5,7 @@ import { useRentNoticeAction } from '../../hooks/useRentNotices';
 import { formatNewRent, formatTribunalDeadline } from '../../utils/rentNotices';
 import { ReasonSheet } from '../forms';
 import { useDisclosure } from '../modals';
-import { Button, OfflineNotice, Row } from '../ui';
+import { Button, OfflineNotice, TileGrid } from '../ui';
 
 /** Accept and Challenge, while the tenant may respond. The sheets stay mounted so that they can close. */
 export default function ResponseButtons({ notice }) {
@@ -31,16 +29,15 @@ export default function ResponseButtons({ notice }) {
       {notice.actions.includes('respond') && (
         <>
           <OfflineNotice action="respond" />
-          <Row>
+          <TileGrid gap="sm">
             <Button
               title="Challenge"
               variant="secondary"
               isDisabled={!isOnline}
               onPress={challengeSheet.open}
-              style={styles.button}
             />
-            <Button title="Accept" isDisabled={!isOnline} onPress={acceptSheet.open} style={styles.button} />
-          </Row>
+            <Button title="Accept" isDisabled={!isOnline} onPress={acceptSheet.open} />
+          </TileGrid>
         </>
       )}
       <ReasonSheet
@@ -63,7 +60,3 @@ export default function ResponseButtons({ notice }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

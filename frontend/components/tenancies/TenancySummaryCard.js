@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { formatDate, formatRelativeDate, getDaysUntil } from '../../utils/dates';
 import { formatPence } from '../../utils/money';
 import { getTenancyBadge, isClosed } from '../../utils/tenancies';
@@ -34,31 +36,31 @@ export default function TenancySummaryCard({ tenancy, onPress, children }) {
         </AppText>
       </Stack>
       <Divider />
-      <Row gap="lg" align="flex-start">
-        <Figure label={keyDate.label} value={formatDate(keyDate.date)} flex={3}>
+      <Row wrap gap="lg" align="flex-start">
+        <Figure label={keyDate.label} value={formatDate(keyDate.date)}>
           {isSoon && (
             <AppText variant="captionStrong" tone="success">
               {formatRelativeDate(keyDate.date)}
             </AppText>
           )}
         </Figure>
-        <Figure
-          label="Deposit"
-          value={tenancy.depositPence ? formatPence(tenancy.depositPence) : 'None'}
-          flex={2}
-        />
+        <Figure label="Deposit" value={tenancy.depositPence ? formatPence(tenancy.depositPence) : 'None'} />
       </Row>
       {tenancy.depositPence > 0 && <DepositProtectionNote tenancyId={tenancy.id} />}
     </Card>
   );
 }
 
-function Figure({ label, value, flex, children }) {
+function Figure({ label, value, children }) {
   return (
-    <Stack gap="none" flex={flex}>
+    <Stack gap="none" style={styles.figure}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="row">{value}</AppText>
       {children}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

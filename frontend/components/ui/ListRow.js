@@ -7,8 +7,9 @@ import Icon from './Icon';
 import IconBox from './IconBox';
 import Row from './Row';
 import Touchable from './Touchable';
+import useIsLargeText from './useIsLargeText';
 
-/** `action` is a control at the end of the row, outside its pressable area. */
+/** `action` is a control at the end of the row, outside its pressable area. Large text takes the icon's width. */
 export default function ListRow({
   icon,
   tone,
@@ -26,18 +27,21 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
+  const isLargeText = useIsLargeText();
+  const iconBox = !isLargeText && <IconBox icon={icon} tone={isDestructive ? 'danger' : tone} />;
+  const lineCount = isLargeText ? undefined : 3;
   const Container = onPress ? Touchable : View;
   const showsChevron = Boolean(onPress) && trailing === undefined && !action;
 
   return (
     <Row style={style}>
       <Container onPress={onPress} style={styles.row} {...touchableProps}>
-        {icon ? <IconBox icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
+        {icon ? iconBox : leading}
         <View style={styles.text}>
-          <AppText variant="row" tone={isDestructive ? 'danger' : undefined} numberOfLines={3}>
+          <AppText variant="row" tone={isDestructive ? 'danger' : undefined} numberOfLines={lineCount}>
             {title}
           </AppText>
-          {Boolean(subtitle) && <AppText numberOfLines={3}>{subtitle}</AppText>}
+          {Boolean(subtitle) && <AppText numberOfLines={lineCount}>{subtitle}</AppText>}
           {Boolean(badge || caption) && (
             <Row wrap style={badge && styles.badgeRow}>
               {badge && <Badge {...badge} />}
@@ -48,9 +52,10 @@ export default function ListRow({
               )}
             </Row>
           )}
+          {Boolean(value) && isLargeText && <AppText variant="bodyStrong">{value}</AppText>}
           {children}
         </View>
-        {Boolean(value) && (
+        {Boolean(value) && !isLargeText && (
           <AppText variant="bodyStrong" align="right" style={styles.value}>
             {value}
           </AppText>

@@ -5,6 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import Touchable from './Touchable';
+import useIsLargeText from './useIsLargeText';
 
 /** A radio option when `isSelected` is given; otherwise a button with a chevron. */
 export default function OptionCard({
@@ -18,6 +19,7 @@ export default function OptionCard({
   children,
   ...touchableProps
 }) {
+  const isLargeText = useIsLargeText();
   const isRadio = isSelected !== undefined;
   const radioIcon = isSelected ? 'radio-button-on' : 'radio-button-off';
 
@@ -28,7 +30,7 @@ export default function OptionCard({
       style={[styles.card, isSelected && styles.selected]}
       {...touchableProps}
     >
-      {icon ? (
+      {icon && !isLargeText ? (
         <IconBox icon={icon} size={44} tone={tone ?? (isSelected === false ? 'neutral' : 'success')} />
       ) : (
         leading

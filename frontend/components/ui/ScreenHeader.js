@@ -7,19 +7,24 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 import { useIsTabScreen } from './useBottomInset';
+import useIsLargeText from './useIsLargeText';
 
 export default function ScreenHeader({ title, subtitle, onBack, actions }) {
   const navigation = useContext(NavigationContext);
   const isTabScreen = useIsTabScreen();
+  const isLargeText = useIsLargeText();
   const canGoBack = Boolean(onBack) || (!isTabScreen && Boolean(navigation?.canGoBack()));
   if (!canGoBack && !title && !actions) return null;
 
+  // The actions of a tab have labels, which would break a large title in the middle of a word.
+  const wrapsActions = isLargeText && !canGoBack;
+
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" wrap={wrapsActions} style={styles.header}>
       {canGoBack && (
         <IconButton icon="chevron-back" label="Back" onPress={() => (onBack ?? navigation.goBack)()} />
       )}
-      <View style={styles.text}>
+      <View style={wrapsActions ? styles.wrappingText : styles.text}>
         {Boolean(title) && (
           <AppText variant="title" role="heading" numberOfLines={2}>
             {title}
@@ -35,4 +40,5 @@ export default function ScreenHeader({ title, subtitle, onBack, actions }) {
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   text: { flex: 1 },
+  wrappingText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import Touchable from './Touchable';
 export default function Section({ title, action, children }) {
   return (
     <Stack style={styles.section}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText variant="label" role="heading">
           {title}
         </AppText>

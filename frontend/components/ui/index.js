@@ -40,4 +40,5 @@ export { default as TileGrid } from './TileGrid';
 export { default as Timeline } from './Timeline';
 export { default as Touchable } from './Touchable';
 export { default as useAnnouncement } from './useAnnouncement';
+export { default as useIsLargeText } from './useIsLargeText';
 export { default as WizardHeader } from './WizardHeader';

@@ -25,7 +25,7 @@ export default function AgreementReviewScreen({ route, navigation }) {
         <AppText variant="caption" align="center" numberOfLines={2}>
           We’ll email {formatList(tenantNames)} a link to sign.
         </AppText>
-        <Row>
+        <Row wrap>
           <Button
             title="Edit"
             variant="secondary"
@@ -35,7 +35,7 @@ export default function AgreementReviewScreen({ route, navigation }) {
             title="Send for signing"
             isDisabled={!isOnline || !pdfFileId}
             onPress={sendAndContinue}
-            style={{ flex: 1 }}
+            style={{ flexGrow: 1, flexShrink: 1 }}
           />
         </Row>
       </>

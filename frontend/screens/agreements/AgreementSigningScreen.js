@@ -80,13 +80,13 @@ function Signing({ agreement, navigation }) {
       <>
         <OfflineNotice action="sign" />
         {hasChanged && <Callout tone="warning" message={getErrorMessage({ code: 'stalePdfSha256' })} />}
-        <Row>
+        <Row wrap>
           <Button title="Decline" variant="secondary" isDisabled={!isOnline} onPress={declineSheet.open} />
           <Button
             title="Continue to sign"
             isDisabled={!isOnline || !agreement.pdfFileId || loadedFileId !== agreement.pdfFileId}
             onPress={openSigningSheet}
-            style={{ flex: 1 }}
+            style={{ flexGrow: 1, flexShrink: 1 }}
           />
         </Row>
       </>

@@ -1,5 +1,5 @@
 import { useNetwork } from '../../../contexts/NetworkContext';
-import { Button, OfflineNotice, Row, Stack } from '../../ui';
+import { Button, OfflineNotice, TileGrid } from '../../ui';
 
 /** The first of `actions` is the main button, and the others share a row below it. */
 export default function OrderFooter({ actions: [mainAction, ...otherActions] }) {
@@ -10,18 +10,17 @@ export default function OrderFooter({ actions: [mainAction, ...otherActions] }) 
       <OfflineNotice action="update this order" />
       <Button title={mainAction.title} isDisabled={!isOnline} onPress={mainAction.onPress} />
       {otherActions.length > 0 && (
-        <Row>
+        <TileGrid gap="sm">
           {otherActions.map(({ title, isDestructive, onPress }) => (
-            <Stack key={title} flex={1}>
-              <Button
-                title={title}
-                variant={isDestructive ? 'destructiveOutline' : 'secondary'}
-                isDisabled={!isOnline}
-                onPress={onPress}
-              />
-            </Stack>
+            <Button
+              key={title}
+              title={title}
+              variant={isDestructive ? 'destructiveOutline' : 'secondary'}
+              isDisabled={!isOnline}
+              onPress={onPress}
+            />
           ))}
-        </Row>
+        </TileGrid>
       )}
     </>
   );

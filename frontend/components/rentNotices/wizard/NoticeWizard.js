@@ -133,7 +133,7 @@ export default function NoticeWizard({ tenancy, defaults }) {
           <>
             <OfflineNotice action="serve a notice" />
             <FormErrorBanner control={form.control} />
-            <Row>
+            <Row wrap>
               {stepIndex > 0 && (
                 <Button title="Previous" variant="secondary" onPress={() => showStep(stepIndex - 1)} />
               )}
@@ -164,5 +164,5 @@ export default function NoticeWizard({ tenancy, defaults }) {
 }
 
 const styles = StyleSheet.create({
-  mainAction: { flex: 1 },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
 });
