@@ -24,3 +24,9 @@ test('the main screens of each role have no serious axe violation', async ({ pag
     }
   }
 });
+
+test('the axe check reports a button without a name', async ({ page }) => {
+  await page.setContent('<html lang="en"><title>Page</title><div role="button" tabindex="0"></div></html>');
+
+  expect(await findAccessibilityViolations(page)).toEqual([expect.stringContaining('aria-command-name')]);
+});

@@ -12,9 +12,9 @@ from fanlight.core.addresses import format_address
 from fanlight.core.clock import LONDON
 from fanlight.core.formatting import format_date, format_instant, format_pence
 from fanlight.core.records import RecordType
-from fanlight.tenancies.formatting import format_rent
-from fanlight.tenancies.models import Tenancy
+from fanlight.tenancies.models import RentPeriod, Tenancy
 
+PERIOD_LABELS = {RentPeriod.WEEKLY: "a week", RentPeriod.MONTHLY: "a month"}
 SCHEME_NAMES = {
     DepositScheme.DPS: "Deposit Protection Service",
     DepositScheme.MYDEPOSITS: "mydeposits",
@@ -22,7 +22,7 @@ SCHEME_NAMES = {
     DepositScheme.SAFEDEPOSITS_SCOTLAND: "SafeDeposits Scotland",
     DepositScheme.LPS_SCOTLAND: "Letting Protection Service Scotland",
 }
-# Records of which a tenancy may have many, so that their events are numbered.
+# Records of which a tenancy may have many, so that their events need a number to tell them apart.
 NUMBERED_RECORD_LABELS = {
     RecordType.MAINTENANCE_REQUEST: "Repair",
     RecordType.INSPECTION: "Inspection",
@@ -58,7 +58,6 @@ def render_evidence_pack(
                 [describe_duty(item) for item in checklist["items"]],
                 column_weights=[5, 3, 3],
             ),
-            pdf.build_heading("Documents given to the tenants"),
             build_documents(documents),
             pdf.build_heading("History"),
             pdf.build_note(
@@ -77,7 +76,7 @@ def list_terms(
         ("Tenants", ", ".join(tenant.name for tenant in tenancy.tenants)),
         ("Start date", format_date(tenancy.start_date)),
         ("End date", format_date(tenancy.end_date) if tenancy.end_date else "Continuing"),
-        ("Rent", format_rent(tenancy.rent_pence, tenancy.rent_period)),
+        ("Rent", f"{format_pence(tenancy.rent_pence)} {PERIOD_LABELS[tenancy.rent_period]}"),
         ("Deposit", format_pence(tenancy.deposit_pence)),
     ]
     record = checklist["record"]
@@ -105,31 +104,29 @@ def format_timestamp(instant: datetime) -> str:
 
 
 def build_documents(documents: Sequence[Row[Any]]) -> pdf.Block:
+    heading = pdf.build_heading("Documents given to the tenants")
     if not documents:
-        return pdf.build_paragraph("No document has been shared with this tenancy.")
+        return [heading, pdf.build_paragraph("No document has been shared with this tenancy.")]
+    note = pdf.build_note(
+        "A document's SHA-256 is its fingerprint: a copy with the same one is identical."
+    )
+    first_block, *other_blocks = map(build_document, documents)
     return [
-        [
-            pdf.build_group(
-                [
-                    pdf.build_subheading(row.title),
-                    pdf.build_key_value_table(
-                        [
-                            ("Shared", format_timestamp(row.shared_at)),
-                            (
-                                "First opened",
-                                format_timestamp(row.opened_at)
-                                if row.opened_at
-                                else "Not opened in the app",
-                            ),
-                            ("SHA-256", row.sha256),
-                        ]
-                    ),
-                ]
-            )
-            for row in documents
-        ],
-        pdf.build_note(
-            "A document's SHA-256 is its fingerprint: a copy with the same one is identical."
+        pdf.build_group([heading, note, first_block]),
+        [pdf.build_group([block]) for block in other_blocks],
+    ]
+
+
+def build_document(row: Row[Any]) -> pdf.Block:
+    opened_text = format_timestamp(row.opened_at) if row.opened_at else "Not opened in the app"
+    return [
+        pdf.build_subheading(row.title),
+        pdf.build_key_value_table(
+            [
+                ("Shared", format_timestamp(row.shared_at)),
+                ("First opened", opened_text),
+                ("SHA-256", row.sha256),
+            ]
         ),
     ]
 
