@@ -1,12 +1,10 @@
-import { expect, openApp, test } from './support/app';
+import { expect, getVisibleText, openApp, test } from './support/app';
 import { createActiveTenancy, createProperty, registerAgent } from './support/factories';
 import { getPdfText } from './support/files';
 import { chooseInspection, finaliseAndShare, openRoom, rateItem } from './support/inspections';
 import { addPhotos, createLetHome, pressButton } from './support/repairs';
 
 const FOOTER = 'Harbour Lettings Ltd, company 01234567';
-
-const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 test('acceptance check 11: the tenant sees a shared inspection’s PDF with the agency footer', async ({
   page,

@@ -1,9 +1,7 @@
-import { expect, openApp, test } from './support/app';
+import { expect, getVisibleText, openApp, test } from './support/app';
 import { addPhotos, chooseOption, createLetHome, pressButton } from './support/repairs';
 
 const DESCRIPTION = 'Water is dripping through the kitchen ceiling';
-
-const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 /** Cut the network on Tenant Home, and report a repair with two photos. */
 async function reportOffline(page, tenant) {

@@ -3,8 +3,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import { expect, openApp, test } from './support/app';
 import { createActiveTenancy, createProperty, registerAgent, registerLandlord } from './support/factories';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './support/tenancyWizard';
 
 async function submitAddress(page) {
   await page.getByRole('textbox', { name: 'Postcode' }).fill('ls62ab');

@@ -51,3 +51,6 @@ export async function openApp(page, session, path = '/') {
   }, entries);
   await page.goto(path);
 }
+
+/** Locate exactly `text`, ignoring the hidden screens under the top one. */
+export const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
