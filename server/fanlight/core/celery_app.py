@@ -25,10 +25,6 @@ def build_broker_settings(config: Config) -> dict[str, Any]:
     return {
         "broker_url": build_database_url(config.database_url, "fanlight+postgresql+psycopg"),
         "broker_transport_options": {"max_retries": 0, "pool_pre_ping": True},
-        # This transport has no event loop, so a worker at its prefetch limit stalls for seconds.
-        "worker_prefetch_multiplier": 0,
-        # Without an event loop, the prefork pool hangs for good once an idle child is killed.
-        "worker_pool": "threads",
     }
 
 
@@ -41,9 +37,12 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
         task_ignore_result=True,
         # After its retries run out, beat keeps a closed channel and never publishes again.
         task_publish_retry=False,
-        task_soft_time_limit=900,
         worker_concurrency=4,
         worker_enable_remote_control=False,
+        # Once a child is killed, the prefork pool hangs on PostgreSQL and can crash on Redis.
+        worker_pool="threads",
+        # A threaded worker at its prefetch limit stalls for seconds.
+        worker_prefetch_multiplier=0,
         beat_schedule={
             name: {
                 "task": RUN_PERIODIC_TASK_NAME,

@@ -186,15 +186,18 @@ def finish_job(job: Job, status: JobStatus) -> None:
     job.arguments = {}
 
 
-def run_due_jobs() -> None:
-    """Run jobs in this process until none is runnable, including those that they enqueue."""
-    statement = (
+def find_runnable_job_id() -> UUID | None:
+    return db.session.scalar(
         select(Job.id)
         .where(build_runnable_job_filter())
         .order_by(Job.due_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
-    while (job_id := db.session.scalar(statement)) is not None:
+
+
+def run_due_jobs() -> None:
+    """Run jobs in this process until none is runnable, including those that they enqueue."""
+    while (job_id := find_runnable_job_id()) is not None:
         run_job(job_id)
     commit_transaction()

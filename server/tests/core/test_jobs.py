@@ -12,6 +12,7 @@ from fanlight.core.jobs import (
     JobDefinition,
     enqueue_job,
     lease_job,
+    run_due_jobs,
     run_job,
 )
 from tests.support.client import run_jobs
@@ -118,3 +119,13 @@ def test_job_that_always_kills_its_worker_fails_at_its_deadline(handler, clock):
     run_job(job_id)
 
     assert (handler.call_count, handler.failure_count) == (0, 1)
+
+
+def test_running_due_jobs_includes_those_that_they_enqueue(handler, monkeypatch):
+    definition = JobDefinition(lambda record_id: enqueue_job("test", record_id), None)
+    monkeypatch.setitem(JOB_DEFINITIONS, "parent", definition)
+    enqueue_job("parent", uuid4())
+
+    run_due_jobs()
+
+    assert handler.call_count == 1
