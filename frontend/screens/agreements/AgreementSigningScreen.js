@@ -44,6 +44,8 @@ function Signing({ agreement, navigation }) {
 
   const canSign = needsOwnSignature(agreement);
   const hasChanged = readSha256 !== null && readSha256 !== agreement.pdfSha256;
+  // A socket event can show the signature before its reply arrives, and `onClosed` needs the reply.
+  const canShowSigningSheet = signMutation.isPending || (canSign && !hasChanged);
   const allowLeaving = useUnsavedChangesGuard(isDirty && canSign);
 
   function openSigningSheet() {
@@ -104,7 +106,7 @@ function Signing({ agreement, navigation }) {
       />
       <SigningSheet
         {...signingSheet.sheetProps}
-        isVisible={signingSheet.sheetProps.isVisible && canSign && !hasChanged}
+        isVisible={signingSheet.sheetProps.isVisible && canShowSigningSheet}
         form={form}
         consentWording={agreement.consentWording}
         onSubmit={signAgreement}

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
+import SigningSheet from '../../../components/agreements/SigningSheet';
 import AgreementSigningScreen from '../AgreementSigningScreen';
 import { createAgreement, createPdfHandlers } from './agreementFixtures';
 
@@ -98,6 +99,24 @@ test('a new version must be shown before it can be signed, and the input is kept
 
   expect(await screen.findByDisplayValue('Siân Ŵyn')).toBeOnTheScreen();
   expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
+});
+
+test('the sheet waits for the reply when a refetch changes the agreement first', async () => {
+  function commitWithoutReplying() {
+    mockApi({
+      'GET /agreements/agreement-1': createAgreement({ status: 'voided', voidReason: 'withdrawn' }),
+    });
+    return new Promise(() => {});
+  }
+  const { setOnline } = await renderSigning({ [SIGN_ROUTE]: commitWithoutReplying });
+  await drawAndSign();
+  await waitFor(() => expect(getRequests(SIGN_ROUTE)).toHaveLength(1));
+
+  await setOnline(false);
+  await setOnline(true);
+  await screen.findByText(/It was withdrawn/, { includeHiddenElements: true });
+
+  expect(screen.UNSAFE_getByType(SigningSheet).props.isVisible).toBe(true);
 });
 
 test('a withdrawn agreement says so and cannot be signed', async () => {
