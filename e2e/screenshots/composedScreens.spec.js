@@ -4,7 +4,7 @@ import { pressButton } from '../support/repairs';
 import { resolvePath, waitForContent } from '../support/screens';
 import { capture } from '../support/screenshots';
 
-const FULL_LENGTH_VIEWPORT = { width: 390, height: 2200 };
+const FULL_LENGTH_VIEWPORT = { width: 390, height: 2900 };
 
 test('the tabs of a property', async ({ page }) => {
   const agent = await signInAsDemo('agentAdmin');

@@ -19,6 +19,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts `email` and `phone` on separate lines, so that a number does not wrap. */
+export function formatContactDetails({ email, phone }) {
+  return [email, phone].filter(Boolean).join('\n');
+}
+
 /** Returns the capitalised first letters of the first and last words of `name`. */
 export function getInitials(name) {
   const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);

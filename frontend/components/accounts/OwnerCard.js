@@ -4,7 +4,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useEndAppointment, useRemoveOwnerAccess } from '../../hooks/useAppointments';
 import { useCreateInvite } from '../../hooks/useInvites';
 import { useRunAction } from '../../hooks/useRunAction';
-import { joinDetails } from '../../utils/text';
+import { formatContactDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
 import useEraseContactAction from '../privacy/useEraseContactAction';
 import { AppText, Avatar, Button, ListCard } from '../ui';
@@ -91,7 +91,7 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
       <ListCard
         leading={<Avatar name={owner.name} tone="info" />}
         title={owner.name}
-        subtitle={joinDetails(owner.email, owner.phone)}
+        subtitle={formatContactDetails(owner)}
         onPress={menu.open}
         {...describeAccess(owner, ownerInvite)}
       />

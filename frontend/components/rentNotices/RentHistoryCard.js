@@ -21,13 +21,13 @@ function describeCorrection({ id, summary, createdAt }) {
 }
 
 /** The rents that have applied, newest first. */
-export default function RentHistoryCard({ tenancy, history }) {
+export default function RentHistoryCard({ tenancy, history, showsEmptyText }) {
   const changes = history.changes.filter(({ appliedAt }) => appliedAt);
   const items = [
     ...changes.map((change) => describeChange(change, tenancy.rentPeriod)),
     ...history.corrections.map(describeCorrection),
   ].sort((first, second) => new Date(second.recordedAt) - new Date(first.recordedAt));
-  if (items.length === 0) return <AppText>No change of rent has been recorded.</AppText>;
+  if (items.length === 0) return showsEmptyText && <AppText>No change of rent has been recorded.</AppText>;
 
   const firstChange = changes.at(-1);
   const previousRent = firstChange && {

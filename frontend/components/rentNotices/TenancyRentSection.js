@@ -30,7 +30,7 @@ function RentSection({ tenancy }) {
         {history.notices.map((notice) => (
           <NoticeListCard key={notice.id} notice={notice} />
         ))}
-        <RentHistoryCard tenancy={tenancy} history={history} />
+        <RentHistoryCard tenancy={tenancy} history={history} showsEmptyText={!canChangeRent && !isPending} />
       </>
     );
   }

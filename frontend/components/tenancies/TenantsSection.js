@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useToast } from '../../contexts/ToastContext';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useResendTenantInvite } from '../../hooks/useTenancies';
-import { joinDetails } from '../../utils/text';
+import { formatContactDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
 import useEraseContactAction from '../privacy/useEraseContactAction';
 import { Avatar, ListRow, RowGroup, Section } from '../ui';
@@ -88,7 +88,7 @@ function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
       <ActionSheet
         {...menu.sheetProps}
         title={tenant.name}
-        subtitle={joinDetails(tenant.email, tenant.phone)}
+        subtitle={formatContactDetails(tenant)}
         actions={actions}
       />
     </>

@@ -94,7 +94,10 @@ def finalise_inspection(actor: Actor, inspection: Inspection) -> None:
     record_report_event(actor, inspection, "finalised")
     enqueue_job("inspections.generate_report", inspection.id)
 
-    body = f"{get_report_title(inspection)}. Items that need action: {inspection.action_count}."
+    outcome = {0: "Nothing needs", 1: "1 item needs"}.get(
+        inspection.action_count, f"{inspection.action_count} items need"
+    )
+    body = f"{get_report_title(inspection)}. {outcome} action."
     content = build_content(inspection, "inspectionFinalised", "Inspection finished", body)
     notify_members(get_manager_membership_ids(inspection.property_id), content, actor)
 
