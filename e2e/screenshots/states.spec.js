@@ -9,7 +9,7 @@ const SCREENS = [
   { name: 'agreements', path: '/agreements' },
   { name: 'certificates', path: '/certificates' },
   { name: 'suppliers', path: '/suppliers' },
-  { name: 'property', path: '/properties/:id' },
+  { name: 'property', path: '/properties/:id', listPath: '/properties?search=albion' },
   { name: 'repair', path: '/maintenance-requests/:id' },
   { name: 'order', path: '/orders/:id' },
   { name: 'reference', path: '/references/:id' },
@@ -20,10 +20,10 @@ const SCREENS = [
   { name: 'supplier-prices', role: 'supplier', path: '/offerings' },
 ];
 
-for (const { name, role = 'agentAdmin', path, apiPath } of SCREENS) {
+for (const { name, role = 'agentAdmin', path, listPath, apiPath } of SCREENS) {
   test(`states of ${name}`, async ({ page }) => {
     const session = await signInAsDemo(role);
-    const screenPath = await resolvePath(session, path);
+    const screenPath = await resolvePath(session, path, listPath);
     const interception = await interceptRequests(page, apiPath ?? screenPath);
     const retryButton = page.getByRole('button', { name: 'Retry' }).first();
 
