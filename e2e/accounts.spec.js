@@ -1,7 +1,7 @@
 import { createEmail, readInviteToken, readSignInCode, signIn } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createProperty, inviteMember, registerAgent, registerLandlord } from './support/factories';
-import { clickButton, enterCode, signInThroughScreens } from './support/signInSteps';
+import { enterCode, signInThroughScreens } from './support/signInSteps';
 
 const confirmDialog = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
@@ -15,8 +15,8 @@ test('acceptance check 10: removed staff are refused and their property list is 
   expect((await staff.get('/properties')).items).toHaveLength(1);
 
   await openApp(page, admin, '/agency');
-  await clickButton(page, 'Tom Reed');
-  await clickButton(page, 'Remove from the team');
+  await pressButton(page, /Tom Reed/);
+  await pressButton(page, /Remove from the team/);
   await confirmDialog(page, 'Remove');
   await expect(page.getByText('Tom Reed has been removed.')).toBeVisible();
 
@@ -44,15 +44,15 @@ test('an invited colleague joins from a session of another address', async ({ pa
   const admin = await registerAgent();
   const email = createEmail('staff');
   await openApp(page, admin, '/agency');
-  await clickButton(page, 'Invite a colleague');
+  await pressButton(page, 'Invite a colleague');
   await page.getByLabel('Email address').fill(email);
-  const token = await readInviteToken(email, () => clickButton(page, 'Send invite'));
+  const token = await readInviteToken(email, () => pressButton(page, 'Send invite'));
 
   await page.goto(`/invites/${token}`);
-  await clickButton(page, 'Use the invited address');
+  await pressButton(page, 'Use the invited address');
   await confirmDialog(page, 'Sign out');
   await page.getByLabel('Your full name').fill('Łukasz Żak');
-  await enterCode(page, await readSignInCode(email, () => clickButton(page, 'Accept invite')));
+  await enterCode(page, await readSignInCode(email, () => pressButton(page, 'Accept invite')));
   await expect(page.getByRole('tab', { name: 'Properties' })).toBeVisible();
 
   await page.goto(`/invites/${token}`);
@@ -62,14 +62,14 @@ test('an invited colleague joins from a session of another address', async ({ pa
 test('a landlord adds an agency role and switches back', async ({ page }) => {
   const landlord = await registerLandlord();
   await openApp(page, landlord, '/account');
-  await clickButton(page, 'Add a role');
+  await pressButton(page, /Add a role/);
   await page.getByLabel('Agency name').fill('A & B <Lettings>');
-  await clickButton(page, 'Add role');
+  await pressButton(page, 'Add role');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   expect((await landlord.get('/me')).agencyName).toBe('A & B <Lettings>');
 
   await page.goto('/account');
-  await clickButton(page, /^Landlord/);
+  await pressButton(page, /^Landlord/);
 
   await expect(page.getByText('Switched to landlord.')).toBeVisible();
   expect((await landlord.get('/me')).role).toBe('landlord');
@@ -79,16 +79,16 @@ test('a landlord appoints an agency, which accepts and later ends the appointmen
   const [landlord, admin] = await Promise.all([registerLandlord(), registerAgent()]);
   const propertyPath = `/properties/${(await createProperty(landlord)).id}`;
   await openApp(page, landlord, propertyPath);
-  await clickButton(page, 'Appoint an agency');
+  await pressButton(page, /Appoint an agency/);
   await page.getByLabel('Agency admin’s email').fill(admin.email);
-  await clickButton(page, 'Send request');
+  await pressButton(page, 'Send request');
   await expect(page.getByText('Waiting for the agency')).toBeVisible();
 
   await openApp(page, admin, '/agency');
-  await clickButton(page, '12 Albion Street');
-  await clickButton(page, 'Accept');
-  await clickButton(page, /Lena Marsh.*Has access/);
-  await clickButton(page, 'End the appointment');
+  await pressButton(page, /12 Albion Street/);
+  await pressButton(page, 'Accept');
+  await pressButton(page, /Lena Marsh.*Has access/);
+  await pressButton(page, /End the appointment/);
   await confirmDialog(page, 'End appointment');
 
   await expect(page.getByText('The appointment has ended.')).toBeVisible();

@@ -1,8 +1,8 @@
-import { expect, getVisibleText, openApp, test } from './support/app';
+import { expect, getVisibleText, openApp, pressButton, test } from './support/app';
 import { createActiveTenancy, createProperty, registerAgent } from './support/factories';
 import { getPdfText } from './support/files';
 import { chooseInspection, finaliseAndShare, openRoom, rateItem } from './support/inspections';
-import { addPhotos, createLetHome, pressButton } from './support/repairs';
+import { addPhotos, createLetHome } from './support/repairs';
 
 const FOOTER = 'Harbour Lettings Ltd, company 01234567';
 

@@ -1,8 +1,8 @@
 import { signThroughApp } from './support/agreements';
 import { createEmail, readMail, readSignInCode, runJobs } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { enterCode, requestCode } from './support/signInSteps';
-import { fillTenant, fillTerms, pressButton, skipReferencing } from './support/tenancyWizard';
+import { fillTenant, fillTerms, skipReferencing } from './support/tenancyWizard';
 
 const PAST_START_DATE = '2026-06-01';
 

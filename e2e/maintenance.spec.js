@@ -1,5 +1,5 @@
-import { expect, getVisibleText, openApp, test } from './support/app';
-import { addPhotos, chooseOption, createLetHome, pressButton } from './support/repairs';
+import { expect, getVisibleText, openApp, pressButton, test } from './support/app';
+import { addPhotos, chooseOption, createLetHome } from './support/repairs';
 
 const DESCRIPTION = 'Water is dripping through the kitchen ceiling';
 

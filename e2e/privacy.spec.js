@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createProperty, registerLandlord } from './support/factories';
-import { clickButton } from './support/signInSteps';
 
 test('the privacy notice opens before sign-in', async ({ page }) => {
   await openApp(page, null);
-  await clickButton(page, 'Privacy notice');
+  await pressButton(page, /Privacy notice/);
 
   await expect(page.getByText('privacy@fanlight.test')).toBeVisible();
 });
@@ -14,7 +13,7 @@ test('the privacy notice opens before sign-in', async ({ page }) => {
 test('a user saves their export', async ({ page }) => {
   await openApp(page, await registerLandlord(), '/account');
   await page.getByRole('button', { name: /^Export my data/ }).click();
-  await clickButton(page, 'Prepare my export');
+  await pressButton(page, 'Prepare my export');
   const saveButton = page.getByRole('button', { name: 'Save or share the ZIP' });
   await expect(saveButton).not.toHaveAttribute('aria-busy', 'true');
   const download = page.waitForEvent('download');
@@ -26,8 +25,8 @@ test('a user saves their export', async ({ page }) => {
 test('a deletion request signs the user out and disables the account', async ({ page }) => {
   const landlord = await registerLandlord();
   await openApp(page, landlord, '/account/delete');
-  await clickButton(page, 'Delete my account');
-  await clickButton(page, 'Delete for good');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
 
   await expect(page.getByText('Your account is closed.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
@@ -48,8 +47,8 @@ test('a manager erases a tenant who has no account', async ({ page }) => {
   });
   await openApp(page, landlord, `/tenancies/${tenancy.id}`);
   await page.getByRole('button', { name: /^Nadia Frost/ }).click();
-  await clickButton(page, 'Erase their personal data');
-  await clickButton(page, 'Erase their details');
+  await pressButton(page, /Erase their personal data/);
+  await pressButton(page, 'Erase their details');
 
   await expect(page.getByRole('button', { name: /^Former tenant/ })).toBeVisible();
 });

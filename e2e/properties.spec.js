@@ -1,9 +1,8 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../dev/scripts/environment';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createActiveTenancy, createProperty, registerAgent, registerLandlord } from './support/factories';
-import { pressButton } from './support/tenancyWizard';
 
 async function submitAddress(page) {
   await page.getByRole('textbox', { name: 'Postcode' }).fill('ls62ab');

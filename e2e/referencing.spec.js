@@ -1,5 +1,5 @@
 import { createEmail, runJobs } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createProperty, registerLandlord } from './support/factories';
 import { chooseFiles, createPdfFile } from './support/files';
 import {
@@ -12,7 +12,7 @@ import {
   readCharges,
   readSubmissions,
 } from './support/referencing';
-import { fillTenant, fillTerms, openWizard, pressButton } from './support/tenancyWizard';
+import { fillTenant, fillTerms, openWizard } from './support/tenancyWizard';
 
 test('acceptance check 6: paying with a test card submits the reference', async ({ page }) => {
   const landlord = await registerLandlord();

@@ -2,10 +2,10 @@ import { addMonths, format, parseISO } from 'date-fns';
 
 import { getToday } from '../frontend/utils/dates';
 import { readMail } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createLet, enterNewRent, serveNotice } from './support/rentNotices';
 import { drawSignature } from './support/signatures';
-import { chooseDate, pressButton } from './support/tenancyWizard';
+import { chooseDate } from './support/tenancyWizard';
 
 const addMonthsToToday = (monthCount) => format(addMonths(parseISO(getToday()), monthCount), 'yyyy-MM-dd');
 

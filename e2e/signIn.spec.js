@@ -1,11 +1,11 @@
 import { createEmail } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { registerLandlord } from './support/factories';
-import { clickButton, enterCode, requestCode, signInThroughScreens } from './support/signInSteps';
+import { enterCode, requestCode, signInThroughScreens } from './support/signInSteps';
 
 test('a landlord registers after a wrong code and stays signed in', async ({ page }) => {
   await openApp(page, null);
-  await clickButton(page, 'I’m a landlord');
+  await pressButton(page, /I’m a landlord/);
   await page.getByLabel('Your full name').fill('Siân Ŵyn');
   const code = await requestCode(page, createEmail('landlord'));
 
@@ -32,8 +32,8 @@ test('signing out revokes the session', async ({ page }) => {
   const landlord = await registerLandlord();
   await openApp(page, landlord, '/account');
 
-  await clickButton(page, 'Sign out');
-  await clickButton(page.getByRole('dialog'), 'Sign out');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(async () => (await landlord.send('GET', '/me')).status).toBe(401);

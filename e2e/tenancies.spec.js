@@ -1,14 +1,7 @@
 import { createEmail, readInviteToken } from './support/api';
-import { expect, openApp, test } from './support/app';
+import { expect, openApp, pressButton, test } from './support/app';
 import { createActiveTenancy, createProperty, registerLandlord } from './support/factories';
-import {
-  chooseDate,
-  fillTenant,
-  fillTerms,
-  openWizard,
-  pressButton,
-  skipReferencing,
-} from './support/tenancyWizard';
+import { chooseDate, fillTenant, fillTerms, openWizard, skipReferencing } from './support/tenancyWizard';
 
 let landlord;
 let property;

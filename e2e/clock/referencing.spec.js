@@ -1,9 +1,8 @@
 import { anonymousClient, readMail, runJobs, setClock } from '../support/api';
-import { expect, openApp, test } from '../support/app';
+import { expect, openApp, pressButton, test } from '../support/app';
 import { registerLandlord } from '../support/factories';
 import { getPdfText } from '../support/files';
 import { createPaidReference, readCharges, readSubmissions } from '../support/referencing';
-import { pressButton } from '../support/tenancyWizard';
 
 const HOUR_MS = 60 * 60 * 1000;
 

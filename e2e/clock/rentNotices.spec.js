@@ -1,8 +1,7 @@
 import { addCalendarDays } from '../../frontend/utils/dates';
 import { runJobs, setClock, signIn } from '../support/api';
-import { expect, openApp, test } from '../support/app';
+import { expect, openApp, pressButton, test } from '../support/app';
 import { createLet, serveNotice } from '../support/rentNotices';
-import { pressButton } from '../support/tenancyWizard';
 
 test.afterEach(() => setClock(null));
 

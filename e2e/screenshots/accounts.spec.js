@@ -1,5 +1,5 @@
 import { createEmail, readInviteToken, signIn } from '../support/api';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import {
   createProperty,
   inviteMember,
@@ -8,31 +8,31 @@ import {
   signInAsDemo,
 } from '../support/factories';
 import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
-import { clickButton, enterCode, requestCode } from '../support/signInSteps';
+import { enterCode, requestCode } from '../support/signInSteps';
 
 test('sign-in', async ({ page }) => {
   await openApp(page, null);
   await capture(page, 'accounts-welcome', 'Agency admin');
-  await clickButton(page, 'I have an invite');
+  await pressButton(page, /I have an invite/);
   await capture(page, 'accounts-invite-link');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'I run a letting agency');
-  await clickButton(page, 'Email me a code');
+  await pressButton(page, 'Back');
+  await pressButton(page, /I run a letting agency/);
+  await pressButton(page, 'Email me a code');
   await capture(page, 'accounts-register-invalid', 'Enter a name.');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign in');
   await page.getByLabel('Email address').fill('sam@example.test');
   await page.context().setOffline(true);
-  await clickButton(page, 'Email me a code');
+  await pressButton(page, 'Email me a code');
   await capture(page, 'accounts-sign-in-unreachable', 'We couldn’t reach Fanlight');
   await page.context().setOffline(false);
   const code = await requestCode(page, 'sam@example.test');
   await enterCode(page, code === '482913' ? '482914' : '482913');
   await capture(page, 'accounts-code-incorrect', 'That code isn’t right');
-  await clickButton(page, 'Inbox');
+  await pressButton(page, 'Inbox');
   await capture(page, 'accounts-dev-inbox', 'Your Fanlight sign-in code');
   await openApp(page, null);
-  await clickButton(page, 'Demo tenant');
+  await pressButton(page, /Demo tenant/);
   await page.getByRole('tab', { name: 'Documents' }).waitFor();
 });
 
@@ -66,7 +66,7 @@ test('invites', async ({ page }) => {
 test('account', async ({ page }) => {
   await openApp(page, await signInAsDemo('landlord'), '/account');
   await capture(page, 'accounts-account', 'Address for notices');
-  await clickButton(page, 'Add a role');
+  await pressButton(page, /Add a role/);
   await capture(page, 'accounts-add-role', 'Agency name');
   await page.goto('/account/profile');
   await capture(page, 'accounts-profile', 'Your full name');
@@ -88,15 +88,15 @@ test('agency settings', async ({ page }) => {
   await openApp(page, session, '/agency');
   await capture(page, 'accounts-agency', 'Tom Whitfield');
   await captureOffline(page, 'accounts-agency-offline');
-  await clickButton(page, 'Tom Whitfield');
+  await pressButton(page, /Tom Whitfield/);
   await capture(page, 'accounts-staff-menu', 'Make an admin');
-  await clickButton(page, 'Remove from the team');
+  await pressButton(page, /Remove from the team/);
   await capture(page, 'accounts-staff-removal', 'They lose access');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Invite a colleague');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Invite a colleague');
   await capture(page, 'accounts-staff-invite', 'Send invite');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Weetwood Lane');
+  await pressButton(page, 'Close');
+  await pressButton(page, /Weetwood Lane/);
   await capture(page, 'accounts-appointment', 'wants to appoint');
   await page.goto('/agency/details');
   await capture(page, 'accounts-agency-details', 'Office address');
@@ -112,18 +112,18 @@ test('owner and agency of a property', async ({ page }) => {
   await openApp(page, admin, `/properties/${(await createProperty(admin)).id}`);
   await page.getByRole('button', { name: 'Invite the owner' }).scrollIntoViewIfNeeded();
   await capture(page, 'accounts-owner');
-  await clickButton(page, 'Invite the owner');
+  await pressButton(page, /Invite the owner/);
   await page.getByLabel('Email address').fill('olive@example.test');
   await capture(page, 'accounts-owner-form');
-  await clickButton(page, 'Save and invite');
-  await clickButton(page, /Olive Grant.*Until/);
+  await pressButton(page, 'Save and invite');
+  await pressButton(page, /Olive Grant.*Until/);
   await capture(page, 'accounts-owner-menu', 'Resend invite');
 
   await openApp(page, landlord, `/properties/${(await createProperty(landlord)).id}`);
-  await clickButton(page, 'Appoint an agency');
+  await pressButton(page, /Appoint an agency/);
   await page.getByLabel('Agency admin’s email').fill(admin.email);
   await capture(page, 'accounts-appoint-agency');
-  await clickButton(page, 'Send request');
+  await pressButton(page, 'Send request');
   await page.getByRole('button', { name: 'Withdraw request' }).scrollIntoViewIfNeeded();
   await capture(page, 'accounts-appointment-pending');
 });

@@ -1,6 +1,5 @@
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { signInAsDemo } from '../support/factories';
-import { pressButton } from '../support/repairs';
 import { resolvePath, waitForContent } from '../support/screens';
 import { capture } from '../support/screenshots';
 

@@ -1,14 +1,13 @@
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { registerAgent } from '../support/factories';
 import { chooseFiles } from '../support/files';
 import { readSampleSheet } from '../support/imports';
 import { capture, captureOffline } from '../support/screenshots';
 
 test('import', async ({ page }) => {
-  const pressButton = (name) => page.getByRole('button', { name }).click();
   await openApp(page, await registerAgent(), '/home');
   await capture(page, 'imports-dashboard', 'Import a spreadsheet');
-  await pressButton('Import a spreadsheet');
+  await pressButton(page, /Import a spreadsheet/);
   await capture(page, 'imports-upload', 'Bring in your whole portfolio');
   await chooseFiles(
     page,
@@ -17,13 +16,13 @@ test('import', async ({ page }) => {
   await capture(page, 'imports-preview', 'Row 4 · Postcode');
   await page.getByText('Row 6 · Rent period').scrollIntoViewIfNeeded();
   await capture(page, 'imports-problems');
-  await pressButton(/columns matched/);
+  await pressButton(page, /columns matched/);
   await capture(page, 'imports-columns', 'What each column holds');
-  await pressButton('Done');
-  await pressButton('Import the valid rows');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Import the valid rows');
   await capture(page, 'imports-result', 'Import complete');
-  await pressButton('View properties');
-  await pressButton('Import or export');
+  await pressButton(page, 'View properties');
+  await pressButton(page, /Import or export/);
   await capture(page, 'imports-menu', 'Export your portfolio');
 });
 

@@ -1,8 +1,7 @@
 import { signIn } from '../support/api';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { registerLandlord, signInAsDemo } from '../support/factories';
 import { chooseInspection, openRoom, rateItem } from '../support/inspections';
-import { pressButton } from '../support/repairs';
 import { capture, captureError, captureLoading } from '../support/screenshots';
 
 const LIST_PATH = '/inspections';

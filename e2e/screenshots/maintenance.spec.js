@@ -1,7 +1,7 @@
 import { signIn } from '../support/api';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { registerLandlord, signInAsDemo } from '../support/factories';
-import { addPhotos, chooseOption, createLetHome, pressButton } from '../support/repairs';
+import { addPhotos, chooseOption, createLetHome } from '../support/repairs';
 import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
 
 const LIST_PATH = '/maintenance-requests';

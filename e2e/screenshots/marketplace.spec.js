@@ -1,9 +1,7 @@
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { registerLandlord, signInAsDemo } from '../support/factories';
 import { createMarketplace, createOrder, getFutureDate, inviteSupplier } from '../support/marketplace';
 import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function findOrder(session, status) {
   return (await session.get(`/orders?status=${status}`)).items[0];
@@ -13,11 +11,17 @@ test('ordering', async ({ page }) => {
   const agent = await signInAsDemo('agentAdmin');
   await openApp(page, agent, '/services');
   await capture(page, 'marketplace-offerings', '£75.00');
-  await pressButton(page, /£75.00/);
+  await page
+    .getByRole('button', { name: /£75.00/ })
+    .first()
+    .click();
   await capture(page, 'marketplace-order-form', 'Preferred date');
   await openApp(page, agent, '/services?segment=orders');
   await capture(page, 'marketplace-orders', 'Waiting for supplier');
-  await pressButton(page, /New date proposed/);
+  await page
+    .getByRole('button', { name: /New date proposed/ })
+    .first()
+    .click();
   await capture(page, 'marketplace-order-proposed', 'Accept proposal');
   await captureOffline(page, 'marketplace-order-offline');
   await openApp(page, agent, `/orders/${(await findOrder(agent, 'completed')).id}`);
@@ -30,13 +34,19 @@ test('the supplier’s app', async ({ page }) => {
   const supplier = await signInAsDemo('supplier');
   await openApp(page, supplier, '/orders');
   await capture(page, 'marketplace-supplier-orders', 'Needs your reply');
-  await pressButton(page, /Needs your reply/);
+  await page
+    .getByRole('button', { name: /Needs your reply/ })
+    .first()
+    .click();
   await capture(page, 'marketplace-supplier-request', 'Decline');
   await pressButton(page, 'Propose date');
   await capture(page, 'marketplace-supplier-propose', 'Send new date');
   await openApp(page, supplier, '/offerings');
   await capture(page, 'marketplace-supplier-prices', '£75.00');
-  await pressButton(page, /£75.00/);
+  await page
+    .getByRole('button', { name: /£75.00/ })
+    .first()
+    .click();
   await capture(page, 'marketplace-supplier-price-form', 'Taking orders');
   await openApp(page, supplier, '/supplier');
   await capture(page, 'marketplace-supplier-profile', 'Postcode areas');
@@ -53,7 +63,10 @@ test('a visit', async ({ page }) => {
   await supplier.post(`${orderPath}/no-access`, { note: 'Rang twice at 10 am and left a card.' });
   await openApp(page, landlord, `/properties/${property.id}/certificates/gasSafety`);
   await capture(page, 'marketplace-certificate-order', 'No access');
-  await pressButton(page, /No access/);
+  await page
+    .getByRole('button', { name: /No access/ })
+    .first()
+    .click();
   await capture(page, 'marketplace-order-no-access', 'Change date');
   await page.getByRole('button', { name: 'Cancel order' }).scrollIntoViewIfNeeded();
   await capture(page, 'marketplace-order-timeline');
@@ -69,7 +82,7 @@ test('marketplace states', async ({ page }) => {
   await captureError(page, 'marketplace-error', target);
   await openApp(page, landlord, '/services');
   await capture(page, 'marketplace-empty', 'No suppliers yet');
-  await pressButton(page, 'Invite your supplier');
+  await page.getByRole('button', { name: 'Invite your supplier' }).first().click();
   await capture(page, 'marketplace-invite', 'Business name');
   await openApp(page, await inviteSupplier(landlord), '/orders');
   await capture(page, 'marketplace-supplier-empty', 'Add your areas');

@@ -1,7 +1,6 @@
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { capture, captureError, captureLoading } from '../support/screenshots';
-import { clickButton } from '../support/signInSteps';
 
 async function captureScrolled(page, name, text) {
   await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
@@ -20,7 +19,7 @@ test('export', async ({ page }) => {
   await captureScrolled(page, 'privacy-account', 'Request deletion');
   await openApp(page, session, '/account/data');
   await capture(page, 'privacy-export-empty', 'Take a copy');
-  await clickButton(page, 'Prepare my export');
+  await pressButton(page, 'Prepare my export');
   await capture(page, 'privacy-export-ready', 'Save or share the ZIP');
   await captureError(page, 'privacy-export-error', {
     session,
@@ -37,9 +36,9 @@ test('deletion', async ({ page }) => {
   await openApp(page, session, '/account/delete');
   await capture(page, 'privacy-deletion-landlord', 'We archive 1 property');
   await captureScrolled(page, 'privacy-deletion-kept', 'Safety certificates');
-  await clickButton(page, 'Delete my account');
+  await pressButton(page, 'Delete my account');
   await capture(page, 'privacy-deletion-confirmation', 'Delete your account?');
-  await clickButton(page, 'Delete for good');
+  await pressButton(page, 'Delete for good');
   await capture(page, 'privacy-deletion-done', 'Your account is closed');
 });
 

@@ -1,8 +1,6 @@
-import { expect, openApp, test } from '../support/app';
+import { expect, openApp, pressButton, test } from '../support/app';
 import { createProperty, registerAgent, registerLandlord, signInAsDemo } from '../support/factories';
 import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('properties: list', async ({ page }) => {
   const agent = await signInAsDemo('agentAdmin');

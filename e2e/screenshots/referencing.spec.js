@@ -1,5 +1,5 @@
 import { createEmail, runJobs } from '../support/api';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { getPdfText } from '../support/files';
 import {
@@ -10,7 +10,7 @@ import {
   fillCard,
 } from '../support/referencing';
 import { capture, captureOffline } from '../support/screenshots';
-import { fillTenant, openWizard, pressButton } from '../support/tenancyWizard';
+import { fillTenant, openWizard } from '../support/tenancyWizard';
 
 const LIST_PATH = '/services?segment=referencing';
 

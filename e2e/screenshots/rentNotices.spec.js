@@ -1,10 +1,10 @@
 import { addCalendarDays, getToday } from '../../frontend/utils/dates';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { createActiveTenancy, createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { createLet, enterNewRent, serveNotice } from '../support/rentNotices';
 import { capture, captureError, captureLoading, captureOffline } from '../support/screenshots';
 import { drawSignature } from '../support/signatures';
-import { chooseDate, pressButton } from '../support/tenancyWizard';
+import { chooseDate } from '../support/tenancyWizard';
 
 function scrollToText(page, text) {
   return page

@@ -1,15 +1,8 @@
 import { createEmail, signIn } from '../support/api';
-import { openApp, test } from '../support/app';
+import { openApp, pressButton, test } from '../support/app';
 import { createActiveTenancy, createProperty, registerLandlord, signInAsDemo } from '../support/factories';
 import { capture, captureError, captureLoading } from '../support/screenshots';
-import {
-  chooseDate,
-  fillTenant,
-  fillTerms,
-  openWizard,
-  pressButton,
-  skipReferencing,
-} from '../support/tenancyWizard';
+import { chooseDate, fillTenant, fillTerms, openWizard, skipReferencing } from '../support/tenancyWizard';
 
 async function findDemoTenancy(agent, address1) {
   return (await agent.get('/tenancies')).items.find((tenancy) => tenancy.address1 === address1);

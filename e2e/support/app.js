@@ -54,3 +54,6 @@ export async function openApp(page, session, path = '/') {
 
 /** Locate exactly `text`, ignoring the hidden screens under the top one. */
 export const getVisibleText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Press the button in `scope` (a page or a locator) whose whole name is `name`, or matches it if it is a RegExp. */
+export const pressButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();

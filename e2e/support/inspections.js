@@ -1,4 +1,4 @@
-import { pressButton } from './repairs';
+import { pressButton } from './app';
 
 export function rateItem(page, itemName, ratingName) {
   const group = page.getByRole('radiogroup', { name: itemName, exact: true });

@@ -1,5 +1,5 @@
 import { anonymousClient, createEmail } from './api';
-import { pressButton } from './tenancyWizard';
+import { pressButton } from './app';
 
 export const ACCEPTED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';

@@ -1,3 +1,4 @@
+import { pressButton } from './app';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -6,8 +7,6 @@ import { createActiveTenancy, createProperty, registerLandlord } from './factori
 import { chooseFiles } from './files';
 
 const IMAGE_PATH = path.join(ROOT_DIRECTORY, 'frontend/assets/images/icon.png');
-
-export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Return a new landlord, their property and its tenant. */
 export async function createLetHome() {

@@ -1,17 +1,16 @@
 import { readSignInCode } from './api';
-
-export const clickButton = (page, name) => page.getByRole('button', { name }).click();
+import { pressButton } from './app';
 
 export const enterCode = (page, code) => page.getByRole('textbox', { name: 'Code', exact: true }).fill(code);
 
 /** Submit `email` on the sign-in or registration screen, and return the emailed code. */
 export async function requestCode(page, email) {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  return readSignInCode(email, () => clickButton(page, 'Email me a code'));
+  return readSignInCode(email, () => pressButton(page, 'Email me a code'));
 }
 
 /** Sign in from the Welcome screen. */
 export async function signInThroughScreens(page, email) {
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await enterCode(page, await requestCode(page, email));
 }

@@ -1,8 +1,4 @@
-import { openApp } from './app';
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { openApp, pressButton } from './app';
 
 export async function chooseDate(page, label, isoDate) {
   await page.getByRole('button', { name: new RegExp(`^${label}`, 'i') }).click();
