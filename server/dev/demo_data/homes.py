@@ -12,12 +12,14 @@ from fanlight.tenancies.models import RentPeriod
 class DemoLet:
     key: str
     tenant_names: dict[str, str]
-    # Negative for a draft that starts in the future.
+    # Negative for a tenancy that starts in the future.
     age_months: int
     rent_pence: int
     deposit_pence: int
     rent_period: RentPeriod = RentPeriod.MONTHLY
     room_name: str | None = None
+    # False leaves a draft, which `agreements.py` takes through signing.
+    is_already_signed: bool = True
 
 
 @dataclass(frozen=True)
@@ -115,7 +117,12 @@ DEMO_HOMES = [
         (330, 2900, 1500),
         [
             DemoLet(
-                "victoria", {"noor": "Noor Rahman", "ellis": "Ellis Grant"}, -1, 145_000, 167_000
+                "victoria",
+                {"noor": "Noor Rahman", "ellis": "Ellis Grant"},
+                -1,
+                145_000,
+                167_000,
+                is_already_signed=False,
             )
         ],
     ),
@@ -126,7 +133,7 @@ DEMO_HOMES = [
         PropertyType.FLAT,
         1,
         (None, 1400, 24),
-        [DemoLet("queen", {"zoe": "Zoë O'Neill"}, 7, 102_410, 118_165)],
+        [DemoLet("queen", {"zoe": "Zoë O'Neill"}, 7, 102_410, 118_165, is_already_signed=False)],
     ),
     DemoHome(
         "albion",

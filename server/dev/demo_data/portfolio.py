@@ -124,19 +124,18 @@ def create_tenancy(
 ) -> UUID:
     """Create `let` with an account for each tenant, which is added to `membership_ids`."""
     start_date = get_today().replace(day=1) - relativedelta(months=let.age_months)
-    has_started = let.age_months >= 0
     tenancy = add_record(
         Tenancy(
             property_id=property_id,
-            status=TenancyStatus.ACTIVE if has_started else TenancyStatus.DRAFT,
+            status=TenancyStatus.ACTIVE if let.is_already_signed else TenancyStatus.DRAFT,
             room_name=let.room_name,
             start_date=start_date,
             period_start_date=start_date,
             rent_pence=let.rent_pence,
             rent_period=let.rent_period,
             deposit_pence=let.deposit_pence,
-            is_already_signed=has_started,
-            allows_email_service=has_started,
+            is_already_signed=let.is_already_signed,
+            allows_email_service=let.is_already_signed,
         )
     )
     for position, (key, name) in enumerate(let.tenant_names.items()):
