@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 /**
- * An in-memory `PushService`. It records its calls, and `fire` emits an event as a phone would.
+ * An in-memory `PushService`. It records its calls, and `emitEvent` emits an event as a phone would.
  */
 export function createFakePushService() {
   const listeners = new Set();
@@ -30,7 +30,7 @@ export function createFakePushService() {
       service.displayedNotifications = [];
     },
 
-    fire({ notificationId, isPressed = false }) {
+    emitEvent({ notificationId, isPressed = false }) {
       listeners.forEach((listener) => listener({ notificationId, isPressed }));
     },
   };

@@ -35,7 +35,7 @@ const BUSIEST_SCREENS = {
 };
 
 /** Replace the name of every demo account with LONG_NAME in the API's JSON responses. */
-async function lengthenNames(page) {
+async function injectLongNames(page) {
   const { items } = await anonymousClient.get('/dev/demo-accounts');
   const namePattern = new RegExp(items.map(({ name }) => name).join('|'), 'g');
   const isJsonRoute = ({ origin, pathname }) =>
@@ -51,7 +51,7 @@ async function lengthenNames(page) {
 for (const [role, screens] of Object.entries(BUSIEST_SCREENS)) {
   test(`small phone, long names and large text: ${role}`, async ({ page }) => {
     const session = await signInAsDemo(role);
-    await lengthenNames(page);
+    await injectLongNames(page);
     for (const [name, pathPattern, listPath] of screens) {
       await page.setViewportSize(SMALL_VIEWPORT);
       await openApp(page, session, await resolvePath(session, pathPattern, listPath));

@@ -27,14 +27,14 @@ const DASHBOARD = {
   hasMoreTasks: false,
 };
 
-const respondNever = () => new Promise(() => {});
+const createPendingResponse = () => new Promise(() => {});
 
 test('the dashboard paints from one request', async () => {
   await renderScreen(DashboardScreen, {
     api: {
       'GET /dashboard': DASHBOARD,
-      'GET /me': respondNever,
-      'GET /notifications/unread-count': respondNever,
+      'GET /me': createPendingResponse,
+      'GET /notifications/unread-count': createPendingResponse,
     },
   });
 
@@ -54,9 +54,9 @@ test('a screen seen before a restart paints while every request is pending', asy
 
   await renderScreen(DashboardScreen, {
     api: {
-      'GET /dashboard': respondNever,
-      'GET /me': respondNever,
-      'GET /notifications/unread-count': respondNever,
+      'GET /dashboard': createPendingResponse,
+      'GET /me': createPendingResponse,
+      'GET /notifications/unread-count': createPendingResponse,
     },
   });
 

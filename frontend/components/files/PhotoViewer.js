@@ -13,7 +13,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onClose }) {
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   const title = `Photo ${index + 1} of ${photos.length}`;
-  const moveBy = (offset) => photos[index + offset] && onIndexChange(index + offset);
+  const showAdjacentPhoto = (offset) => photos[index + offset] && onIndexChange(index + offset);
   const fillProps = { photo: photos[index], contentFit: 'contain', style: styles.photo };
 
   return (
@@ -31,7 +31,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onClose }) {
           </AppText>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <ZoomableView key={index} onSwipe={moveBy}>
+        <ZoomableView key={index} onSwipe={showAdjacentPhoto}>
           {/* The cached thumbnail shows until the full image arrives, and stays if it cannot. */}
           <Photo {...fillProps} size="thumbnail" />
           <Photo {...fillProps} size="full" label={title} fallback={false} />
@@ -42,13 +42,13 @@ export default function PhotoViewer({ photos, index, onIndexChange, onClose }) {
               icon="chevron-back"
               label="Previous photo"
               isDisabled={index === 0}
-              onPress={() => moveBy(-1)}
+              onPress={() => showAdjacentPhoto(-1)}
             />
             <IconButton
               icon="chevron-forward"
               label="Next photo"
               isDisabled={index === photos.length - 1}
-              onPress={() => moveBy(1)}
+              onPress={() => showAdjacentPhoto(1)}
             />
           </Row>
         )}

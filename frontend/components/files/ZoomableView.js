@@ -17,7 +17,7 @@ export default function ZoomableView({ onSwipe, children }) {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function settleAtScale(nextScale) {
+  function animateToScale(nextScale) {
     'worklet';
     const maxOffsetX = (layout.get().width * (nextScale - 1)) / 2;
     const maxOffsetY = (layout.get().height * (nextScale - 1)) / 2;
@@ -28,7 +28,7 @@ export default function ZoomableView({ onSwipe, children }) {
 
   const pinchGesture = Gesture.Pinch()
     .onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => settleAtScale(scale.get()));
+    .onEnd(() => animateToScale(scale.get()));
   const panGesture = Gesture.Pan()
     .maxPointers(1)
     .onChange((event) => {
@@ -38,11 +38,11 @@ export default function ZoomableView({ onSwipe, children }) {
     .onEnd((event, isCompleted) => {
       const isSwipe = isCompleted && scale.get() === 1 && Math.abs(event.translationX) > SWIPE_DISTANCE;
       if (isSwipe && onSwipe) scheduleOnRN(onSwipe, -Math.sign(event.translationX));
-      if (isCompleted) settleAtScale(scale.get());
+      if (isCompleted) animateToScale(scale.get());
     });
   const doubleTapGesture = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => settleAtScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
+    .onEnd(() => animateToScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
   const transformStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
   }));

@@ -18,7 +18,7 @@ function createStrokeBuffer() {
       points.push(point);
       return [...points];
     },
-    takePoints: () => points.splice(0),
+    drainPoints: () => points.splice(0),
   };
 }
 
@@ -33,7 +33,7 @@ export default function SignaturePad({ strokes, onAddStroke }) {
   }
 
   function finishStroke() {
-    const stroke = strokeBuffer.takePoints();
+    const stroke = strokeBuffer.drainPoints();
     if (stroke.length > 0) onAddStroke(stroke);
     setActiveStroke([]);
   }

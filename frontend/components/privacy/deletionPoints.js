@@ -35,11 +35,11 @@ function describeAgency({ name, isClosing, successorName }) {
       text: 'You are its only member. Properties go back to owners who have an account. The rest are archived, their open orders are cancelled and their tenants are told.',
     };
   }
-  const succession = successorName ? `${successorName} becomes its admin. ` : '';
+  const successorText = successorName ? `${successorName} becomes its admin. ` : '';
   return {
     ...point,
     title: `You leave ${name}`,
-    text: `${succession}The agency keeps its properties and the documents you added.`,
+    text: `${successorText}The agency keeps its properties and the documents you added.`,
   };
 }
 

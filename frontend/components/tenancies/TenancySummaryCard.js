@@ -19,7 +19,7 @@ function getKeyDate({ status, startDate, endDate, nextRentDate }) {
 export default function TenancySummaryCard({ tenancy, onPress, children }) {
   const keyDate = getKeyDate(tenancy);
   const dayCount = getDaysUntil(keyDate.date);
-  const isSoon = !isClosed(tenancy) && dayCount >= 0 && dayCount <= RELATIVE_DATE_MAX_DAYS;
+  const showsRelativeDate = !isClosed(tenancy) && dayCount >= 0 && dayCount <= RELATIVE_DATE_MAX_DAYS;
 
   return (
     <Card isMain onPress={onPress}>
@@ -38,7 +38,7 @@ export default function TenancySummaryCard({ tenancy, onPress, children }) {
       <Divider />
       <Row wrap gap="lg" align="flex-start">
         <Figure label={keyDate.label} value={formatDate(keyDate.date)}>
-          {isSoon && (
+          {showsRelativeDate && (
             <AppText variant="captionStrong" tone="success">
               {formatRelativeDate(keyDate.date)}
             </AppText>

@@ -35,7 +35,7 @@ function SharerChangeForm({ tenancy }) {
     depositPence: formatPenceInput(tenancy.depositPence),
   });
   const { control } = form;
-  const succession = useTenancyAction(tenancy.id, 'successors');
+  const successorMutation = useTenancyAction(tenancy.id, 'successors');
   const tenantOptions = tenancy.tenants.map(({ id, name }) => ({ value: id, label: name }));
 
   return (
@@ -44,7 +44,7 @@ function SharerChangeForm({ tenancy }) {
       title={TITLE}
       subtitle={formatHomeName(tenancy)}
       submitLabel="Draft the new tenancy"
-      onSubmit={succession.mutateAsync}
+      onSubmit={successorMutation.mutateAsync}
       onSuccess={({ id }) => navigation.replace('TenancyWizard', { tenancyId: id })}
     >
       <Callout message="Everyone who will live here signs a new agreement at the same rent. The current tenancy runs until they have." />

@@ -87,9 +87,7 @@ export function createOfflineQueue({
     pause: replayer.pause,
 
     loadEntries: () =>
-      changeEntries(() =>
-        queuedFiles.rememberFileIds(listUploads(store.getEntries().map(({ body }) => body))),
-      ),
+      changeEntries(() => queuedFiles.cacheFileIds(listUploads(store.getEntries().map(({ body }) => body)))),
 
     /**
      * Store `request` and its files, and resolve with its entry. Rejects with code `storageFailed`,

@@ -46,7 +46,7 @@ export function createQueuedFiles({ store, localFiles, generateId }) {
       return replaceUploads(body, (upload) => ({ upload: copies.get(upload) ?? upload }));
     },
 
-    rememberFileIds(uploads) {
+    cacheFileIds(uploads) {
       for (const { id, fileId } of uploads.filter((upload) => upload.fileId)) {
         fileIdsByUploadId.set(id, fileId);
       }

@@ -41,7 +41,7 @@ export function createReplayer({ store, queuedFiles, http, onConfirmed, onFailed
     await queuedFiles.requireFile(upload);
     if (isRunning) {
       const fileId = await http.uploadFile(upload.file, upload.id);
-      queuedFiles.rememberFileIds([{ ...upload, fileId }]);
+      queuedFiles.cacheFileIds([{ ...upload, fileId }]);
     }
   }
 

@@ -106,7 +106,7 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
     tom.post(f"{path}/finalise", sharedWithTenant=True)
     portfolio.clients["lukasz"].post(f"{path}/comments", body="The stain appeared in December.")
 
-    unrated: dict[str, Item] = {
+    unrated_items: dict[str, Item] = {
         f"{room}/{item}": {} for room in list(ROOMS)[1:] for item in ROOMS[room][1:]
     }
-    start_inspection("albion", "midTerm", 0, build_mid_term_items(unrated))
+    start_inspection("albion", "midTerm", 0, build_mid_term_items(unrated_items))

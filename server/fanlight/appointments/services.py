@@ -26,9 +26,11 @@ APPOINTMENT_TRANSITIONS = {
 
 def request_appointment(actor: Actor, home: Property, email: str) -> Appointment:
     """Ask `email` to manage the locked `home`, not revealing whether it has an account."""
-    check_appointable(home)
-    pending = select(Appointment).filter_by(property_id=home.id, status=AppointmentStatus.PENDING)
-    if db.session.scalar(pending) is not None:
+    check_property_is_appointable(home)
+    pending_appointments = select(Appointment).filter_by(
+        property_id=home.id, status=AppointmentStatus.PENDING
+    )
+    if db.session.scalar(pending_appointments) is not None:
         raise ConflictError("appointmentPending", f"Property {home.id} has a pending appointment")
     appointment = add_record(
         Appointment(property_id=home.id, requested_by=actor.user_id, email=email)
@@ -59,7 +61,7 @@ def accept_appointment(actor: Actor, appointment: Appointment) -> None:
     transition_appointment(appointment, AppointmentStatus.ACCEPTED)
     home = appointment.property
     db.session.refresh(home, ["status", "agency_id"], with_for_update={"key_share": True})
-    check_appointable(home)
+    check_property_is_appointable(home)
     notify_managers(actor, home, "appointmentAccepted", "The agency has accepted your appointment")
     transfer_property(home, actor.agency_id)
     record_property_event(actor, home, "agencyAppointed", "Agency appointed")
@@ -106,7 +108,7 @@ def remove_owner_access(actor: Actor, home: Property) -> None:
     record_property_event(actor, home, "ownerAccessRemoved", "Owner’s access removed")
 
 
-def check_appointable(home: Property) -> None:
+def check_property_is_appointable(home: Property) -> None:
     if home.agency_id is not None:
         raise ConflictError("agencyAlreadyAppointed", f"Property {home.id} has an agency")
     if home.status != PropertyStatus.ACTIVE:

@@ -88,9 +88,11 @@ def list_certificates(actor: Actor, query: Mapping[str, Any]) -> Page:
         )
         for kind, definition in CERTIFICATES.items()
     ]
-    merged = merge_statements(statements, SORT_COLUMN_NAMES, has_cursor="cursor" in query)
-    sort_key = [merged.c[name] for name in SORT_COLUMN_NAMES]
-    page = fetch_page(select(merged), query, sort_key, is_descending=False)
+    merged_certificates = merge_statements(
+        statements, SORT_COLUMN_NAMES, has_cursor="cursor" in query
+    )
+    sort_key = [merged_certificates.c[name] for name in SORT_COLUMN_NAMES]
+    page = fetch_page(select(merged_certificates), query, sort_key, is_descending=False)
     page["items"] = [describe_certificate(row._asdict(), today) for row in page["items"]]
     return page
 

@@ -23,29 +23,35 @@ MAX_DIGEST_LINES = 20
 
 def send_digests(today: date) -> None:
     """Remind once per threshold. After downtime, only the latest threshold reached is sent."""
-    expiring = union_all(*(select_expiring(kind, today) for kind in CERTIFICATES)).subquery()
+    expiring_certificates = union_all(
+        *(select_expiring_certificates(kind, today) for kind in CERTIFICATES)
+    ).subquery()
     managers = select_property_managers().subquery()
     own_reminders = select(CertificateReminder).where(
         CertificateReminder.membership_id == managers.c.membership_id
     )
     is_already_sent = own_reminders.where(
-        CertificateReminder.property_id == expiring.c.property_id,
-        CertificateReminder.kind == expiring.c.kind,
-        CertificateReminder.expiry_date == expiring.c.expiry_date,
-        CertificateReminder.threshold_days == expiring.c.threshold_days,
+        CertificateReminder.property_id == expiring_certificates.c.property_id,
+        CertificateReminder.kind == expiring_certificates.c.kind,
+        CertificateReminder.expiry_date == expiring_certificates.c.expiry_date,
+        CertificateReminder.threshold_days == expiring_certificates.c.threshold_days,
     ).exists()
     has_digest_today = own_reminders.where(CertificateReminder.sent_date == today).exists()
     rows = db.session.execute(
-        select(managers.c.membership_id, expiring)
-        .join_from(expiring, managers, managers.c.property_id == expiring.c.property_id)
+        select(managers.c.membership_id, expiring_certificates)
+        .join_from(
+            expiring_certificates,
+            managers,
+            managers.c.property_id == expiring_certificates.c.property_id,
+        )
         .where(~is_already_sent, ~has_digest_today)
-        .order_by(managers.c.membership_id, expiring.c.expiry_date)
+        .order_by(managers.c.membership_id, expiring_certificates.c.expiry_date)
     ).all()
     for membership_id, reminders in groupby(rows, key=lambda row: row.membership_id):
         send_digest(membership_id, list(reminders), today)
 
 
-def select_expiring(kind: CertificateKind, today: date) -> Select[Any]:
+def select_expiring_certificates(kind: CertificateKind, today: date) -> Select[Any]:
     definition = CERTIFICATES[kind]
     expiry = definition.expiry_column
     threshold_days = case(

@@ -27,7 +27,7 @@ class CertificateCreateSchema(CertificateCopySchema):
     epc_rating = Choice(EpcRating, load_default=None)
 
     @validates_schema
-    def require_a_date(self, body: dict[str, Any], **_kwargs: Any) -> None:
+    def require_any_date(self, body: dict[str, Any], **_kwargs: Any) -> None:
         if body["issue_date"] is None and body["expiry_date"] is None:
             raise ValidationError("Required without `expiryDate`.", "issueDate")
 

@@ -66,7 +66,9 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 @event.listens_for(Engine, "do_execute")
-def execute_unprepared(cursor: Any, statement: str, parameters: Any, context: Any) -> bool:
+def execute_unprepared_statement(
+    cursor: Any, statement: str, parameters: Any, context: Any
+) -> bool:
     """Plan a statement that has the execution option `is_unprepared` for its own parameters.
 
     A prepared statement may get a generic plan, which suits a portfolio of average size only.

@@ -1,4 +1,4 @@
-"""Periodic upkeep of the job, broker and idempotency tables."""
+"""Periodic maintenance of the job, broker and idempotency tables."""
 
 from datetime import timedelta
 

@@ -75,7 +75,7 @@ def create_document(actor: Actor, body: Mapping[str, Any]) -> Document:
 def update_document(actor: Actor, document: Document, changes: Mapping[str, Any]) -> None:
     values = {name: value for name, value in changes.items() if name not in SHARING_FIELDS}
     if values:
-        require_unprotected(document)
+        require_unprotected_document(document)
         update_record(document, values)
     if SHARING_FIELDS & changes.keys():
         if document.is_sharing_locked:
@@ -84,7 +84,7 @@ def update_document(actor: Actor, document: Document, changes: Mapping[str, Any]
 
 
 def delete_document(actor: Actor, document: Document) -> None:
-    require_unprotected(document)
+    require_unprotected_document(document)
     require_owner(actor, document)
     unshare_document(actor, document)
     record_document_event(actor, document, "document.deleted", "deleted")
@@ -94,7 +94,7 @@ def delete_document(actor: Actor, document: Document) -> None:
     delete_file_if_unattached(document.file_id)
 
 
-def require_unprotected(document: Document) -> None:
+def require_unprotected_document(document: Document) -> None:
     if document.uploaded_by is None:
         raise ConflictError("documentProtected", f"Document {document.id} is protected")
 

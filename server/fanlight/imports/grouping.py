@@ -43,7 +43,7 @@ def merge_values(rows: Sequence[ParsedRow], columns: Iterable[Column], subject: 
     return values
 
 
-def reject_together(rows: Sequence[ParsedRow], column: Column) -> bool:
+def reject_row_group(rows: Sequence[ParsedRow], column: Column) -> bool:
     """Reject all of `rows` if any has a problem, and return whether one had."""
     cause = next((row for row in rows if row.problems), None)
     if cause is None:
@@ -79,12 +79,14 @@ def reject_possible_joint_tenants(rows: Sequence[ParsedRow]) -> None:
             for column in IDENTITY_COLUMNS
             if not row.is_invalid(column)
         }
-        for other in valid_rows.get(key or "", []):
-            if not other.problems and all(
-                _normalize_value(other.values.get(column)) == value
+        for valid_row in valid_rows.get(key or "", []):
+            if not valid_row.problems and all(
+                _normalize_value(valid_row.values.get(column)) == value
                 for column, value in identity.items()
             ):
-                other.reject(Column.TENANT_NAME, "relatedRowRejected", row_number=row.source.number)
+                valid_row.reject(
+                    Column.TENANT_NAME, "relatedRowRejected", row_number=row.source.number
+                )
 
 
 def _get_street(row: ParsedRow) -> str:

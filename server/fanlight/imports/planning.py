@@ -11,7 +11,7 @@ from fanlight.imports.grouping import (
     group_by_home,
     merge_values,
     reject_possible_joint_tenants,
-    reject_together,
+    reject_row_group,
 )
 from fanlight.imports.landlords import LandlordIndex
 from fanlight.imports.problems import Problem
@@ -59,7 +59,7 @@ def build_plan(
     for key, home_rows in group_by_home(valid_rows).items():
         existing_home = portfolio.homes.get(key)
         home = _plan_home(home_rows, existing_home, landlords)
-        if reject_together(home_rows, Column.ADDRESS1):
+        if reject_row_group(home_rows, Column.ADDRESS1):
             continue
         home.tenancies, existing_count = plan_tenancies(
             home_rows,

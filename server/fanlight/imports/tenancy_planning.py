@@ -5,7 +5,7 @@ from datetime import date
 
 from fanlight.core.formatting import format_pence
 from fanlight.imports.columns import Column
-from fanlight.imports.grouping import group_by_tenancy, merge_values, reject_together
+from fanlight.imports.grouping import group_by_tenancy, merge_values, reject_row_group
 from fanlight.imports.records import (
     TENANCY_ATTRIBUTES,
     TERMS_ATTRIBUTES,
@@ -46,7 +46,7 @@ def plan_tenancies(
         matches = [item for item in existing_tenancies if _is_same_let(item.occupancy, occupancy)]
         if matches:
             _check_existing_tenants(rows, matches)
-            existing_count += not reject_together(rows, Column.TENANT_NAME)
+            existing_count += not reject_row_group(rows, Column.TENANT_NAME)
             continue
         if refusal:
             rows[0].reject(*refusal)
@@ -58,15 +58,15 @@ def plan_tenancies(
             (item[0] for item in new_groups if is_overlapping(occupancy, item[2])), []
         )
         if other_rows:
-            other = f"row {other_rows[0].source.number}"
-            rows[0].reject(Column.START_DATE, "tenancyOverlap", other=other)
-            reject_together([rows[0], *other_rows], Column.START_DATE)
+            other_description = f"row {other_rows[0].source.number}"
+            rows[0].reject(Column.START_DATE, "tenancyOverlap", other=other_description)
+            reject_row_group([rows[0], *other_rows], Column.START_DATE)
         new_groups.append((rows, values, occupancy))
 
     tenancies = []
     for rows, values, _ in new_groups:
         tenants = _collect_tenants(rows)
-        if not reject_together(rows, Column.TENANT_NAME):
+        if not reject_row_group(rows, Column.TENANT_NAME):
             tenancies.append(PlannedTenancy(values, tenants))
     return tenancies, existing_count
 

@@ -104,15 +104,15 @@ def is_long_finding(finding: str) -> bool:
     return len(finding) > MAX_CELL_LENGTH or finding.count("\n") >= MAX_CELL_LINE_COUNT
 
 
-def build_finding(item: InspectionItem, *, has_working: bool) -> Text:
-    """With `has_working`, a hazard's score is followed by the values that it came from."""
+def build_finding(item: InspectionItem, *, includes_score_inputs: bool) -> Text:
+    """With `includes_score_inputs`, a hazard score is printed with its likelihood and outcomes."""
     finding = rules.describe_finding(item)
     if is_long_finding(finding):
         excerpt = " ".join(finding.split())[:EXCERPT_LENGTH].rsplit(" ", 1)[0]
         finding = f"{excerpt}… (in full under {item.room})"
     if not item.hazard:
         return finding
-    if has_working:
+    if includes_score_inputs:
         outcomes = zip(OUTCOME_WEIGHTS, item.hazard["outcome_percentages"], strict=True)
         spread = ", ".join(f"{name} {percentage:g}%" for name, percentage in outcomes)
         denominator = item.hazard["likelihood_denominator"]
@@ -129,20 +129,20 @@ def build_long_findings(items: Items) -> pdf.Block:
     ]
 
 
-def count_inspected(items: Items) -> str:
+def format_inspected_count(items: Items) -> str:
     return f"{sum(rules.describe_result(item) is not None for item in items)} of {len(items)}"
 
 
 def build_cover(report: Report, rooms: Mapping[str, Items]) -> pdf.Block:
     action_count = sum(map(rules.needs_action, report.items))
-    verdict = {0: "Nothing inspected needs action", 1: "1 item needs action"}
+    headlines_by_action_count = {0: "Nothing inspected needs action", 1: "1 item needs action"}
     details = [
         ("Date of inspection", format_date(report.inspected_date)),
         ("Inspected by", report.inspector_name),
         ("Last inspection", format_date(report.previous_date) if report.previous_date else "None"),
     ]
     room_rows = [
-        [room, count_inspected(items), str(sum(map(rules.needs_action, items)) or "None")]
+        [room, format_inspected_count(items), str(sum(map(rules.needs_action, items)) or "None")]
         for room, items in rooms.items()
     ]
     scale = ", ".join(f"{rating} {label.lower()}" for rating, label in rules.RATING_LABELS.items())
@@ -150,8 +150,8 @@ def build_cover(report: Report, rooms: Mapping[str, Items]) -> pdf.Block:
         pdf.build_image(report.cover_photo, max_height=170) if report.cover_photo else [],
         pdf.build_key_value_table(details),
         pdf.build_callout(
-            f"Items inspected: {count_inspected(report.items)}.",
-            title=verdict.get(action_count, f"{action_count} items need action"),
+            f"Items inspected: {format_inspected_count(report.items)}.",
+            title=headlines_by_action_count.get(action_count, f"{action_count} items need action"),
             tone=pdf.Tone.DANGER if action_count else pdf.Tone.SUCCESS,
         ),
         pdf.build_note(SCOPE_NOTES[report.type]),
@@ -170,7 +170,11 @@ def build_item_name(item: InspectionItem) -> Text:
 def build_summary(items: Items) -> pdf.Block:
     action_items = sorted(filter(rules.needs_action, items), key=rules.is_urgent, reverse=True)
     rows: list[list[Cell]] = [
-        [build_item_name(item), build_result(item), build_finding(item, has_working=False)]
+        [
+            build_item_name(item),
+            build_result(item),
+            build_finding(item, includes_score_inputs=False),
+        ]
         for item in action_items
     ]
     return [
@@ -203,7 +207,8 @@ def build_rooms(rooms: Mapping[str, Items], contents: Mapping[UUID, bytes]) -> p
     blocks = []
     for room, items in rooms.items():
         rows: list[list[Cell]] = [
-            [item.item, build_result(item), build_finding(item, has_working=True)] for item in items
+            [item.item, build_result(item), build_finding(item, includes_score_inputs=True)]
+            for item in items
         ]
         photos = [
             pdf.Photo(contents[file_id], f"Photo {next(photo_numbers)}: {item.item}")

@@ -59,12 +59,13 @@ def list_inspections(actor: Actor, query: Mapping[str, Any]) -> Page:
 
 def build_baseline_filter() -> ColumnElement[bool]:
     """Return the condition that an inspection is its property's latest final one of its type."""
-    later = aliased(Inspection)
-    later_inspections = select(later.id).where(
-        later.property_id == Inspection.property_id,
-        later.type == Inspection.type,
-        later.status == InspectionStatus.FINAL,
-        tuple_(later.created_at, later.id) > tuple_(Inspection.created_at, Inspection.id),
+    later_inspection = aliased(Inspection)
+    later_inspections = select(later_inspection.id).where(
+        later_inspection.property_id == Inspection.property_id,
+        later_inspection.type == Inspection.type,
+        later_inspection.status == InspectionStatus.FINAL,
+        tuple_(later_inspection.created_at, later_inspection.id)
+        > tuple_(Inspection.created_at, Inspection.id),
     )
     return and_(Inspection.status == InspectionStatus.FINAL, ~later_inspections.exists())
 

@@ -84,7 +84,7 @@ def finalise_inspection(body: dict[str, Any], inspection_id: UUID) -> dict[str, 
     inspection = get_visible_inspection(actor, inspection_id, lock=True)
     reports.finalise_inspection(actor, inspection)
     if body.pop("shared_with_tenant"):
-        reports.share_if_occupied(actor, inspection, **body)
+        reports.share_report_if_occupied(actor, inspection, **body)
     return queries.get_inspection_detail(actor, inspection)
 
 

@@ -28,11 +28,11 @@ def select_residents(column: SQLColumnExpression[UUID]) -> Select[tuple[UUID]]:
 
     A sharer who stays keeps their contact, and so keeps following the repairs of the old tenancy.
     """
-    current = aliased(TenancyTenant)
+    current_tenant = aliased(TenancyTenant)
     current_tenancy = (
-        select(current.tenancy_id)
-        .join(Tenancy, Tenancy.id == current.tenancy_id)
-        .where(current.contact_id == TenancyTenant.contact_id)
+        select(current_tenant.tenancy_id)
+        .join(Tenancy, Tenancy.id == current_tenant.tenancy_id)
+        .where(current_tenant.contact_id == TenancyTenant.contact_id)
         .where(Tenancy.status.not_in(CLOSED_STATUSES))
         .correlate(TenancyTenant)
     )

@@ -116,7 +116,7 @@ def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any
     )
     detail = {
         **{column.key: getattr(repair, column.key) for column in DETAIL_COLUMNS},
-        **get_people(repair)._asdict(),
+        **get_reporter_and_assignee(repair)._asdict(),
         "address1": repair.property.address1,
         "address": repair.property.address,
         "tenancy_id": tenancies[0].id if len(tenancies) == 1 else None,
@@ -133,13 +133,13 @@ def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any
         detail.update(
             dict.fromkeys(ARRANGEMENT_FIELDS),
             allowed_actions=[],
-            timeline=filter_until(detail["timeline"], end_date),
-            comments=filter_until(detail["comments"], end_date),
+            timeline=filter_rows_by_end_date(detail["timeline"], end_date),
+            comments=filter_rows_by_end_date(detail["comments"], end_date),
         )
     return detail
 
 
-def filter_until(rows: Sequence[Row[Any]], end_date: date) -> list[Row[Any]]:
+def filter_rows_by_end_date(rows: Sequence[Row[Any]], end_date: date) -> list[Row[Any]]:
     return [row for row in rows if row.created_at.astimezone(LONDON).date() <= end_date]
 
 
@@ -153,7 +153,7 @@ def get_shared_tenancies(actor: Actor, repair: MaintenanceRequest) -> Sequence[R
     return db.session.execute(statement).all()
 
 
-def get_people(repair: MaintenanceRequest) -> Row[Any]:
+def get_reporter_and_assignee(repair: MaintenanceRequest) -> Row[Any]:
     """Return the reporter and the assignee. A removed member or former agency has no repairs."""
     assignee = aliased(User)
     is_assignee = and_(

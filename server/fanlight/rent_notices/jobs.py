@@ -9,7 +9,7 @@ from fanlight.core.periodic import register_periodic_task
 from fanlight.rent_notices.form import ServiceMethod
 from fanlight.rent_notices.models import RentChange, RentNotice
 from fanlight.rent_notices.permissions import lock_notice
-from fanlight.rent_notices.services.lifecycle import apply_if_due
+from fanlight.rent_notices.services.lifecycle import apply_notice_if_due
 from fanlight.rent_notices.services.rent_changes import apply_local_change_if_due
 from fanlight.rent_notices.services.serving import SEND_EMAIL_JOB, email_notice, mark_not_served
 from fanlight.tenancies.models import Tenancy, TenancyStatus
@@ -51,7 +51,7 @@ def apply_due_notices() -> None:
         .order_by(RentNotice.tenancy_id)
     )
     for notice_id in db.session.scalars(notice_ids).all():
-        apply_if_due(lock_notice(notice_id))
+        apply_notice_if_due(lock_notice(notice_id))
 
 
 @register_periodic_task()

@@ -30,11 +30,11 @@ CASE_PARAMETERS = [
 
 
 def test_every_route_declares_an_access_policy(app):
-    undeclared = [
+    routes_without_policy = [
         name for name, view in app.view_functions.items() if not hasattr(view, "access_policy")
     ]
 
-    assert undeclared == []
+    assert routes_without_policy == []
 
 
 def test_every_operation_has_an_access_case():

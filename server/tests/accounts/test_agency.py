@@ -24,9 +24,11 @@ def test_logo_and_footer_become_the_branding_of_pdfs(admin):
 
 def test_changing_one_field_changes_no_other(admin):
     client = sign_in(admin)
-    before = client.patch("/agency", {"logoFileId": create_logo(admin), "reportFooter": "A"}).json
+    original_agency = client.patch(
+        "/agency", {"logoFileId": create_logo(admin), "reportFooter": "A"}
+    ).json
 
-    assert client.patch("/agency", {"name": "New"}).json == {**before, "name": "New"}
+    assert client.patch("/agency", {"name": "New"}).json == {**original_agency, "name": "New"}
 
 
 @pytest.mark.parametrize(("length", "expected_status"), [(0, 200), (300, 200), (301, 422)])

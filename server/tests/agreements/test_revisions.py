@@ -54,7 +54,7 @@ def test_edit_that_changes_nothing_keeps_the_signatures(letting, agreement):
     assert (edited["status"], count_signatures(edited)) == ("partiallySigned", 1)
 
 
-def test_edit_tells_the_signers(letting, agreement, outbox):
+def test_edit_notifies_the_signers(letting, agreement, outbox):
     letting.landlord.patch(get_path(agreement), NEW_CLAUSE)
     run_jobs()
 
@@ -86,7 +86,7 @@ def test_edited_agreement_can_be_sent_and_signed_again(letting, agreement):
     assert "No candles." in download_text(letting.sian, completed)
 
 
-def test_void_tells_the_signers(letting, agreement, outbox):
+def test_void_notifies_the_signers(letting, agreement, outbox):
     letting.landlord.post(get_path(agreement, "void"))
     run_jobs()
 
@@ -127,7 +127,7 @@ def test_rent_that_leaves_the_template_voids_the_agreement(letting, agreement):
     assert reload_agreement(letting.landlord, agreement)["voidReason"] == "termsChanged"
 
 
-def test_removed_tenant_is_told_and_loses_access(letting, agreement, outbox):
+def test_removed_tenant_is_notified_and_loses_access(letting, agreement, outbox):
     letting.landlord.patch(letting.tenancy_path, {"tenants": NEW_TENANTS})
     run_jobs()
 
@@ -176,7 +176,7 @@ def test_cancelled_tenancy_voids_the_agreement(letting, agreement):
     assert get_error(sign_agreement(letting.sian, agreement)) == (409, "agreementNotSignable")
 
 
-def test_cancelled_tenancy_tells_a_signer_without_an_account(letting, agreement, outbox):
+def test_cancelled_tenancy_emails_a_signer_without_an_account(letting, agreement, outbox):
     letting.tenancy.tenants[1].user_id = None
 
     letting.landlord.post(f"{letting.tenancy_path}/cancel")

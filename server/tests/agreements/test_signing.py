@@ -187,7 +187,7 @@ def test_decline_voids_the_agreement_and_returns_the_tenancy_to_draft(letting, a
     assert get_error(sign_agreement(letting.lukasz, agreement)) == (409, "agreementNotSignable")
 
 
-def test_decline_tells_everyone_else_the_reason(letting, agreement, outbox):
+def test_decline_notifies_the_other_parties_of_the_reason(letting, agreement, outbox):
     letting.sian.post(get_path(agreement, "decline"), {"reason": "Wrong rent"})
     run_jobs()
 

@@ -83,7 +83,7 @@ def test_home_without_gas_has_no_gas_safety_duties():
     assert "Gas Safe" not in get_wording(has_gas=False)
 
 
-def test_tenancy_without_a_deposit_says_so():
+def test_agreement_states_that_there_is_no_deposit():
     assert "No deposit is payable" in get_wording(deposit_pence=0)
 
 

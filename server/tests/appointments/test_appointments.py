@@ -102,9 +102,7 @@ def test_only_one_of_an_acceptance_and_a_withdrawal_succeeds(landlord, admin, ho
 
 
 @pytest.mark.parametrize("ending_party", ["landlord", "admin"])
-def test_either_party_ends_it_and_history_stays_with_the_property(
-    request, landlord, admin, ending_party
-):
+def test_ending_by_either_party_keeps_the_property_history(request, landlord, admin, ending_party):
     home = create_property(admin, landlord)
     tenancy = create_tenancy(home)
 
@@ -135,7 +133,7 @@ def test_ending_keeps_the_owners_legal_name(landlord, admin):
     assert get_owner(landlord, home)["name"] == "Harbour & Co Ltd"
 
 
-def test_a_former_agency_does_not_learn_the_owners_new_address(landlord, admin):
+def test_owners_new_address_is_hidden_from_a_former_agency(landlord, admin):
     home = create_property(admin, landlord)
     end_appointment(landlord, home)
 

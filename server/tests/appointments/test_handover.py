@@ -35,27 +35,31 @@ def appoint_another_agency(house):
 
 def test_later_agency_reads_only_the_documents_that_the_landlord_can(house):
     create_document(house.admin, house.property, visible_to=AGENT_ROLES)
-    shared = create_document(house.admin, house.property, visible_to=[*AGENT_ROLES, "landlord"])
+    shared_document = create_document(
+        house.admin, house.property, visible_to=[*AGENT_ROLES, "landlord"]
+    )
 
-    assert get_item_ids(appoint_another_agency(house).get("/documents")) == [str(shared.id)]
+    assert get_item_ids(appoint_another_agency(house).get("/documents")) == [
+        str(shared_document.id)
+    ]
 
 
 def test_later_owner_cannot_read_the_previous_owners_document(house):
     create_document(house.landlord, house.property, visible_to=["landlord"])
-    buyer = create_landlord()
-    contact = ContactFactory(agency_id=house.admin.agency_id, user_id=buyer.user_id)
+    new_owner = create_landlord()
+    contact = ContactFactory(agency_id=house.admin.agency_id, user_id=new_owner.user_id)
     house.property.landlord_id = contact.id
 
-    assert get_item_ids(sign_in(buyer).get("/documents")) == []
+    assert get_item_ids(sign_in(new_owner).get("/documents")) == []
 
 
 def test_landlord_gains_only_the_documents_that_the_agency_gave_tenants(house):
     create_document(house.admin, house.property)
-    given = create_document(house.admin, house.property, house.tenancy)
+    tenant_document = create_document(house.admin, house.property, house.tenancy)
 
     end_appointment(house)
 
-    assert get_item_ids(sign_in(house.landlord).get("/documents")) == [str(given.id)]
+    assert get_item_ids(sign_in(house.landlord).get("/documents")) == [str(tenant_document.id)]
 
 
 def test_former_agency_is_not_the_assignee_of_a_repair(house):

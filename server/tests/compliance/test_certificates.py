@@ -94,12 +94,12 @@ def test_refused_address_repeats_no_other_tenants_copy(
     emails = [tenant.email for tenant in tenancy.tenants]
     recipients = []
 
-    def send_or_refuse(recipient, *_arguments):
+    def send_mail_or_raise(recipient, *_arguments):
         if recipient == emails[1]:
             raise SMTPRecipientsRefused({recipient: (smtp_code, b"Refused")})
         recipients.append(recipient)
 
-    monkeypatch.setattr(jobs, "send_mail", send_or_refuse)
+    monkeypatch.setattr(jobs, "send_mail", send_mail_or_raise)
     upload_certificate()
     run_jobs()
     clock.advance(minutes=1)

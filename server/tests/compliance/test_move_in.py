@@ -39,11 +39,11 @@ def update_checklist(client, tenancy, **changes):
     return client.patch(f"/tenancies/{tenancy.id}/move-in", changes)
 
 
-def test_signed_agreement_ticks_itself(client, tenancy):
+def test_signed_agreement_completes_its_duty(client, tenancy):
     assert get_items(client, tenancy)["agreementSigned"]["doneDate"] == "2027-01-02"
 
 
-def test_shared_certificate_ticks_itself(client, landlord, home, tenancy):
+def test_shared_certificate_completes_its_duty(client, landlord, home, tenancy):
     create_document(landlord, home, tenancy, category=DocumentCategory.EPC)
 
     assert get_items(client, tenancy)["epcGiven"]["doneDate"] == "2027-01-10"
@@ -56,7 +56,7 @@ def test_share_with_a_tenant_who_has_no_account_is_not_a_copy(client, landlord, 
     assert get_items(client, tenancy)["epcGiven"]["doneDate"] is None
 
 
-def test_emailed_certificate_ticks_itself(client, landlord, home):
+def test_emailed_certificate_completes_its_duty(client, landlord, home):
     tenancy = create_tenancy(home)
     create_document(landlord, home, category=DocumentCategory.EPC)
     client.post(f"/tenancies/{tenancy.id}/move-in/send-certificate", {"kind": "epc"})

@@ -16,9 +16,9 @@ def create_contact(client, name="Sam"):
 
 
 def test_repeated_key_returns_the_first_reply(client):
-    first, second = create_contact(client), create_contact(client, "Alex")
+    first_response, second_response = create_contact(client), create_contact(client, "Alex")
 
-    assert (second.status_code, second.json) == (201, first.json)
+    assert (second_response.status_code, second_response.json) == (201, first_response.json)
 
 
 def test_concurrent_duplicates_create_one_record(client):

@@ -131,9 +131,9 @@ def test_each_distinct_photo_is_embedded_once():
 
 
 def test_equal_input_gives_equal_bytes():
-    first, second = (
+    first_content, second_content = (
         pdf.render_pdf(title="Report", branding=NO_BRANDING, blocks=build_text_blocks("Siân"))
         for _ in range(2)
     )
 
-    assert first == second
+    assert first_content == second_content

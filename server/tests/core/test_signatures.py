@@ -32,17 +32,20 @@ def test_short_line_is_a_signature():
     ],
 )
 def test_dots_are_not_a_signature(strokes):
-    with pytest.raises(InvalidInputError) as raised:
+    with pytest.raises(InvalidInputError) as exception_info:
         load_strokes(strokes)
 
-    assert (raised.value.code, raised.value.details["field"]) == ("signatureTooShort", "strokes")
+    assert (exception_info.value.code, exception_info.value.details["field"]) == (
+        "signatureTooShort",
+        "strokes",
+    )
 
 
 def test_point_count_is_limited():
-    with pytest.raises(InvalidInputError) as raised:
+    with pytest.raises(InvalidInputError) as exception_info:
         load_strokes([[[0, 0], [90, 90]] * (MAX_POINT_COUNT // 2 + 1)])
 
-    assert raised.value.code == "signatureTooLong"
+    assert exception_info.value.code == "signatureTooLong"
 
 
 @pytest.mark.parametrize("point", [[301, 0], [0, 151], [-1, 0], ["nan", 0], [1], [1, 2, 3], None])

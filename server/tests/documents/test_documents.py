@@ -65,8 +65,8 @@ def test_a_protected_document_is_listed_for_the_managers_and_its_tenants(house):
     expected_ids = [str(file_agreement(house).id)]
 
     readers = [house.admin, house.landlord, house.tenant, house.housemate]
-    lists = [get_item_ids(sign_in(reader).get("/documents")) for reader in readers]
-    assert lists == [expected_ids, expected_ids, expected_ids, []]
+    ids_by_reader = [get_item_ids(sign_in(reader).get("/documents")) for reader in readers]
+    assert ids_by_reader == [expected_ids, expected_ids, expected_ids, []]
 
 
 def test_filing_a_file_twice_gives_one_document(house):

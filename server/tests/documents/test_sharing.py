@@ -33,7 +33,7 @@ def patch_document(manager, document_id, **changes):
     return sign_in(manager).patch(f"/documents/{document_id}", changes)
 
 
-def can_read(membership, document):
+def can_read_document(membership, document):
     """Return whether the list, the record and the file, which must agree, are readable."""
     client = sign_in(membership)
     (answer,) = {
@@ -44,7 +44,7 @@ def can_read(membership, document):
     return answer
 
 
-def let_room(house, room_name):
+def create_room_tenancy(house, room_name):
     tenant = create_tenant()
     tenancy = create_tenancy(
         house.property, tenant, room_name=room_name, start_date=date(2027, 1, 1)
@@ -62,13 +62,16 @@ def test_an_agents_document_is_private_to_the_agency(house):
     document = post_document(house.admin, house.property).json
 
     readers = [colleague, house.landlord, house.tenant]
-    assert [can_read(reader, document) for reader in readers] == [True, False, False]
+    assert [can_read_document(reader, document) for reader in readers] == [True, False, False]
 
 
 def test_a_landlords_document_is_private_from_the_agency(house):
     document = post_document(house.landlord, house.property).json
 
-    assert [can_read(reader, document) for reader in (house.landlord, house.admin)] == [True, False]
+    assert [can_read_document(reader, document) for reader in (house.landlord, house.admin)] == [
+        True,
+        False,
+    ]
 
 
 def test_a_private_document_does_not_pass_to_the_next_agency(house):
@@ -77,7 +80,10 @@ def test_a_private_document_does_not_pass_to_the_next_agency(house):
 
     house.property.agency_id = next_admin.agency_id
 
-    assert [can_read(reader, document) for reader in (house.admin, next_admin)] == [False, False]
+    assert [can_read_document(reader, document) for reader in (house.admin, next_admin)] == [
+        False,
+        False,
+    ]
 
 
 def test_sharing_with_the_landlord_notifies_only_them(house):
@@ -85,7 +91,7 @@ def test_sharing_with_the_landlord_notifies_only_them(house):
 
     document = post_document(house.admin, house.property, visibleTo=["landlord", "agentAdmin"]).json
 
-    assert can_read(house.landlord, document)
+    assert can_read_document(house.landlord, document)
     assert db.session.scalars(select(Notification.membership_id)).all() == [house.landlord.id]
 
 
@@ -94,7 +100,7 @@ def test_a_share_defaults_to_the_only_active_tenancy(app):
     home = create_property(landlord)
     create_tenancy(home, tenant)
 
-    assert can_read(tenant, post_document(landlord, home, visibleTo=["tenant"]).json)
+    assert can_read_document(tenant, post_document(landlord, home, visibleTo=["tenant"]).json)
 
 
 def test_a_share_in_a_house_of_rooms_must_name_its_tenants(house):
@@ -112,28 +118,28 @@ def test_a_vacant_home_has_no_tenants_to_share_with(house):
 def test_a_tenancy_id_alone_does_not_share(house):
     document = post_document(house.admin, house.property, tenancyId=str(house.tenancy.id)).json
 
-    assert not can_read(house.tenant, document)
+    assert not can_read_document(house.tenant, document)
 
 
 def test_the_whole_house_is_its_current_tenants_only(house):
     document = post_document(house.admin, house.property, **WHOLE_HOUSE).json
-    newcomer, _ = let_room(house, "Room 3")
+    newcomer, _ = create_room_tenancy(house, "Room 3")
 
     readers = [house.tenant, house.housemate, house.former_tenant, newcomer]
-    assert [can_read(reader, document) for reader in readers] == [True, True, False, False]
+    assert [can_read_document(reader, document) for reader in readers] == [True, True, False, False]
 
 
 def test_changing_another_role_does_not_extend_a_share_to_a_newcomer(house):
     document = post_document(house.admin, house.property, **WHOLE_HOUSE).json
-    newcomer, _ = let_room(house, "Room 3")
+    newcomer, _ = create_room_tenancy(house, "Room 3")
 
     patch_document(house.admin, document["id"], visibleTo=["tenant", "landlord"])
 
     readers = [house.landlord, house.tenant, newcomer]
-    assert [can_read(reader, document) for reader in readers] == [True, True, False]
+    assert [can_read_document(reader, document) for reader in readers] == [True, True, False]
 
 
-def test_a_tenant_learns_nothing_of_other_shares(house):
+def test_other_shares_are_hidden_from_a_tenant(house):
     document = post_document(
         house.admin, house.property, visibleTo=["tenant", "landlord"], isSharedWithAllTenancies=True
     ).json
@@ -150,7 +156,7 @@ def test_moving_a_share_removes_the_other_room(house):
 
     patch_document(house.admin, document["id"], tenancyId=str(house.tenancy.id))
 
-    assert [can_read(reader, document) for reader in (house.tenant, house.housemate)] == [
+    assert [can_read_document(reader, document) for reader in (house.tenant, house.housemate)] == [
         True,
         False,
     ]
@@ -159,11 +165,14 @@ def test_moving_a_share_removes_the_other_room(house):
 def test_a_former_tenant_keeps_a_document_that_is_shared_again(house):
     document = post_document(house.admin, house.property, **WHOLE_HOUSE).json
     end_tenancy(house.tenancy)
-    newcomer, next_tenancy = let_room(house, "Room 1")
+    newcomer, next_tenancy = create_room_tenancy(house, "Room 1")
 
     patch_document(house.admin, document["id"], tenancyId=str(next_tenancy.id))
 
-    assert [can_read(reader, document) for reader in (house.tenant, newcomer)] == [True, True]
+    assert [can_read_document(reader, document) for reader in (house.tenant, newcomer)] == [
+        True,
+        True,
+    ]
 
 
 def test_nothing_new_is_shared_with_an_ended_tenancy(house):
@@ -181,7 +190,7 @@ def test_switching_tenants_off_ends_their_access(house):
 
     patch_document(house.admin, document["id"], visibleTo=[])
 
-    assert not can_read(house.tenant, document)
+    assert not can_read_document(house.tenant, document)
 
 
 @pytest.mark.parametrize("visible_to", [[], ["tenant"]])

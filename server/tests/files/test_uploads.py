@@ -128,9 +128,9 @@ def test_a_request_without_a_file_is_invalid(client):
 def test_a_repeated_idempotency_key_returns_the_first_file(client):
     headers = {"Idempotency-Key": "photo-1"}
 
-    first, second = (upload_file(client, JPEG, headers=headers).json for _ in range(2))
+    first_reply, second_reply = (upload_file(client, JPEG, headers=headers).json for _ in range(2))
 
-    assert first["id"] == second["id"]
+    assert first_reply["id"] == second_reply["id"]
 
 
 def test_a_full_disk_is_unavailable_and_stores_nothing(client, config, monkeypatch):

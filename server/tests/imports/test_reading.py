@@ -107,17 +107,17 @@ def test_name_survives_its_encoding(name, encoding):
     ],
 )
 def test_unusable_file_is_refused_at_upload(build_content, expected_code):
-    with pytest.raises(ApiError) as caught:
+    with pytest.raises(ApiError) as exception_info:
         check_upload(build_content())
 
-    assert caught.value.code == expected_code
+    assert exception_info.value.code == expected_code
 
 
 def test_workbook_with_two_portfolios_is_not_guessed():
-    with pytest.raises(ApiError) as caught:
+    with pytest.raises(ApiError) as exception_info:
         plan_sheet(write_workbook(North=[HEADER, *ROWS], South=[HEADER, *ROWS]))
 
-    assert caught.value.details == {"sheetNames": ["North", "South"]}
+    assert exception_info.value.details == {"sheetNames": ["North", "South"]}
 
 
 @given(

@@ -29,7 +29,9 @@ def build_hazard(denominator, percentages):
         (1000, [0.1, 1, 10, 88.9], 5.89, "low"),
     ],
 )
-def test_hazard_score_and_band(denominator, percentages, expected_score, expected_band):
+def test_hazard_inputs_give_the_expected_score_and_band(
+    denominator, percentages, expected_score, expected_band
+):
     hazard = build_hazard(denominator, percentages)
 
     assert round(float(calculate_hazard_score(hazard)), 2) == expected_score

@@ -19,7 +19,7 @@ def create_photo_ids(uploader, photo_count):
     return [str(create_file(uploader, JPEG_MIME).id) for _ in range(photo_count)]
 
 
-def count_visible(membership):
+def count_visible_repairs(membership):
     return len(get_item_ids(sign_in(membership).get(PATH)))
 
 
@@ -81,7 +81,7 @@ def test_a_manager_report_is_shared_with_the_only_active_tenancy(app):
 
     sign_in(landlord).post(PATH, build_report(home))
 
-    assert count_visible(tenant) == 1
+    assert count_visible_repairs(tenant) == 1
 
 
 def test_a_manager_can_report_at_a_vacant_home(app):
@@ -103,7 +103,9 @@ def test_a_manager_can_report_at_a_vacant_home(app):
 def test_a_manager_report_in_a_shared_house_needs_a_share(house, sharing, expected_count):
     sign_in(house.staff).post(PATH, build_report(house.property, **sharing))
 
-    assert [count_visible(house.tenant), count_visible(house.housemate)] == [expected_count] * 2
+    assert [count_visible_repairs(house.tenant), count_visible_repairs(house.housemate)] == [
+        expected_count
+    ] * 2
 
 
 def test_a_whole_house_report_does_not_reach_a_later_tenancy(house):
@@ -111,7 +113,7 @@ def test_a_whole_house_report_does_not_reach_a_later_tenancy(house):
     newcomer = create_tenant()
     create_tenancy(house.property, newcomer, room_name="Room 3")
 
-    assert count_visible(newcomer) == 0
+    assert count_visible_repairs(newcomer) == 0
 
 
 def test_a_whole_house_report_names_only_the_readers_tenancy(house):

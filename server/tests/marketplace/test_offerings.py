@@ -29,14 +29,16 @@ def test_coverage_matches_the_whole_postcode_area(agent, area, postcode, is_cove
 
 
 def test_offerings_are_paged_cheapest_first(agent, home, supplier):
-    expensive, cheap = (create_offering(supplier, price_pence=price) for price in (9000, 6000))
+    higher_priced_offering, lower_priced_offering = (
+        create_offering(supplier, price_pence=price) for price in (9000, 6000)
+    )
     client = sign_in(agent)
     first_page = client.get("/offerings?limit=1")
     second_page = client.get(f"/offerings?limit=1&cursor={first_page.json['nextCursor']}")
 
     assert get_item_ids(first_page) + get_item_ids(second_page) == [
-        str(cheap.id),
-        str(expensive.id),
+        str(lower_priced_offering.id),
+        str(higher_priced_offering.id),
     ]
 
 

@@ -84,24 +84,24 @@ def test_the_supplier_sees_the_access_contact_only_while_booked(
     assert sign_in(supplier).get(f"/orders/{order.id}").json["accessContactPhone"] == expected_phone
 
 
-def test_a_rival_supplier_at_the_same_property_reaches_nothing(agent, home, supplier, offering):
+def test_another_supplier_at_the_same_property_has_no_access(agent, home, supplier, offering):
     order_id = post_order(agent, home, offering).json["id"]
-    rival = create_approved_supplier(agent)
-    rival_order = create_order(home, agent, create_offering(rival))
-    client = sign_in(rival)
+    other_supplier = create_approved_supplier(agent)
+    other_order = create_order(home, agent, create_offering(other_supplier))
+    client = sign_in(other_supplier)
     paths = [f"/orders/{order_id}", f"/threads/{order_id}", f"/offerings/{offering.id}"]
 
     assert [client.get(path).status_code for path in paths] == [403, 403, 403]
     assert client.post(f"/orders/{order_id}/accept").status_code == 403
-    assert get_item_ids(client.get(f"/orders?propertyId={home.id}")) == [str(rival_order.id)]
+    assert get_item_ids(client.get(f"/orders?propertyId={home.id}")) == [str(other_order.id)]
 
 
-def test_a_rival_supplier_cannot_read_a_deliverable(agent, home, supplier, accepted_order):
+def test_another_supplier_cannot_read_a_deliverable(agent, home, supplier, accepted_order):
     [file_id] = send_completion(supplier, accepted_order).json["deliverableFileIds"]
-    rival = create_approved_supplier(agent)
-    create_order(home, agent, create_offering(rival))
+    other_supplier = create_approved_supplier(agent)
+    create_order(home, agent, create_offering(other_supplier))
 
-    assert sign_in(rival).get(f"/files/{file_id}").status_code == 403
+    assert sign_in(other_supplier).get(f"/files/{file_id}").status_code == 403
 
 
 def test_an_order_gives_its_supplier_no_access_to_the_property(home, supplier, accepted_order):

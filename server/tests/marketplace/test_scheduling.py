@@ -124,7 +124,7 @@ def test_no_access_is_refused_before_the_visit(supplier, accepted_order):
     assert get_error(response) == (409, "noAccessNotRecordable")
 
 
-def test_tenants_are_told_the_date_of_an_accepted_visit(supplier, tenant, order):
+def test_tenants_are_notified_of_the_date_of_an_accepted_visit(supplier, tenant, order):
     send_action(supplier, order, "accept")
 
     [notification] = get_notifications(tenant)
@@ -136,7 +136,7 @@ def test_a_visit_shows_a_tenant_no_price(tenant, accepted_order):
     assert "pricePence" not in sign_in(tenant).get("/visits").json["items"][0]
 
 
-def test_a_tenant_who_leaves_before_the_visit_is_not_told(home, supplier, order):
+def test_a_tenant_who_leaves_before_the_visit_is_not_notified(home, supplier, order):
     tenant = create_tenant()
     create_tenancy(home, tenant, end_date=date(2027, 1, 15))
 
@@ -145,13 +145,13 @@ def test_a_tenant_who_leaves_before_the_visit_is_not_told(home, supplier, order)
     assert get_notifications(tenant) == []
 
 
-def test_tenants_are_told_when_a_booked_visit_is_cancelled(agent, tenant, accepted_order):
+def test_tenants_are_notified_when_a_booked_visit_is_cancelled(agent, tenant, accepted_order):
     send_action(agent, accepted_order, "cancel")
 
     assert get_notification_kinds(tenant) == ["visitCalledOff"]
 
 
-def test_tenants_hear_nothing_of_a_cancelled_request(agent, tenant, order):
+def test_tenants_are_not_notified_of_a_cancelled_request(agent, tenant, order):
     send_action(agent, order, "cancel")
 
     assert get_notifications(tenant) == []

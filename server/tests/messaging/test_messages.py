@@ -17,7 +17,7 @@ def get_unread_count(membership):
     return sign_in(membership).get("/threads/unread-count").json["unreadCount"]
 
 
-def mark_read(membership, message):
+def mark_message_read(membership, message):
     path = f"/threads/{message['threadId']}/read"
     return sign_in(membership).post(path, {"messageId": message["id"]})
 
@@ -110,14 +110,14 @@ def test_a_message_is_unread_for_everyone_but_its_sender(agent, tenant, tenancy)
 def test_marking_read_leaves_later_messages_unread(agent, tenant, tenancy):
     first_message, *_ = [create_message(agent, tenancy, body) for body in "abc"]
 
-    assert mark_read(tenant, first_message).json["unreadCount"] == 2
+    assert mark_message_read(tenant, first_message).json["unreadCount"] == 2
 
 
 def test_marking_an_earlier_message_read_never_raises_the_count(agent, tenant, tenancy):
     messages = [create_message(agent, tenancy, body) for body in "abc"]
-    mark_read(tenant, messages[1])
+    mark_message_read(tenant, messages[1])
 
-    assert mark_read(tenant, messages[0]).json["unreadCount"] == 1
+    assert mark_message_read(tenant, messages[0]).json["unreadCount"] == 1
 
 
 def test_is_unread_lists_only_threads_with_unread_messages(agent, tenant, home, tenancy):
@@ -135,7 +135,7 @@ def test_a_thread_has_one_notification_for_its_latest_message(agent, tenant, ten
 
 
 def test_reading_a_thread_marks_its_notification_read(agent, tenant, tenancy):
-    mark_read(tenant, create_message(agent, tenancy))
+    mark_message_read(tenant, create_message(agent, tenancy))
 
     assert sign_in(tenant).get("/notifications/unread-count").json["unreadCount"] == 0
 
@@ -151,7 +151,7 @@ def test_consecutive_unread_messages_cause_one_email(agent, tenancy, clock, outb
 
 
 def test_a_message_read_promptly_causes_no_email(agent, tenant, tenancy, clock, outbox):
-    mark_read(tenant, create_message(agent, tenancy))
+    mark_message_read(tenant, create_message(agent, tenancy))
     clock.advance(minutes=11)
 
     run_jobs()

@@ -42,7 +42,7 @@ def test_confirmation_is_the_last_email(clock, outbox):
     assert subjects == ["Your Fanlight account is closed"]
 
 
-def test_managers_of_a_live_tenancy_are_told_the_date():
+def test_managers_of_a_live_tenancy_are_notified_of_the_erasure_date():
     agent, tenant = create_agent(), create_tenant()
     tenancy = create_tenancy(create_property(agent), tenant)
     request_deletion(tenant)
@@ -52,7 +52,7 @@ def test_managers_of_a_live_tenancy_are_told_the_date():
     assert notification["path"] == f"/tenancies/{tenancy.id}"
 
 
-def test_tenants_of_a_self_managing_landlord_are_told_and_keep_their_tenancy():
+def test_tenants_of_a_self_managing_landlord_are_notified_and_keep_their_tenancy():
     landlord, tenant = create_landlord(), create_tenant()
     tenancy = create_tenancy(create_property(landlord), tenant)
     request_deletion(landlord)
@@ -72,13 +72,15 @@ def test_agency_keeps_managing_an_owners_property():
 
 def test_longest_serving_colleague_succeeds_the_last_admin():
     admin = create_agent()
-    first = create_agent(admin.agency_id, Role.AGENT_STAFF, name="Tom Hale")
-    second = create_agent(admin.agency_id, Role.AGENT_STAFF)
+    first_colleague = create_agent(admin.agency_id, Role.AGENT_STAFF, name="Tom Hale")
+    second_colleague = create_agent(admin.agency_id, Role.AGENT_STAFF)
     (agency,) = sign_in(admin).get("/me/deletion-preview").json["agencies"]
     request_deletion(admin)
 
     assert (agency["successorName"], agency["isClosing"]) == ("Tom Hale", False)
-    roles = [sign_in(member).get("/me").json["role"] for member in (first, second)]
+    roles = [
+        sign_in(member).get("/me").json["role"] for member in (first_colleague, second_colleague)
+    ]
     assert roles == ["agentAdmin", "agentStaff"]
 
 

@@ -50,7 +50,7 @@ def test_changing_one_field_changes_no_other(agent, path, changes):
 
 
 @pytest.mark.parametrize("postcode", ["EH1 1AA", "HR3 5DF"])
-def test_postcode_that_casts_doubt_on_the_nation_needs_one(agent, path, postcode):
+def test_postcode_that_may_change_the_nation_requires_a_nation(agent, path, postcode):
     assert get_error(sign_in(agent).patch(path, {"postcode": postcode})) == (422, "nationRequired")
 
 

@@ -33,7 +33,7 @@ AMOUNTS = [
 POSTCODE_FIELDS = ("Text Field 1018", "Text Field 103", "Text Field 1010")
 
 
-def build_blank(field_names=official_fields.FIELD_NAMES, title="Form 4A (05.26)"):
+def build_blank_template(field_names=official_fields.FIELD_NAMES, title="Form 4A (05.26)"):
     """Return a PDF with the official form's field names, in boxes of the test's own layout."""
     output = BytesIO()
     canvas = Canvas(output)
@@ -94,13 +94,13 @@ def test_missing_charges_print_as_nil(form):
     assert "Council tax nil nil" in extract_pdf_text(render_form(replace(form, charges=[])))
 
 
-@pytest.mark.parametrize("template", [None, build_blank()], ids=["equivalent", "official"])
+@pytest.mark.parametrize("template", [None, build_blank_template()], ids=["equivalent", "official"])
 def test_signature_is_embedded(form, template):
     pages = PdfReader(BytesIO(render_form(form, template))).pages
     assert sum(len(page.images) for page in pages) == 1
 
 
-@pytest.mark.parametrize("template", [None, build_blank()], ids=["equivalent", "official"])
+@pytest.mark.parametrize("template", [None, build_blank_template()], ids=["equivalent", "official"])
 def test_longest_names_are_printed_in_full(form, template):
     names = [f"Tenant{index:02} {'Wolfeschlegel ' * 8}".strip() for index in range(12)]
     content = render_form(replace(form, tenants=[Party(name=name) for name in names]), template)
@@ -113,7 +113,7 @@ def test_stored_snapshot_renders_the_same_bytes(form):
 
 
 def test_official_form_prints_every_value(form):
-    text = extract_pdf_text(render_form(form, build_blank()), 1)
+    text = extract_pdf_text(render_form(form, build_blank_template()), 1)
     cell_values = [
         *("LS62AB", "LS299EG", "HG28QP"),
         *("01042023", "01042024", "01042026", "01042027", "10012027"),
@@ -123,19 +123,19 @@ def test_official_form_prints_every_value(form):
 
 
 def test_official_form_is_flattened(form):
-    reader = PdfReader(BytesIO(render_form(form, build_blank())))
+    reader = PdfReader(BytesIO(render_form(form, build_blank_template())))
     assert not reader.get_fields()
     assert not any(page.annotations for page in reader.pages)
 
 
 def test_official_form_follows_a_branded_cover(form):
-    cover = PdfReader(BytesIO(render_form(form, build_blank()))).pages[0].extract_text()
+    cover = PdfReader(BytesIO(render_form(form, build_blank_template()))).pages[0].extract_text()
     assert find_missing_values(cover, [BRANDING.name, BRANDING.footer]) == []
 
 
 def test_official_blank_is_recognised(tmp_path):
     path = tmp_path / "form.pdf"
-    path.write_bytes(build_blank())
+    path.write_bytes(build_blank_template())
     assert load_template(path) == path.read_bytes()
 
 
@@ -144,8 +144,8 @@ def test_official_blank_is_recognised(tmp_path):
     [
         pytest.param(None, id="missing"),
         pytest.param(b"not a PDF", id="text"),
-        pytest.param(build_blank(title="Form 4A (01.28)"), id="other version"),
-        pytest.param(build_blank(frozenset({"Name"})), id="other fields"),
+        pytest.param(build_blank_template(title="Form 4A (01.28)"), id="other version"),
+        pytest.param(build_blank_template(frozenset({"Name"})), id="other fields"),
     ],
 )
 def test_unrecognised_template_is_refused(tmp_path, content):

@@ -51,7 +51,7 @@ def test_later_increase_keeps_the_first_increase_date(clock, landlord, tenancy):
     assert tenancy.first_rent_increase_date == date(2026, 3, 10)
 
 
-def test_ended_tenancy_is_left_alone(clock, landlord, manager, tenancy, notice_path):
+def test_ended_tenancy_keeps_its_rent(clock, landlord, manager, tenancy, notice_path):
     manager.post(f"/tenancies/{tenancy.id}/end", {"endDate": "2027-03-09"})
     run_jobs_on(clock, "2027-03-10")
     assert get_rent_pence(tenancy) == 130_000

@@ -105,7 +105,9 @@ def test_challenge_made_outside_the_app_holds_the_rent(clock, manager, tenancy, 
     assert get_rent_pence(tenancy) == 130_000
 
 
-def test_late_news_of_a_challenge_reverts_the_rent(clock, landlord, tenancy, notice_path):
+def test_challenge_recorded_after_the_effective_date_reverts_the_rent(
+    clock, landlord, tenancy, notice_path
+):
     run_jobs_on(clock, "2027-03-12")
     client = sign_in(landlord)
     client.post(f"{notice_path}/record-challenge")

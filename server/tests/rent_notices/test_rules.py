@@ -62,7 +62,7 @@ def test_every_violation_is_reported(case):
 
 
 @pytest.mark.parametrize("case", NOTICE_CASES)
-def test_earliest_effective_date(case):
+def test_earliest_effective_date_matches_the_examples(case):
     earliest_date = find_earliest_effective_date(read_schedule(case), read_date(case, "servedDate"))
     assert earliest_date == read_date(case, "expectedEarliestDate")
 

@@ -18,12 +18,12 @@ def fail_mail(monkeypatch):
     """Return a function that makes mail to the second tenant raise the given error."""
 
     def set_error(error):
-        def send_or_fail(recipient, *arguments):
+        def send_mail_or_raise(recipient, *arguments):
             if recipient == "sian@example.test":
                 raise error
             send_mail(recipient, *arguments)
 
-        monkeypatch.setattr(serving, "send_mail", send_or_fail)
+        monkeypatch.setattr(serving, "send_mail", send_mail_or_raise)
 
     return set_error
 
@@ -76,7 +76,9 @@ def test_rejected_address_means_not_served_at_once(fail_mail, landlord, manager,
     assert manager.get(create_notice(landlord, tenancy)).json["status"] == "notServed"
 
 
-def test_manager_is_told_when_an_email_fails_all_day(fail_mail, clock, landlord, manager, tenancy):
+def test_manager_is_notified_when_an_email_fails_all_day(
+    fail_mail, clock, landlord, manager, tenancy
+):
     fail_mail(ConnectionRefusedError())
     create_notice(landlord, tenancy)
     run_jobs_on(clock, "2027-01-11")
@@ -91,10 +93,10 @@ def test_email_is_never_sent_after_the_day_of_service(outbox, clock, manager, te
 
 
 def test_email_that_ends_after_midnight_is_not_service(monkeypatch, clock, landlord, tenancy):
-    def send_slowly(*_arguments):
+    def send_mail_past_midnight(*_arguments):
         clock.advance(hours=7)
 
-    monkeypatch.setattr(serving, "send_mail", send_slowly)
+    monkeypatch.setattr(serving, "send_mail", send_mail_past_midnight)
     path = create_notice(landlord, tenancy)
     assert sign_in(landlord).get(path).json["status"] == "notServed"
 
@@ -162,7 +164,9 @@ def test_next_notice_starts_from_the_charges_that_took_effect(clock, landlord, t
 
 
 @pytest.mark.parametrize("path_template", ["/rent-notices", "{notice}", "{tenancy}/rent-history"])
-def test_read_makes_few_queries(sql_statements, manager, tenancy, notice_path, path_template):
+def test_notice_read_has_a_bounded_query_count(
+    sql_statements, manager, tenancy, notice_path, path_template
+):
     sql_statements.clear()
     response = manager.get(
         path_template.format(notice=notice_path, tenancy=f"/tenancies/{tenancy.id}")

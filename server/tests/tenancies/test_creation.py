@@ -46,7 +46,7 @@ def test_deposit_above_cap_is_refused_with_cap(post_tenancy):
     ("query", "expected_cap_pence"),
     [("nation=wales", 150_000), ("nation=wales&isAlreadySigned=true", None)],
 )
-def test_deposit_cap_route(landlord_client, query, expected_cap_pence):
+def test_deposit_cap_route_returns_the_cap(landlord_client, query, expected_cap_pence):
     response = landlord_client.get(f"/deposit-cap?rentPence=130000&rentPeriod=monthly&{query}")
 
     assert response.json == {"capPence": expected_cap_pence}
@@ -130,7 +130,7 @@ def test_lets_of_one_room_or_home_cannot_overlap(
     assert post_tenancy(roomName=room_name).status_code == expected_status_code
 
 
-def test_concurrent_lets_leave_one_and_name_it(post_tenancy):
+def test_concurrent_lets_create_one_and_the_error_names_it(post_tenancy):
     responses = run_concurrently(post_tenancy, partial(post_tenancy, roomName="Room 1"))
 
     created, refused = sorted(responses, key=lambda response: response.status_code)

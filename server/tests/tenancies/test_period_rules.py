@@ -32,7 +32,9 @@ parse_date = date.fromisoformat
         ("2026-05-04", "weekly", "2027-05-04", "2027-05-10"),
     ],
 )
-def test_next_period_start(period_start_date, rent_period, from_date, expected_date):
+def test_next_period_start_matches_the_examples(
+    period_start_date, rent_period, from_date, expected_date
+):
     next_date = find_next_period_start(
         parse_date(period_start_date), RentPeriod(rent_period), parse_date(from_date)
     )
@@ -58,7 +60,7 @@ def test_next_period_start_matches_enumeration(period_start_date, rent_period, f
         pytest.param(date(2027, 3, 2), date(2027, 3, 31), None, id="final period"),
     ],
 )
-def test_next_rent_date(today, end_date, expected_date):
+def test_next_rent_date_matches_the_examples(today, end_date, expected_date):
     rent_date = find_next_rent_date(
         start_date=date(2027, 1, 18),
         end_date=end_date,
@@ -81,7 +83,9 @@ def test_next_rent_date(today, end_date, expected_date):
         ("2026-05-04", "weekly", "2027-01-10", "2027-03-14"),
     ],
 )
-def test_earliest_end_date(period_start_date, rent_period, notice_date, expected_date):
+def test_earliest_end_date_matches_the_examples(
+    period_start_date, rent_period, notice_date, expected_date
+):
     end_date = calculate_earliest_end_date(
         parse_date(period_start_date), RentPeriod(rent_period), parse_date(notice_date)
     )

@@ -48,9 +48,9 @@ def sign_successor(response):
 def test_successor_carries_over_terms_and_staying_tenant(post_successor, read_predecessor):
     successor, predecessor = post_successor().json, read_predecessor()
 
-    carried_names = ["roomName", "rentPence", "rentPeriod", "depositPence", "periodStartDate"]
-    assert [successor[name] for name in carried_names] == [
-        predecessor[name] for name in carried_names
+    copied_field_names = ["roomName", "rentPence", "rentPeriod", "depositPence", "periodStartDate"]
+    assert [successor[name] for name in copied_field_names] == [
+        predecessor[name] for name in copied_field_names
     ]
     assert [item["name"] for item in successor["tenants"]] == [
         predecessor["tenants"][0]["name"],
@@ -153,11 +153,13 @@ def test_only_the_staying_tenant_can_comment_on_an_earlier_repair(
     assert [reply.status_code for reply in replies] == [201, 403]
 
 
-def test_only_the_staying_tenant_is_told_of_an_earlier_repair(
+def test_only_the_staying_tenant_is_notified_of_an_earlier_repair(
     earlier_repair_path, landlord_client, tenant, leaver
 ):
     landlord_client.post(f"{earlier_repair_path}/resolve")
 
-    newest = [sign_in(item).get("/notifications").json["items"][0] for item in (tenant, leaver)]
+    newest_notifications = [
+        sign_in(item).get("/notifications").json["items"][0] for item in (tenant, leaver)
+    ]
 
-    assert [item["kind"] for item in newest] == ["repairResolved", "tenancyEnded"]
+    assert [item["kind"] for item in newest_notifications] == ["repairResolved", "tenancyEnded"]

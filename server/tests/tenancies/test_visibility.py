@@ -98,7 +98,7 @@ def test_list_filters_by_property_and_status(landlord, landlord_client, home):
 
 
 @pytest.mark.parametrize("path", ["/tenancies", "/tenancies/{id}", "/tenancies/{id}/events"])
-def test_query_count_is_small(landlord_client, room_lets, sql_statements, path):
+def test_tenancy_reads_have_a_bounded_query_count(landlord_client, room_lets, sql_statements, path):
     sql_statements.clear()
 
     response = landlord_client.get(path.format(**room_lets[0][1]))

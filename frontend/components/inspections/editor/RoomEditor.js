@@ -23,7 +23,7 @@ export default function RoomEditor({ inspection, entries, rooms, room }) {
 
   const openRoom = (name) => navigation.setParams({ room: name });
   const openAllRooms = () => navigation.popTo('InspectionDetail', { inspectionId: inspection.id });
-  const markRestGood = () =>
+  const rateRemainingItemsGood = () =>
     saveChanges({ items: unratedItems.map(({ id }) => ({ id, rating: GOOD_RATING })) });
 
   return (
@@ -61,7 +61,7 @@ export default function RoomEditor({ inspection, entries, rooms, room }) {
               variant="tinted"
               isCompact
               style={styles.markButton}
-              onPress={markRestGood}
+              onPress={rateRemainingItemsGood}
             />
           )}
           <Button

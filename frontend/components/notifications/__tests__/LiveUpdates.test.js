@@ -42,7 +42,7 @@ test('the push token is registered with the server', async () => {
 test('a push in the foreground shows the banner', async () => {
   const { adapters } = await renderLiveUpdates();
 
-  await act(async () => adapters.push.fire({ notificationId: NOTIFICATION.id }));
+  await act(async () => adapters.push.emitEvent({ notificationId: NOTIFICATION.id }));
 
   expect(await screen.findByText('New repair')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test.each([
 test('pressing a push of another role switches to that role', async () => {
   const { adapters } = await renderLiveUpdates({ membershipId: 'membership-tenant' });
 
-  await act(async () => adapters.push.fire({ notificationId: NOTIFICATION.id, isPressed: true }));
+  await act(async () => adapters.push.emitEvent({ notificationId: NOTIFICATION.id, isPressed: true }));
 
   await waitFor(() => expect(getRequests('POST /me/memberships/membership-tenant/activate')).toHaveLength(1));
 });

@@ -23,7 +23,7 @@ const VOID_SIGNATURES_DIALOG = {
 export default function SavedTenancyWizard({ tenancy, stepKey }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const update = useUpdateTenancy(tenancy.id);
+  const updateMutation = useUpdateTenancy(tenancy.id);
   const wizard = useWizardForm({
     initialValues: toWizardValues(tenancy),
     initialStepKey: stepKey ?? (tenancy.status === 'draft' ? 'agreement' : 'invite'),
@@ -36,7 +36,7 @@ export default function SavedTenancyWizard({ tenancy, stepKey }) {
     if (!isDirty) return true;
     if (tenancy.status === 'awaitingSignature' && !(await confirm(VOID_SIGNATURES_DIALOG))) return false;
     const changes = pickDirtyValues(body, dirtyFields);
-    wizard.form.reset(toWizardValues(await update.mutateAsync(changes)));
+    wizard.form.reset(toWizardValues(await updateMutation.mutateAsync(changes)));
     return true;
   }
 

@@ -13,7 +13,7 @@ from fanlight.agreements.services.events import (
 )
 from fanlight.agreements.services.sending import check_is_signable
 from fanlight.agreements.services.tenancy_changes import check_terms_are_current
-from fanlight.agreements.services.voiding import mark_voided
+from fanlight.agreements.services.voiding import mark_agreement_voided
 from fanlight.core.access import Actor
 from fanlight.core.clock import get_now
 from fanlight.core.errors import ConflictError
@@ -119,7 +119,7 @@ def decline_agreement(
     """Void the agreement, and notify every party of the declining signer and the reason."""
     check_is_pending(agreement, signer)
     update_record(signer, {"declined_at": get_now(), "decline_reason": reason})
-    mark_voided(agreement, actor, VoidReason.DECLINED)
+    mark_agreement_voided(agreement, actor, VoidReason.DECLINED)
     notify_all_parties(
         agreement,
         actor,

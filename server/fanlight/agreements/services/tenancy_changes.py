@@ -5,7 +5,12 @@ from fanlight.agreements.models import OPEN_STATUSES, Agreement, VoidReason
 from fanlight.agreements.services.drafting import revise_agreement
 from fanlight.agreements.services.events import mail_signers_without_access
 from fanlight.agreements.services.snapshots import build_terms
-from fanlight.agreements.services.voiding import VOID_BODY, VOID_TITLE, mark_voided, void_agreement
+from fanlight.agreements.services.voiding import (
+    VOID_BODY,
+    VOID_TITLE,
+    mark_agreement_voided,
+    void_agreement,
+)
 from fanlight.core.access import Actor
 from fanlight.core.errors import ConflictError, InvalidInputError
 from fanlight.tenancies.models import Tenancy
@@ -32,7 +37,7 @@ def void_tenancy_agreement(tenancy: Tenancy, actor: Actor) -> None:
     agreement = find_open_agreement(tenancy)
     if agreement is None:
         return
-    mark_voided(agreement, actor, VoidReason.TENANCY_CANCELLED)
+    mark_agreement_voided(agreement, actor, VoidReason.TENANCY_CANCELLED)
     if agreement.current_version.sent_at is not None:
         mail_signers_without_access(agreement, VOID_TITLE, VOID_BODY)
 

@@ -16,7 +16,7 @@ VOID_TITLE = "The tenancy agreement has been withdrawn"
 VOID_BODY = "It can no longer be signed, and signatures on it no longer count."
 
 
-def mark_voided(agreement: Agreement, actor: Actor | None, reason: VoidReason) -> None:
+def mark_agreement_voided(agreement: Agreement, actor: Actor | None, reason: VoidReason) -> None:
     transition_agreement(agreement, AgreementStatus.VOIDED, void_reason=reason)
     revert_to_draft(agreement.tenancy)
     event_type = "agreementDeclined" if reason is VoidReason.DECLINED else "agreementVoided"
@@ -25,7 +25,7 @@ def mark_voided(agreement: Agreement, actor: Actor | None, reason: VoidReason) -
 
 def void_agreement(agreement: Agreement, actor: Actor | None, reason: VoidReason) -> None:
     """Void the agreement, and notify every party if its current version was sent."""
-    mark_voided(agreement, actor, reason)
+    mark_agreement_voided(agreement, actor, reason)
     if agreement.current_version.sent_at is not None:
         notify_all_parties(
             agreement, actor, kind="agreementVoided", title=VOID_TITLE, body=VOID_BODY

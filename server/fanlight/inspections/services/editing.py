@@ -57,7 +57,7 @@ def create_inspection(actor: Actor, home: Property, body: Mapping[str, Any]) -> 
     return inspection
 
 
-def require_in_progress(inspection: Inspection) -> None:
+def require_inspection_in_progress(inspection: Inspection) -> None:
     if inspection.status != InspectionStatus.IN_PROGRESS:
         raise ConflictError("inspectionFinalised", f"Inspection {inspection.id} is final")
 
@@ -72,7 +72,7 @@ def update_items(
 
     A change to a removed item restores it, so that a colleague's removal loses no finding.
     """
-    require_in_progress(inspection)
+    require_inspection_in_progress(inspection)
     attach_new_photos(actor, inspection, changes)
     statement = select(InspectionItem).filter_by(inspection_id=inspection.id)
     items = {item.id: item for item in db.session.scalars(statement)}
@@ -161,7 +161,7 @@ def delete_unused_photos(inspection: Inspection, items: Sequence[InspectionItem]
 
 
 def discard_inspection(inspection: Inspection) -> None:
-    require_in_progress(inspection)
+    require_inspection_in_progress(inspection)
     delete_unused_photos(inspection, [])
     db.session.delete(inspection)
     db.session.flush()

@@ -23,7 +23,10 @@ from fanlight.inspections.models import (
     InspectionStatus,
 )
 from fanlight.inspections.queries import get_items, get_shared_tenancies
-from fanlight.inspections.services.editing import delete_unused_photos, require_in_progress
+from fanlight.inspections.services.editing import (
+    delete_unused_photos,
+    require_inspection_in_progress,
+)
 from fanlight.maintenance.models import Urgency
 from fanlight.maintenance.services import create_repair_from_inspection
 from fanlight.notifications.models import NotificationCategory
@@ -85,7 +88,7 @@ def resolve_audience(
 
 def finalise_inspection(actor: Actor, inspection: Inspection) -> None:
     """Make the locked `inspection` read-only, and enqueue its PDF."""
-    require_in_progress(inspection)
+    require_inspection_in_progress(inspection)
     db.session.execute(
         delete(InspectionItem).filter_by(inspection_id=inspection.id, is_removed=True)
     )
@@ -102,7 +105,7 @@ def finalise_inspection(actor: Actor, inspection: Inspection) -> None:
     notify_members(get_manager_membership_ids(inspection.property_id), content, actor)
 
 
-def share_if_occupied(
+def share_report_if_occupied(
     actor: Actor,
     inspection: Inspection,
     tenancy_id: UUID | None,

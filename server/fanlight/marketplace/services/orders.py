@@ -25,7 +25,7 @@ from fanlight.properties.rules import get_postcode_area
 def create_order(
     actor: Actor, home: Property, offering: ServiceOffering, body: Mapping[str, Any]
 ) -> ServiceOrder:
-    check_orderable(home, offering, body["expected_price_pence"])
+    check_offering_is_orderable(home, offering, body["expected_price_pence"])
     check_visit_date(body["requested_date"], "requestedDate")
     order = add_record(
         ServiceOrder(
@@ -52,7 +52,7 @@ def create_order(
     return order
 
 
-def check_orderable(
+def check_offering_is_orderable(
     home: Property, offering: ServiceOffering, expected_price_pence: int | None
 ) -> None:
     if home.status == PropertyStatus.ARCHIVED:

@@ -37,7 +37,7 @@ def get_idempotency_key(reference: ReferenceRequest) -> str:
     return f"{reference.id}:{reference.payment_attempt_number}"
 
 
-def require_unpaid(reference: ReferenceRequest) -> None:
+def require_unpaid_reference(reference: ReferenceRequest) -> None:
     if reference.status != ReferenceStatus.AWAITING_PAYMENT:
         message = f"Reference {reference.id} is {reference.status}, expected awaitingPayment"
         raise ConflictError("referenceAlreadyPaid", message, {"status": reference.status})
@@ -45,7 +45,7 @@ def require_unpaid(reference: ReferenceRequest) -> None:
 
 def schedule_reconciliation(reference: ReferenceRequest) -> None:
     """Enqueue the job that finds a lost charge. Commit it before calling `pay_for_reference`."""
-    require_unpaid(reference)
+    require_unpaid_reference(reference)
     require_adapters()
     enqueue_job(
         "referencing.reconcile_payment",
@@ -57,7 +57,7 @@ def schedule_reconciliation(reference: ReferenceRequest) -> None:
 
 def pay_for_reference(reference: ReferenceRequest, actor: Actor, card: Card) -> None:
     """Charge `card`, unless an earlier attempt turns out to have been paid."""
-    require_unpaid(reference)
+    require_unpaid_reference(reference)
     reconcile_payment(reference)
     if reference.payment_id is not None:
         return

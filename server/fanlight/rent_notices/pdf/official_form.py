@@ -149,6 +149,6 @@ def _draw_box(canvas: Canvas, box: Box, content: Flowable | str | None) -> None:
         for cell_index, character in enumerate(content):
             canvas.drawCentredString(box.x + (cell_index + 0.5) * cell_width, baseline, character)
     elif content is not None:
-        spare_height = box.height - content.height
-        top_gap = min(spare_height / 2, 2 * PADDING)
-        content.drawOn(canvas, box.x + PADDING, box.y + spare_height - top_gap)
+        remaining_height = box.height - content.height
+        top_gap = min(remaining_height / 2, 2 * PADDING)
+        content.drawOn(canvas, box.x + PADDING, box.y + remaining_height - top_gap)

@@ -42,7 +42,7 @@ def close_notice(notice: RentNotice, status: RentNoticeStatus | None = None) -> 
     update_record(notice, {"closed_at": get_now()})
 
 
-def apply_if_due(notice: RentNotice) -> None:
+def apply_notice_if_due(notice: RentNotice) -> None:
     """Start the new rent of an open, served notice once its date has come in London."""
     if not notice.is_open or notice.is_awaiting_email:
         return

@@ -28,7 +28,7 @@ from fanlight.rent_notices.services.events import (
     format_proposal,
 )
 from fanlight.rent_notices.services.lifecycle import (
-    apply_if_due,
+    apply_notice_if_due,
     close_notice,
     set_new_rent,
     transition_notice,
@@ -153,7 +153,7 @@ def record_outcome(
     update_record(notice, {"outcome": outcome})
     summary = f"{OUTCOME_SUMMARIES[outcome]} {format_new_rent(new_rent, notice.rent_period)}"
     announce_notice_event(notice, actor, "rentNoticeOutcome", "New rent settled", summary)
-    apply_if_due(notice)
+    apply_notice_if_due(notice)
 
 
 def _require_action(notice: RentNotice, actor: Actor, action: NoticeAction) -> None:

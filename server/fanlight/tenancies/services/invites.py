@@ -27,7 +27,7 @@ def get_invite_statuses(tenancy: Tenancy) -> dict[UUID | None, InviteStatus]:
 
 def invite_tenants(tenancy: Tenancy, actor: Actor) -> None:
     """Invite each tenant who has an email address, no account and no pending invite."""
-    _require_not_cancelled(tenancy)
+    _require_uncancelled_tenancy(tenancy)
     statuses = get_invite_statuses(tenancy)
     for contact in tenancy.tenants:
         is_pending = statuses.get(contact.id) is InviteStatus.PENDING
@@ -44,7 +44,7 @@ def resend_tenant_invite(tenancy: Tenancy, contact: Contact, actor: Actor) -> No
 
 def send_tenant_invite(tenancy: Tenancy, contact: Contact, email: str, actor: Actor) -> Invite:
     """Invite `contact` to the locked `tenancy`, whose cancellation then revokes the invite."""
-    _require_not_cancelled(tenancy)
+    _require_uncancelled_tenancy(tenancy)
     revoke_tenant_invites(tenancy, [contact])
     record_tenancy_event(tenancy, actor, "tenantInvited", "Invite emailed to a tenant")
     address = format_address(tenancy.property.address)
@@ -65,7 +65,7 @@ def revoke_tenant_invites(tenancy: Tenancy, contacts: Sequence[Contact]) -> int:
     return len(db.session.scalars(statement).all())
 
 
-def _require_not_cancelled(tenancy: Tenancy) -> None:
+def _require_uncancelled_tenancy(tenancy: Tenancy) -> None:
     if tenancy.status is TenancyStatus.CANCELLED:
         message = f"Tenancy {tenancy.id} is cancelled, so its tenants cannot be invited"
         raise ConflictError("invalidTransition", message, {"status": tenancy.status})

@@ -67,7 +67,7 @@ def correct_tenant(
     if not changes:
         return
     if "email" in changes:
-        _move_to_email(tenancy, actor, contact, changes["email"])
+        _change_tenant_email(tenancy, actor, contact, changes["email"])
     if "name" in changes:
         contact.erased_at = None
     update_record(contact, changes)
@@ -75,7 +75,9 @@ def correct_tenant(
     record_tenancy_event(tenancy, actor, "tenantCorrected", summary)
 
 
-def _move_to_email(tenancy: Tenancy, actor: Actor, contact: Contact, email: str | None) -> None:
+def _change_tenant_email(
+    tenancy: Tenancy, actor: Actor, contact: Contact, email: str | None
+) -> None:
     # Revoking waits for a concurrent acceptance, whose link the refresh then reads.
     revoked_count = revoke_tenant_invites(tenancy, [contact])
     db.session.refresh(contact)

@@ -51,20 +51,25 @@ def check_availability(tenancy: Tenancy) -> None:
             .order_by(Tenancy.start_date)
         ).all()
     occupancy = Occupancy(tenancy.room_name, tenancy.start_date, tenancy.end_date)
-    for other in other_rows:
-        is_predecessor = other.id == tenancy.predecessor_id and tenancy.signed_at is None
-        is_successor = other.predecessor_id == tenancy.id and other.signed_at is None
+    for other_tenancy in other_rows:
+        is_predecessor = other_tenancy.id == tenancy.predecessor_id and tenancy.signed_at is None
+        is_successor = (
+            other_tenancy.predecessor_id == tenancy.id and other_tenancy.signed_at is None
+        )
         if is_predecessor or is_successor:
             continue
-        if is_overlapping(occupancy, Occupancy(other.room_name, other.start_date, other.end_date)):
+        if is_overlapping(
+            occupancy,
+            Occupancy(other_tenancy.room_name, other_tenancy.start_date, other_tenancy.end_date),
+        ):
             details = {
-                "tenancyId": other.id,
-                "status": other.status,
-                "roomName": other.room_name,
-                "startDate": other.start_date.isoformat(),
-                "endDate": other.end_date and other.end_date.isoformat(),
+                "tenancyId": other_tenancy.id,
+                "status": other_tenancy.status,
+                "roomName": other_tenancy.room_name,
+                "startDate": other_tenancy.start_date.isoformat(),
+                "endDate": other_tenancy.end_date and other_tenancy.end_date.isoformat(),
             }
-            message = f"{occupancy} overlaps tenancy {other.id}"
+            message = f"{occupancy} overlaps tenancy {other_tenancy.id}"
             raise ConflictError("tenancyOverlap", message, details)
 
 

@@ -42,7 +42,7 @@ def build_request(scenario):
 
 
 @register_case("GET /appointments/{appointment_id}")
-def build_read(scenario):
+def build_read_case(scenario):
     return build_request_case(scenario, scenario.admin)
 
 

@@ -23,7 +23,7 @@ def build_mark_all_read(scenario):
 
 
 @register_case("GET /notifications/{notification_id}")
-def build_read(scenario):
+def build_read_case(scenario):
     notification = create_notification(scenario.tenant)
     return AccessCase(party=scenario.tenant, path=f"/notifications/{notification.id}")
 

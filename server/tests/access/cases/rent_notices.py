@@ -41,7 +41,7 @@ def build_service(scenario):
 
 
 @register_case("GET /rent-notices/{notice_id}")
-def build_read(scenario):
+def build_read_case(scenario):
     return build_notice_case(scenario, scenario.tenant)
 
 

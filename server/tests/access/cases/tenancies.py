@@ -34,7 +34,7 @@ def build_creation(scenario):
 
 
 @register_case("GET /tenancies/{tenancy_id}")
-def build_read(scenario):
+def build_read_case(scenario):
     return AccessCase(party=scenario.tenant, path=f"/tenancies/{scenario.tenancy.id}")
 
 

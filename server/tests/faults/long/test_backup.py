@@ -16,7 +16,7 @@ def run_command(*command):
     subprocess.run(command, check=True, timeout=TIMEOUT_SECONDS)
 
 
-def back_up(deployment, backup_directory):
+def create_backup(deployment, backup_directory):
     dump_option = f"--file={backup_directory / 'fanlight.dump'}"
     run_command(
         find_postgresql_program("pg_dump"), "--format=custom", dump_option, deployment.database_url
@@ -65,7 +65,7 @@ def test_restored_deployment_has_the_records_files_sessions_and_pending_jobs(tmp
         pending_email = records.generate_email()
         records.request_code(deployment.web_server.url, pending_email)
         expected_state = read_state(let.landlord, let, file_ids)
-        back_up(deployment, backup_directory)
+        create_backup(deployment, backup_directory)
 
     with (
         run_postgresql_cluster(new_directory) as cluster,

@@ -10,7 +10,7 @@ from tests.faults.support.deployment import create_deployment
 from tests.faults.support.http_client import HttpClient
 from tests.faults.support.processes import wait_until
 from tests.faults.support.servers import run_postgresql_cluster
-from tests.faults.support.traffic import wait_for_progress, write_continuously
+from tests.faults.support.traffic import run_writers, wait_for_progress
 from tests.support.sockets import RecordingSocket
 
 INTERRUPTION_COUNT = 3
@@ -29,8 +29,8 @@ def deployment(tmp_path_factory, cluster):
         yield deployment
 
 
-def assert_nothing_is_lost_under(deployment, interrupt):
-    with write_continuously(deployment) as writers:
+def assert_writes_survive_interruptions(deployment, interrupt):
+    with run_writers(deployment) as writers:
         for _ in range(INTERRUPTION_COUNT):
             wait_for_progress(writers)
             interrupt()
@@ -49,7 +49,7 @@ def test_nothing_is_lost_when_processes_are_killed(deployment):
             process.kill()
             process.start()
 
-    assert_nothing_is_lost_under(deployment, kill_processes)
+    assert_writes_survive_interruptions(deployment, kill_processes)
 
 
 # PostgreSQL's fast shutdown, and its immediate shutdown, which is followed by crash recovery.
@@ -59,7 +59,7 @@ def test_nothing_is_lost_when_postgresql_restarts(deployment, cluster, signal_nu
         cluster.stop(signal_number)
         cluster.start()
 
-    assert_nothing_is_lost_under(deployment, restart_cluster)
+    assert_writes_survive_interruptions(deployment, restart_cluster)
 
 
 def test_api_reports_503_while_postgresql_is_down(deployment, cluster):

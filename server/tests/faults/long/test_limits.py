@@ -34,7 +34,7 @@ def let(deployment):
 
 
 @pytest.fixture(autouse=True)
-def require_clean_jobs(deployment):
+def assert_no_job_errors(deployment):
     earlier_error_count = len(deployment.list_logged_errors())
     yield
     wait_until(
@@ -56,7 +56,7 @@ def upload_photos(client, photo_count, content):
     return [client.upload_file(content, "photo.jpg").json()["id"] for _ in range(photo_count)]
 
 
-def test_image_bytes(let):
+def test_image_is_limited_to_10_megabytes(let):
     content = build_image_content().ljust(10 * MEBIBYTE, b"\0")
 
     assert let.landlord.upload_file(content, "photo.jpg").status_code == 201
@@ -81,7 +81,7 @@ def test_image_above_64_megapixels_is_refused(let, size):
     assert_refused(let.landlord.upload_file(content, "photo.png"), 413, 64_000_000)
 
 
-def test_pdf_bytes(let):
+def test_pdf_is_limited_to_20_megabytes(let):
     largest_content = build_pdf_content(20 * MEBIBYTE - 2048)
 
     assert let.landlord.upload_file(largest_content, "a.pdf").status_code == 201
@@ -91,7 +91,7 @@ def test_pdf_bytes(let):
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])
-def test_json_bytes(let, is_chunked):
+def test_json_body_is_limited_to_1_megabyte(let, is_chunked):
     def send_body(size):
         content = b'{"name": "Sam"}'.rjust(size)
         headers = {"Content-Type": "application/json"}
@@ -102,7 +102,7 @@ def test_json_bytes(let, is_chunked):
     assert_refused(send_body(MEBIBYTE + 1), 413, MEBIBYTE)
 
 
-def test_message_length(let):
+def test_message_is_limited_to_4000_characters(let):
     def send_message(length):
         return let.tenant.send_request("POST", let.messages_path, {"body": "é" * length})
 
@@ -110,7 +110,7 @@ def test_message_length(let):
     assert_refused(send_message(4001), 422, 4000)
 
 
-def test_footer_length(deployment):
+def test_footer_is_limited_to_300_characters(deployment):
     email = records.generate_email()
     agent = records.sign_in_by_email(deployment, email, role="agentAdmin", agencyName="Aire Lets")
 
@@ -118,7 +118,7 @@ def test_footer_length(deployment):
     assert_refused(agent.send_request("PATCH", "/agency", {"reportFooter": "W" * 301}), 422, 300)
 
 
-def test_repair_photo_count(let):
+def test_repair_is_limited_to_6_photos(let):
     file_ids = upload_photos(let.tenant, 7, build_image_content())
 
     def report_repair(photo_count):
@@ -129,12 +129,12 @@ def test_repair_photo_count(let):
     assert report_repair(6).status_code == 201
 
 
-def test_page_size(let):
+def test_page_is_limited_to_100_items(let):
     assert let.landlord.send_request("GET", "/properties?limit=100").status_code == 200
     assert_refused(let.landlord.send_request("GET", "/properties?limit=101"), 422, 100)
 
 
-def test_inspection_item_and_photo_counts(let):
+def test_inspection_item_and_photo_counts_are_limited(let):
     noise = Image.frombytes("RGB", (100, 75), random.Random(0).randbytes(100 * 75 * 3))
     file_ids = upload_photos(let.landlord, 601, encode_image(noise.resize((1000, 750))))
     items = [build_item(photoFileIds=file_ids[:600][index : index + 1]) for index in range(1000)]

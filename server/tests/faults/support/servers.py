@@ -58,7 +58,7 @@ def run_postgresql_cluster(log_directory):
             cluster.stop(signal.SIGQUIT)
 
 
-def answers_ping(redis_url):
+def is_redis_listening(redis_url):
     try:
         with redis.Redis.from_url(redis_url) as connection:
             return connection.ping()
@@ -74,7 +74,7 @@ def run_redis_server(directory):
     server = Process(command, directory / "redis.log", cwd=directory)
     server.url = f"redis://127.0.0.1:{port}/0"
     try:
-        wait_until(lambda: answers_ping(server.url))
+        wait_until(lambda: is_redis_listening(server.url))
         yield server
     finally:
         server.kill()

@@ -50,7 +50,7 @@ class Writer:
 
 
 @contextmanager
-def write_continuously(deployment, writer_count=4):
+def run_writers(deployment, writer_count=4):
     """Yield running writers. On exit they finish their round, and any failure of one is raised."""
     writers, stop_event = [Writer(deployment) for _ in range(writer_count)], Event()
     with ThreadPoolExecutor(writer_count) as executor:
