@@ -9,9 +9,9 @@ from sqlalchemy import Select, func, select, true
 from fanlight.agreements.task_queries import select_agreements_awaiting_signature
 from fanlight.compliance.certificate_queries import build_in_date_filter
 from fanlight.core.access import Actor, Role
+from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.core.clock import get_today
 from fanlight.core.database import count_rows, db
-from fanlight.dashboard.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.dashboard.task_queries import fetch_task_page
 from fanlight.maintenance.queries import select_open_repairs
 from fanlight.marketplace.order_queries import select_orders_awaiting_reply

@@ -10,10 +10,10 @@ from typing import Any
 from sqlalchemy import Integer, Row, Select, bindparam, select
 
 from fanlight.core.access import Actor, Role
+from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.core.clock import get_today
 from fanlight.core.pagination import Page, PageStatement, build_cursor_value, merge_statements
 from fanlight.core.task_list import TASK_QUERIES, TaskPriority, get_task_priorities
-from fanlight.dashboard.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.properties.models import Property
 
 SORT_COLUMN_NAMES = ("priority", "due_date", "ref_id", "kind")
