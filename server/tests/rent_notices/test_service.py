@@ -32,6 +32,10 @@ def get_notice_recipients(outbox):
     return sorted(message.recipients[0] for message in outbox if message.attachments)
 
 
+def get_subjects(outbox, recipient):
+    return [message.subject for message in outbox if message.recipients == [recipient]]
+
+
 def read_pdf_text(client, path):
     return extract_pdf_text(client.get(f"/files/{client.get(path).json['pdfFileId']}").data)
 
@@ -74,6 +78,22 @@ def test_temporary_failure_is_retried_without_repeating_an_email(
 def test_rejected_address_means_not_served_at_once(fail_mail, landlord, manager, tenancy):
     fail_mail(SMTPRecipientsRefused({"sian@example.test": (550, b"No such user")}))
     assert manager.get(create_notice(landlord, tenancy)).json["status"] == "notServed"
+
+
+def test_tenant_without_an_account_is_emailed_that_their_copy_was_not_served(
+    outbox, fail_mail, landlord, tenancy
+):
+    tenancy.tenants[0].user_id = None
+    fail_mail(SMTPRecipientsRefused({"sian@example.test": (550, b"No such user")}))
+    create_notice(landlord, tenancy)
+    assert get_subjects(outbox, "lukasz@example.test")[1:] == ["Rent increase notice not served"]
+
+
+def test_tenant_without_an_account_is_emailed_a_withdrawal(outbox, landlord, manager, tenancy):
+    tenancy.tenants[0].user_id = None
+    manager.post(f"{create_notice(landlord, tenancy)}/withdraw")
+    run_jobs()
+    assert get_subjects(outbox, "lukasz@example.test")[1:] == ["Rent increase withdrawn"]
 
 
 def test_manager_is_notified_when_an_email_fails_all_day(

@@ -5,9 +5,14 @@ from datetime import timedelta
 from fanlight.core.access import Actor
 from fanlight.core.audit import record_event
 from fanlight.core.formatting import format_date
+from fanlight.core.mail import MailContent
 from fanlight.core.records import RecordType
 from fanlight.notifications.models import NotificationCategory
-from fanlight.notifications.services import NotificationContent, notify_members
+from fanlight.notifications.services import (
+    NotificationContent,
+    enqueue_contact_mail,
+    notify_members,
+)
 from fanlight.properties.recipients import get_manager_membership_ids
 from fanlight.rent_notices.models import RentNotice
 from fanlight.rent_notices.rules import NewRent
@@ -67,6 +72,14 @@ def notify_parties(
         is_urgent=is_urgent,
     )
     notify_members(membership_ids, content, actor, email_delay=email_delay)
+
+
+def email_notice_retraction(notice: RentNotice, subject: str, summary: str) -> None:
+    """Email each tenant who was emailed `notice` and has no account to be notified through."""
+    content = MailContent(subject=subject, paragraphs=[f"{summary}. Your rent is unchanged."])
+    for recipient in notice.recipients:
+        if recipient.emailed_at is not None and recipient.contact.user_id is None:
+            enqueue_contact_mail(recipient.contact_id, content)
 
 
 def announce_notice_event(

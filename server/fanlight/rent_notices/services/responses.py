@@ -9,9 +9,7 @@ from fanlight.core.access import Actor
 from fanlight.core.clock import get_now, get_today
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError, InvalidInputError
-from fanlight.core.mail import MailContent
 from fanlight.core.records import update_record
-from fanlight.notifications.services import enqueue_contact_mail
 from fanlight.rent_notices.form_schemas import FORM_SNAPSHOT_SCHEMA
 from fanlight.rent_notices.models import (
     Outcome,
@@ -24,6 +22,7 @@ from fanlight.rent_notices.models import (
 from fanlight.rent_notices.rules import NewRent, calculate_tribunal_rent
 from fanlight.rent_notices.services.events import (
     announce_notice_event,
+    email_notice_retraction,
     format_new_rent,
     format_proposal,
 )
@@ -110,10 +109,7 @@ def withdraw_notice(notice: RentNotice, actor: Actor) -> None:
     title = "Rent increase withdrawn"
     summary = f"The notice proposing {format_proposal(notice)} was withdrawn"
     announce_notice_event(notice, actor, "rentNoticeWithdrawn", title, summary)
-    for recipient in notice.recipients:
-        if recipient.emailed_at is not None and recipient.contact.user_id is None:
-            content = MailContent(subject=title, paragraphs=[f"{summary}. Your rent is unchanged."])
-            enqueue_contact_mail(recipient.contact_id, content)
+    email_notice_retraction(notice, title, summary)
 
 
 def record_outcome(

@@ -21,6 +21,7 @@ from fanlight.rent_notices.form import SERVICE_METHOD_PHRASES, Form, Party, Serv
 from fanlight.rent_notices.form_schemas import FORM_SNAPSHOT_SCHEMA
 from fanlight.rent_notices.models import RentNotice, RentNoticeRecipient, RentNoticeStatus
 from fanlight.rent_notices.services.events import (
+    email_notice_retraction,
     format_proposal,
     notify_parties,
     record_notice_event,
@@ -91,6 +92,7 @@ def mark_not_served(notice: RentNotice) -> None:
     record_notice_event(notice, None, "rentNoticeNotServed", summary)
     title = "Rent increase notice not served"
     notify_parties(notice, None, "rentNoticeNotServed", title, summary, is_urgent=True)
+    email_notice_retraction(notice, title, summary)
 
 
 def _create_notice(tenancy: Tenancy, form: Form, signature: bytes) -> RentNotice:
