@@ -9,17 +9,18 @@ export class QueueError extends Error {
 }
 
 const MAX_SERVER_ERROR_COUNT = 5;
-const INTERNAL_SERVER_ERROR = 500;
 // 401: the entry waits for its owner to sign in again.
 const TRANSIENT_STATUSES = new Set([401, 408, 429, 502, 503, 504]);
 
-/** Return whether the request that failed with `error` may succeed later, unchanged. */
-export function isTransientError(error, failureCount) {
+export const isServerError = (error) => error.status === 500;
+
+/** Return whether a request that failed with `error`, after `serverErrorCount` 500s in all, may succeed later. */
+export function isTransientError(error, serverErrorCount) {
   if (error instanceof QueueError) {
     return false;
   }
-  if (error.status === INTERNAL_SERVER_ERROR) {
-    return failureCount < MAX_SERVER_ERROR_COUNT;
+  if (isServerError(error)) {
+    return serverErrorCount < MAX_SERVER_ERROR_COUNT;
   }
   const hasResponse = Boolean(error.status);
   return !hasResponse || TRANSIENT_STATUSES.has(error.status) || error.code === 'membershipChanged';

@@ -1,4 +1,4 @@
-import { isTransientError } from './queueErrors';
+import { isServerError, isTransientError } from './queueErrors';
 import { findNextUpload, listUploads, replaceUploads } from './uploadReferences';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -84,12 +84,14 @@ export function createReplayer({ store, queuedFiles, http, onConfirmed, onFailed
   }
 
   async function handleFailure({ id, recordKey }, error) {
-    const failureCount = (failureCounts.get(id) ?? 0) + 1;
-    if (!isTransientError(error, failureCount)) {
+    const previousCounts = failureCounts.get(id) ?? { failureCount: 0, serverErrorCount: 0 };
+    const failureCount = previousCounts.failureCount + 1;
+    const serverErrorCount = previousCounts.serverErrorCount + (isServerError(error) ? 1 : 0);
+    if (!isTransientError(error, serverErrorCount)) {
       failureCounts.delete(id);
       await markFailed(id, error);
     } else if (isRunning) {
-      failureCounts.set(id, failureCount);
+      failureCounts.set(id, { failureCount, serverErrorCount });
       scheduleRetry(recordKey, failureCount);
     }
   }

@@ -165,6 +165,14 @@ describe('failed entries', () => {
     expect(queue.getEntries()).toMatchObject([{ status: 'failed', error: { status: 500 } }]);
   });
 
+  test('network errors do not count towards the limit on server errors', async () => {
+    await queue.enqueue(REPORT);
+    await connect([...Array(5).fill(FAULTS.requestLost), FAULTS.serverError]);
+    await jest.runAllTimersAsync();
+
+    expectOneCompleteReport();
+  });
+
   test('a missing copy fails the entry', async () => {
     await queue.enqueue(REPORT);
     device.copiedUris.clear();
