@@ -108,7 +108,7 @@ function RequestAppointmentSheet({ propertyId, ...sheetProps }) {
       submitLabel="Send request"
       onSubmit={sendRequest}
     >
-      <Callout message="Once they accept, their staff can see and work on this property, its tenancies and its history. You keep your access, and either of you can end it." />
+      <Callout message="Once they accept, their staff can see and work on this property, its tenancies and its history, but not your messages with an earlier agency. You keep your access, and either of you can end it." />
       <TextField
         control={form.control}
         name="email"

@@ -6,13 +6,13 @@ from sqlalchemy import select
 from fanlight.accounts.models import Contact, Membership, User
 from fanlight.appointments.handover import transfer_property
 from fanlight.appointments.models import Appointment, AppointmentStatus
-from fanlight.core.access import Actor, Role
+from fanlight.core.access import AGENT_ROLES, Actor, Role
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.realtime import disconnect_after_commit
 from fanlight.core.records import add_record, check_transition
-from fanlight.documents.sharing import share_tenant_documents_with_landlord
+from fanlight.documents.sharing import share_tenant_documents_with_landlord, withdraw_private_shares
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.models import Property, PropertyStatus
@@ -89,6 +89,7 @@ def end_appointment(actor: Actor, home: Property) -> None:
         raise ConflictError("ownerNotJoined", f"The owner of property {home.id} has no account")
 
     share_tenant_documents_with_landlord(home)
+    withdraw_private_shares(home.id, AGENT_ROLES)
     transfer_property(home, None)
     record_property_event(actor, home, "appointmentEnded", "Agency’s appointment ended")
     notify_managers(actor, home, "appointmentEnded", "You now manage this property yourself")

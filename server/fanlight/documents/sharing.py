@@ -10,12 +10,21 @@ from fanlight.core.access import Actor, Role
 from fanlight.core.audit import record_event
 from fanlight.core.database import db
 from fanlight.core.records import RecordType
-from fanlight.documents.models import CATEGORY_LABELS, Document, DocumentOpening, DocumentShare
+from fanlight.documents.models import (
+    CATEGORY_LABELS,
+    Document,
+    DocumentCategory,
+    DocumentOpening,
+    DocumentShare,
+)
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.models import Property
 from fanlight.tenancies.permissions import build_tenant_filter
 from fanlight.tenancies.recipients import get_tenant_membership_ids
+
+# These concern the owner's or the agency's own affairs; the others, the property or a tenancy.
+PRIVATE_CATEGORIES = (DocumentCategory.INSURANCE, DocumentCategory.INVOICE, DocumentCategory.OTHER)
 
 
 def record_document_event(
@@ -95,6 +104,18 @@ def share_tenant_documents_with_landlord(home: Property) -> None:
     for document in db.session.scalars(statement.with_for_update(key_share=True)):
         if Role.TENANT in document.visible_to:
             document.visible_to = sorted({*document.visible_to, Role.LANDLORD})
+
+
+def withdraw_private_shares(property_id: UUID, roles: Collection[Role]) -> None:
+    """Unshare the managers' private documents from `roles`, which are passing to someone else."""
+    statement = select(Document).where(
+        Document.property_id == property_id,
+        Document.uploaded_by.is_not(None),
+        Document.category.in_(PRIVATE_CATEGORIES),
+    )
+    for document in db.session.scalars(statement.with_for_update(key_share=True)):
+        if Role.TENANT not in document.visible_to:
+            document.visible_to = sorted(set(document.visible_to) - set(roles))
 
 
 def record_first_opening(actor: Actor, file_id: UUID) -> None:

@@ -69,6 +69,9 @@ class Message(Record):
     attachment_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))
     # The tenants at the time of sending. No earlier or later tenant may read the message.
     tenant_contact_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    # Set when only managers could read the message: the agency and the landlord's user at the time
+    # of sending. No later agency or landlord may read it.
+    manager_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     # Lets the sending app match the message to its queued draft.
     client_id: Mapped[UUID | None]
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, true
+from sqlalchemy import ColumnElement, and_, any_, or_, select
 from sqlalchemy.orm import joinedload
 
 from fanlight.core.access import Actor, Role
@@ -31,11 +31,20 @@ def build_tenant_audience_filter(
     return Message.tenant_contact_ids.bool_op("&&")(contact_ids)
 
 
+def get_manager_id(actor: Actor) -> UUID:
+    """Return the value by which `Message.manager_ids` names `actor`."""
+    return actor.agency_id or actor.user_id
+
+
+def build_manager_audience_filter(manager_id: UUID | ColumnElement[Any]) -> ColumnElement[bool]:
+    return or_(Message.manager_ids.is_(None), any_(Message.manager_ids) == manager_id)
+
+
 def build_audience_filter(actor: Actor) -> ColumnElement[bool]:
     """Return the condition that `actor` may read a `Message` of a visible thread."""
     if actor.role == Role.TENANT:
         return build_tenant_audience_filter(actor.contact_ids)
-    return true()
+    return build_manager_audience_filter(get_manager_id(actor))
 
 
 def build_message_filter(actor: Actor) -> ColumnElement[bool]:

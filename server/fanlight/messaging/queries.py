@@ -33,8 +33,10 @@ from fanlight.messaging.models import Message, Thread, UnreadCounter
 from fanlight.messaging.permissions import (
     MESSAGE_LOAD_OPTIONS,
     build_audience_filter,
+    build_manager_audience_filter,
     build_tenant_audience_filter,
     build_thread_filter,
+    get_manager_id,
     get_thread_message,
 )
 from fanlight.messaging.rules import PREVIEW_LENGTH
@@ -57,6 +59,7 @@ def select_thread_details() -> Select[Any]:
         .where(
             Message.thread_id == Thread.id,
             or_(contact_ids.is_(None), build_tenant_audience_filter(contact_ids)),
+            build_manager_audience_filter(bindparam("manager_id", type_=Uuid)),
         )
         .order_by(Message.sequence_number.desc())
         .limit(1)
@@ -98,6 +101,7 @@ def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, A
     parameters = {
         "thread_ids": thread_ids,
         "membership_id": actor.membership_id,
+        "manager_id": get_manager_id(actor),
         "contact_ids": actor.contact_ids if actor.role == Role.TENANT else None,
     }
     rows = db.session.execute(SELECT_THREAD_DETAILS, parameters).all()

@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from fanlight.core.access import Actor, Role
@@ -65,6 +66,7 @@ def send_message(
             body=body,
             attachment_file_id=attachment_file_id,
             tenant_contact_ids=audience.tenant_contact_ids or [],
+            manager_ids=get_private_manager_ids(audience),
             client_id=client_id,
         )
     )
@@ -87,6 +89,13 @@ def send_message(
         delete_notifications(recipient_ids, NOTIFICATION_KIND, thread.id)
         notify_members(recipient_ids, content, actor, email_delay=EMAIL_DELAY)
     return message
+
+
+def get_private_manager_ids(audience: Row[Any]) -> list[UUID] | None:
+    """Return the managers in `audience`, or None if it includes a tenant or a supplier."""
+    if audience.tenant_contact_ids or audience.supplier_id:
+        return None
+    return list(filter(None, [audience.agency_id, audience.landlord_user_id]))
 
 
 def increment_unread_counters(thread: Thread, membership_ids: Sequence[UUID]) -> None:

@@ -5,11 +5,12 @@ from flask_smorest import Blueprint
 
 from fanlight.accounts.models import Contact, ContactKind
 from fanlight.accounts.permissions import get_owned_contact
-from fanlight.core.access import MANAGER_ROLES, Actor, allow_roles, allow_signed_in, get_actor
+from fanlight.core.access import MANAGER_ROLES, Actor, Role, allow_roles, allow_signed_in, get_actor
 from fanlight.core.database import db
 from fanlight.core.errors import ForbiddenError
 from fanlight.core.pagination import Page
 from fanlight.core.schemas import build_page_schema
+from fanlight.documents.sharing import withdraw_private_shares
 from fanlight.files.attachments import authorize_files
 from fanlight.properties import queries, services
 from fanlight.properties.models import Property
@@ -62,6 +63,7 @@ def update_property(body: dict[str, Any], property_id: UUID) -> dict[str, Any]:
     home = get_managed_property(actor, property_id, lock=True)
     if body.get("landlord_id", home.landlord_id) != home.landlord_id:
         authorize_landlord_change(actor, home, body["landlord_id"])
+        withdraw_private_shares(home.id, [Role.LANDLORD])
     if body.get("cover_file_id"):
         authorize_files(actor, [body["cover_file_id"]], mime_prefix="image/")
     check_nation_change(home, body)

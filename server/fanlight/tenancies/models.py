@@ -86,6 +86,9 @@ class Tenancy(Record):
     agreement_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id"))
     # The tenancy that this one replaces after a change of sharer.
     predecessor_id: Mapped[UUID | None] = mapped_column(ForeignKey("tenancies.id"), index=True)
+    # The predecessor's own end when this tenancy was signed, which a cancellation restores.
+    predecessor_end_date: Mapped[date | None]
+    predecessor_end_reason: Mapped[EndReason | None]
     end_reason: Mapped[EndReason | None]
     # When a tenant gave notice, and the last day that the notice names.
     notice_given_at: Mapped[datetime | None]

@@ -96,6 +96,32 @@ def test_cancelled_signed_successor_resumes_predecessor(
     assert (read_predecessor()["endDate"], read_predecessor()["successorId"]) == (None, None)
 
 
+@pytest.mark.parametrize(
+    ("end_date", "reason"), [("2027-06-30", "mutualAgreement"), ("2027-01-31", "sharerReplaced")]
+)
+def test_cancelled_signed_successor_restores_earlier_end(
+    post_successor, predecessor, read_predecessor, landlord_client, end_date, reason
+):
+    body = {"endDate": end_date, "reason": reason}
+    landlord_client.post(f"/tenancies/{predecessor.id}/end", body)
+    successor = sign_successor(post_successor())
+
+    landlord_client.post(f"/tenancies/{successor.id}/cancel")
+
+    assert (read_predecessor()["endDate"], read_predecessor()["endReason"]) == (end_date, reason)
+
+
+def test_cancelled_signed_successor_keeps_end_recorded_since(
+    post_successor, predecessor, read_predecessor, landlord_client
+):
+    successor = sign_successor(post_successor())
+    landlord_client.post(f"/tenancies/{predecessor.id}/end", {"endDate": "2027-01-20"})
+
+    landlord_client.post(f"/tenancies/{successor.id}/cancel")
+
+    assert read_predecessor()["endDate"] == "2027-01-20"
+
+
 def test_leaver_sees_nothing_of_successor(post_successor, predecessor, leaver):
     post_successor()
     client = sign_in(leaver)

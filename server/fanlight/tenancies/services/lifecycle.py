@@ -91,24 +91,31 @@ def cancel_tenancy(tenancy: Tenancy, actor: Actor) -> None:
     summary = "Tenancy cancelled before it started"
     announce_tenancy_event(tenancy, actor, "tenancyCancelled", "Tenancy cancelled", summary)
     if tenancy.predecessor_id is not None and tenancy.signed_at is not None:
-        _resume_predecessor(lock_tenancy(tenancy.predecessor_id), actor)
+        _resume_predecessor(lock_tenancy(tenancy.predecessor_id), tenancy, actor)
 
 
 def _end_predecessor(predecessor: Tenancy, successor: Tenancy, actor: Actor) -> None:
     end_date = successor.start_date - ONE_DAY
     summary = f"Deposit carried over to a new tenancy from {format_date(successor.start_date)}"
     record_tenancy_event(predecessor, actor, "tenancyReplaced", summary)
+    successor.predecessor_end_date = predecessor.end_date
+    successor.predecessor_end_reason = predecessor.end_reason
     if predecessor.end_date is None or predecessor.end_date > end_date:
         update_record(predecessor, {"end_date": end_date, "end_reason": EndReason.SHARER_REPLACED})
         end_if_due(predecessor)
 
 
-def _resume_predecessor(predecessor: Tenancy, actor: Actor) -> None:
-    """Undo `_end_predecessor`. A tenant's notice that preceded it applies again."""
+def _resume_predecessor(predecessor: Tenancy, successor: Tenancy, actor: Actor) -> None:
+    """Undo `_end_predecessor`, unless a manager has since recorded another end."""
     summary = "The replacement tenancy was cancelled"
     record_tenancy_event(predecessor, actor, "tenancyReplacementCancelled", summary)
-    is_active = predecessor.status is TenancyStatus.ACTIVE
-    if is_active and predecessor.end_reason is EndReason.SHARER_REPLACED:
-        end_date = predecessor.notice_end_date
-        end_reason = EndReason.TENANT_NOTICE if end_date else None
-        update_record(predecessor, {"end_date": end_date, "end_reason": end_reason})
+    if (
+        predecessor.status is TenancyStatus.ACTIVE
+        and predecessor.end_reason is EndReason.SHARER_REPLACED
+        and predecessor.end_date == successor.start_date - ONE_DAY
+    ):
+        previous_end = {
+            "end_date": successor.predecessor_end_date,
+            "end_reason": successor.predecessor_end_reason,
+        }
+        update_record(predecessor, previous_end)
