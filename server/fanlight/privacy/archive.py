@@ -1,12 +1,14 @@
 """The archive of original agreements and notices. No route reads its directory."""
 
+from datetime import date
 from pathlib import Path
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import ColumnElement, Date, case, cast, func, select
 
 from fanlight.core import pdf
+from fanlight.core.audit import AuditEvent
 from fanlight.core.clock import get_today
 from fanlight.core.config import get_config
 from fanlight.core.database import db
@@ -14,6 +16,7 @@ from fanlight.files.models import File
 from fanlight.files.services import read_file_content, write_file_content
 from fanlight.files.storage import write_atomically
 from fanlight.privacy.models import ArchivedFile
+from fanlight.properties.models import Property, PropertyStatus
 from fanlight.tenancies.models import Tenancy
 from fanlight.tenancies.sharing import CLOSED_STATUSES
 
@@ -68,14 +71,32 @@ def withdraw_files_of_closed_tenancies() -> None:
         entry.is_still_served = False
 
 
-def purge_archive() -> None:
+def build_retention_start_date() -> ColumnElement[date]:
+    """Return the date from which a `Tenancy` joined to its `Property` counts as over, or null.
+
+    A live tenancy is in an archived property only when every manager has closed their account.
+    Nobody can then record its end, so the date of archiving takes its place.
+    """
     # A cancelled tenancy has no end date.
     closed_date = func.coalesce(Tenancy.end_date, cast(Tenancy.created_at, Date))
+    archived_date = select(cast(func.max(AuditEvent.created_at), Date)).where(
+        AuditEvent.record_id == Property.id, AuditEvent.type == "property.archived"
+    )
+    return case(
+        (Tenancy.status.in_(CLOSED_STATUSES), closed_date),
+        (Property.status == PropertyStatus.ARCHIVED, archived_date.scalar_subquery()),
+    )
+
+
+def purge_archive() -> None:
     statement = (
         select(ArchivedFile)
         .join(Tenancy)
-        .where(Tenancy.status.in_(CLOSED_STATUSES), closed_date < get_today() - ARCHIVE_RETENTION)
+        .join(Property)
+        .where(build_retention_start_date() < get_today() - ARCHIVE_RETENTION)
     )
     for entry in db.session.scalars(statement).all():
+        if entry.is_still_served:
+            withdraw_content(entry.file_id)
         get_archive_path(entry.file_id).unlink(missing_ok=True)
         db.session.delete(entry)

@@ -113,6 +113,33 @@ def test_archive_is_purged_six_years_after_the_tenancy_ends(clock):
     assert not path.exists()
 
 
+def test_archive_of_a_managed_live_tenancy_is_never_purged(clock):
+    letting = create_signed_letting()
+    path = get_archive_path(get_agreement(letting)["pdfFileId"])
+    erase_account(letting.tenant, clock)
+
+    clock.move_to_date("2040-01-01")
+    run_jobs()
+
+    assert path.exists()
+
+
+def test_archive_is_purged_six_years_after_the_last_manager_leaves(clock):
+    agent = create_agent()
+    file = create_pdf_upload(agent, MENTION)
+    letting = create_signed_letting(agent, uploadedFileId=str(file.id))
+    request_deletion(agent)
+    erase_account(letting.tenant, clock)
+    clock.move_to_date("2033-01-10")
+    run_jobs()
+    assert get_archive_path(file.id).exists()
+
+    clock.advance(days=1)
+    run_jobs()
+    assert not get_archive_path(file.id).exists()
+    assert "has been removed" in download_text(letting.joint_tenant, file.id)
+
+
 def test_uploaded_agreement_is_served_until_the_tenancy_ends(clock):
     agent = create_agent()
     file = create_pdf_upload(agent, MENTION)
