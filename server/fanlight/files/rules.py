@@ -1,16 +1,20 @@
 """Upload validation. A file's type is detected from its content, never from its name."""
 
 import unicodedata
+from functools import partial
 from io import BytesIO
 from pathlib import PurePosixPath, PureWindowsPath
+from subprocess import SubprocessError
 
 from PIL import Image, UnidentifiedImageError
 from pypdf import PdfReader
 from pypdf.errors import FileNotDecryptedError
 
 from fanlight.core.errors import PayloadTooLargeError, UnsupportedMediaTypeError
-from fanlight.files.images import convert_open_image, get_served_mime, open_image
+from fanlight.files.images import get_served_mime, open_image
+from fanlight.files.isolated_conversion import convert_in_isolation
 from fanlight.files.models import JPEG_MIME, PDF_MIME, PNG_MIME, ImageSize
+from fanlight.files.thread_pool import run_cpu_bound
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PDF_BYTES = 20 * 1024 * 1024
@@ -48,12 +52,12 @@ def identify_image(content: bytes) -> Image.Image | None:
         raise create_corruption_error(error) from error
 
 
-def check_image(image: Image.Image) -> None:
+def check_image(image: Image.Image, content: bytes) -> None:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise create_pixel_count_error()
     try:
-        convert_open_image(image, ImageSize.THUMBNAIL)
-    except MemoryError:
+        convert_in_isolation(image, content, ImageSize.THUMBNAIL)
+    except (MemoryError, SubprocessError):
         raise
     except Exception as error:
         raise create_corruption_error(error) from error
@@ -73,7 +77,7 @@ def validate_upload(content: bytes, name: str, claimed_mime: str) -> str:
     extension = PurePosixPath(name).suffix.lower()
     claims_pdf = claimed_mime == PDF_MIME or extension == ".pdf"
     claims_image = claimed_mime.startswith("image/") or extension in IMAGE_EXTENSIONS
-    image = identify_image(content)
+    image = run_cpu_bound(partial(identify_image, content))
     is_pdf = image is None and b"%PDF-" in content[:PDF_HEADER_SEARCH_BYTES]
 
     limit_bytes = MAX_IMAGE_BYTES if image or (claims_image and not is_pdf) else MAX_PDF_BYTES
@@ -88,10 +92,10 @@ def validate_upload(content: bytes, name: str, claimed_mime: str) -> str:
         raise UnsupportedMediaTypeError("fileTypeMismatch", message, {"actual": actual_type})
 
     if image is None:
-        check_pdf(content)
+        run_cpu_bound(partial(check_pdf, content))
         return PDF_MIME
     mime = get_served_mime(image)
-    check_image(image)
+    check_image(image, content)
     return mime
 
 

@@ -12,7 +12,8 @@ from fanlight.core.access import Actor
 from fanlight.core.database import db
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.records import add_record
-from fanlight.files.images import convert_image
+from fanlight.files.images import open_image
+from fanlight.files.isolated_conversion import convert_in_isolation
 from fanlight.files.models import PDF_MIME, File, FileAttachment, ImageSize
 from fanlight.files.rules import normalize_file_name, remove_directories, validate_upload
 from fanlight.files.storage import convert_storage_errors, get_storage_path, write_atomically
@@ -35,7 +36,7 @@ def store_generated_file(content: bytes, *, name: str, mime: str = PDF_MIME) -> 
 
 def store_upload(actor: Actor, content: bytes, *, name: str, claimed_mime: str) -> File:
     """Validate and store `content`. A job normalizes an image and writes its smaller sizes."""
-    mime = run_cpu_bound(partial(validate_upload, content, name, claimed_mime))
+    mime = validate_upload(content, name, claimed_mime)
     file = store_generated_file(content, name=remove_directories(name), mime=mime)
     file.owner_id = actor.user_id
     if file.is_image:
@@ -51,7 +52,8 @@ def open_file_content(file: File, size: ImageSize = ImageSize.FULL) -> BinaryIO:
         if not file.is_image or (file.is_normalized and path.exists()):
             return path.open("rb")
         content = get_storage_path(file.id).read_bytes()
-    return BytesIO(run_cpu_bound(partial(convert_image, content, size)))
+    source = run_cpu_bound(partial(open_image, content))
+    return BytesIO(convert_in_isolation(source, content, size))
 
 
 def read_file_content(file_id: UUID, size: ImageSize = ImageSize.FULL) -> bytes:

@@ -9,7 +9,7 @@ from gevent.threadpool import ThreadPool
 
 Result = TypeVar("Result")
 
-# Decoding a 64-megapixel image takes up to 800 MB, so this also bounds memory.
+# This also bounds the memory that decoding takes.
 MAX_THREAD_COUNT = 2
 
 

@@ -12,10 +12,12 @@ from tests.factories.imports import build_csv
 from tests.factories.inspections import build_item
 from tests.faults.support import records
 from tests.faults.support.deployment import create_deployment
-from tests.faults.support.processes import wait_until
+from tests.faults.support.processes import read_peak_memory_bytes, wait_until
 
 MEBIBYTE = 1024 * 1024
 MEMORY_LIMIT_BYTES = 1536 * MEBIBYTE
+# One decoded 64-megapixel image takes 244 MiB, on top of the process's own memory.
+MAX_WEB_PEAK_BYTES = 350 * MEBIBYTE
 JOB_TIMEOUT_SECONDS = 300
 
 
@@ -66,12 +68,16 @@ def test_image_is_limited_to_10_megabytes(let):
 @pytest.mark.parametrize(
     ("image_format", "mode"), [("JPEG", "RGB"), ("PNG", "RGBA"), ("WEBP", "RGB")]
 )
-def test_image_of_64_megapixels_is_converted(let, image_format, mode):
+def test_image_of_64_megapixels_is_converted_outside_the_web_process(
+    deployment, let, image_format, mode
+):
     content = encode_image(Image.new(mode, (8000, 8000), "teal"), image_format)
 
     response = let.landlord.upload_file(content, "photo")
 
     assert response.status_code == 201, response.text
+    [process_id] = deployment.web_server.list_child_ids()
+    assert read_peak_memory_bytes(process_id) < MAX_WEB_PEAK_BYTES
 
 
 @pytest.mark.parametrize("size", [(8000, 8001), (30_000, 30_000)])

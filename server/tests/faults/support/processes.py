@@ -1,6 +1,7 @@
 """Child processes of a test. Each leads its own process group, so a signal reaches nothing else."""
 
 import os
+import re
 import signal
 import socket
 import subprocess
@@ -24,6 +25,12 @@ def wait_until(get_result, timeout_seconds=TIMEOUT_SECONDS):
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as probe:
         return probe.getsockname()[1]
+
+
+def read_peak_memory_bytes(process_id):
+    """Return the highest resident set size so far, from Linux's /proc."""
+    status = Path(f"/proc/{process_id}/status").read_text()
+    return int(re.search(r"VmHWM:\s+(\d+) kB", status)[1]) * 1024
 
 
 class Process:
