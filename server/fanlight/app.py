@@ -29,7 +29,12 @@ from fanlight.referencing.provider import ReferencingProvider
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1024 * 1024
 # The default `random_page_cost` assumes a spinning disk, and prefers table scans to index lookups.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+# `statement_timeout` also bounds the wait for a lock.
+# Starting a parallel worker takes longer than a list query.
+CONNECTION_OPTIONS = (
+    "-c timezone=UTC -c jit=off -c random_page_cost=1.1 -c statement_timeout=5min"
+    " -c max_parallel_workers_per_gather=0"
+)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -15,4 +15,5 @@ with db.engine.connect() as connection:
         connection=connection, target_metadata=db.metadata, include_name=is_application_table
     )
     with context.begin_transaction():
+        context.execute("SET LOCAL statement_timeout = 0")
         context.run_migrations()

@@ -11,6 +11,7 @@ from fanlight.core.config import Config
 from fanlight.core.database import build_database_url
 from fanlight.core.jobs import RUN_JOB_TASK_NAME, run_job
 from fanlight.core.periodic import PERIODIC_TASKS, run_periodic_task
+from fanlight.core.watchdog import exit_on_timeout
 
 RUN_PERIODIC_TASK_NAME = "run_periodic_task"
 
@@ -56,12 +57,12 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
 
     @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
     def run_job_in_context(job_id: str) -> None:
-        with app.app_context():
+        with exit_on_timeout(f"job {job_id}", config.job_timeout_seconds), app.app_context():
             run_job(UUID(job_id))
 
     @celery_app.task(name=RUN_PERIODIC_TASK_NAME, shared=False)
     def run_periodic_task_in_context(name: str) -> None:
-        with app.app_context():
+        with exit_on_timeout(name, config.job_timeout_seconds), app.app_context():
             run_periodic_task(name)
 
     return celery_app

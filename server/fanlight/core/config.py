@@ -37,6 +37,7 @@ class Config:
     mail_password: str | None = None
     redis_url: str | None = None
     trusted_proxy_count: int = 0
+    job_timeout_seconds: int = 600
     ios_app_url: str | None = None
     android_app_url: str | None = None
     push_endpoint_url: str | None = None
@@ -76,6 +77,9 @@ def load_config(environment: Mapping[str, str]) -> Config:
         mail_password=environment.get("MAIL_PASSWORD") or None,
         redis_url=environment.get("REDIS_URL") or None,
         trusted_proxy_count=read_integer(environment, "TRUSTED_PROXY_COUNT", 0),
+        job_timeout_seconds=read_integer(
+            environment, "JOB_TIMEOUT_SECONDS", Config.job_timeout_seconds, minimum=1
+        ),
         ios_app_url=environment.get("IOS_APP_URL") or None,
         android_app_url=environment.get("ANDROID_APP_URL") or None,
         push_endpoint_url=environment.get("PUSH_ENDPOINT_URL") or None,
@@ -94,12 +98,12 @@ def load_config(environment: Mapping[str, str]) -> Config:
     )
 
 
-def read_integer(environment: Mapping[str, str], name: str, default: int) -> int:
+def read_integer(environment: Mapping[str, str], name: str, default: int, minimum: int = 0) -> int:
     value = environment.get(name)
     if not value:
         return default
-    if not value.isdecimal():
-        raise ConfigError(f"{name} must be a non-negative integer, not {value!r}")
+    if not value.isdecimal() or int(value) < minimum:
+        raise ConfigError(f"{name} must be an integer of at least {minimum}, not {value!r}")
     return int(value)
 
 

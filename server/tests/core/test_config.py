@@ -12,7 +12,13 @@ def test_missing_setting_is_named(name):
 
 
 @pytest.mark.parametrize(
-    ("name", "value"), [("SECRET_KEY", "short"), ("MAIL_PORT", "smtp"), ("MAIL_SECURITY", "ssl")]
+    ("name", "value"),
+    [
+        ("SECRET_KEY", "short"),
+        ("MAIL_PORT", "smtp"),
+        ("MAIL_SECURITY", "ssl"),
+        ("JOB_TIMEOUT_SECONDS", "0"),
+    ],
 )
 def test_invalid_setting_is_named(name, value):
     with pytest.raises(ConfigError, match=name):

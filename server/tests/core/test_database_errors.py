@@ -43,6 +43,17 @@ def test_constraint_violation_is_a_conflict(use_view, function):
     assert get_error(ApiClient().get("/health")) == (409, "concurrentUpdate")
 
 
+def test_statement_has_a_time_limit(app):
+    assert db.session.scalar(text("SHOW statement_timeout")) == "5min"
+
+
+def test_statement_over_its_time_limit_is_unavailable(use_view):
+    statement = text("SET LOCAL statement_timeout = 1; SELECT pg_sleep(60)")
+    use_view(lambda: db.session.execute(statement))
+
+    assert get_error(ApiClient().get("/health")) == (503, "databaseUnavailable")
+
+
 def test_value_out_of_range_is_invalid_input(use_view):
     use_view(lambda: db.session.execute(text("SELECT CAST(9999999999 AS integer)")))
 

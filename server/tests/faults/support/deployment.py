@@ -99,8 +99,8 @@ class Deployment:
         settings = {"API_PORT": str(find_free_port()), "WEB_CONCURRENCY": str(process_count)}
         return self.start_process("web", ["gunicorn"], WebServer, **settings)
 
-    def start_worker(self):
-        return self.start_process("worker", [*CELERY_COMMAND, "worker"])
+    def start_worker(self, **settings):
+        return self.start_process("worker", [*CELERY_COMMAND, "worker"], **settings)
 
     def start_beat(self):
         schedule_option = f"--schedule={self.directory / 'beat-schedule'}"
