@@ -16,7 +16,7 @@ export function useAgreements(params) {
   return usePagedQuery({ queryKey: ['agreements', 'list'], fetchPage: fetchAgreements, params });
 }
 
-/** Returns the query with `agreement`, the tenancy's newest, if it has one. */
+/** Return the query with `agreement`, the tenancy's newest, if it has one. */
 export function useLatestAgreement(tenancyId) {
   const query = useAgreements({ tenancyId, limit: 1 });
   return { ...query, agreement: query.items[0] };

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `value` once it has been unchanged for `delayMs`. */
+/** Return `value` once it has been unchanged for `delayMs`. */
 export default function useDebouncedValue(value, delayMs = 250) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 

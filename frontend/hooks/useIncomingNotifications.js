@@ -44,7 +44,7 @@ export function useIncomingNotifications() {
     if (notification.category === 'account') refreshUser();
     if (!notification.shouldPush) return;
     if (!isAppActive) {
-      // If the phone refuses it, the list still has the notification.
+      // A rejection is ignored, since the notification is still in the list.
       if (!isDisplayed) push.display(notification).catch(() => {});
     } else if (notification.isUrgent || !isRecordOnScreen(notification)) {
       setBannerNotification(notification);

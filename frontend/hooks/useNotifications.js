@@ -61,7 +61,7 @@ export function useNotificationPreferences() {
   return useQuery({ queryKey: PREFERENCES_QUERY_KEY, queryFn: fetchNotificationPreferences });
 }
 
-/** The switch moves at once, and moves back if the server does not store the change. */
+/** An optimistic update, which is rolled back if the request fails. */
 export function useUpdateNotificationPreference() {
   const queryClient = useQueryClient();
   const showError = useErrorToast();

@@ -36,7 +36,7 @@ export function useCreateExport() {
 }
 
 export function useDeletionPreview() {
-  // Nobody may confirm a deletion on the strength of a cached preview.
+  // Never cached: a deletion must be confirmed against the current preview.
   return useQuery({
     queryKey: ['deletionPreview'],
     queryFn: fetchDeletionPreview,

@@ -1,6 +1,6 @@
 const POSTCODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?)(\d[A-Z]{2})$/;
 
-/** Returns `text` as a canonical UK postcode ("LS6 2AB"); null if it is not a full postcode. */
+/** Return `text` as a canonical UK postcode ("LS6 2AB"); null if it is not a full postcode. */
 export function parsePostcode(text) {
   const match = POSTCODE_PATTERN.exec(text.replace(/\s/g, '').toUpperCase());
   return match && `${match[1]} ${match[2]}`;
@@ -21,7 +21,7 @@ export function formatLocality({ town, postcode }) {
   return formatAddress({ town, postcode });
 }
 
-/** Returns the form values of an `AddressFields` group for the optional `address`. */
+/** Return the form values of an `AddressFields` group for the optional `address`. */
 export function toAddressValues(address) {
   return {
     address1: address?.address1 ?? '',

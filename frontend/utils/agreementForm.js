@@ -43,7 +43,7 @@ function convertToBillValues({ type, charge, amountPence }) {
   return { type, payment: charge === 'included' ? 'included' : 'variable', amountPence: '' };
 }
 
-/** Returns the form's values for the API's `options`, which a new agreement does not have. */
+/** Return the form's values for the API's `options`, which a new agreement does not have. */
 export function convertToFormValues(options = {}, canUseTemplate = true) {
   const { uploadedFileId = null, bills = [], extraClauses = [], jointLandlordNames = [] } = options;
   const { serviceAddress, supportDescription } = options;
@@ -58,7 +58,7 @@ export function convertToFormValues(options = {}, canUseTemplate = true) {
   };
 }
 
-/** Returns the API's options for the output of `agreementFormSchema`. */
+/** Return the API's options for the output of `agreementFormSchema`. */
 export function convertToOptions(values) {
   if (values.source === 'upload') return { uploadedFileId: values.uploadedFileId };
   return {

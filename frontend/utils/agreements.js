@@ -55,7 +55,7 @@ function describeVoided({ voidReason, signers }) {
   return { label: 'Declined', tone: 'danger', message: `${name} declined: “${decliner.declineReason}”` };
 }
 
-/** Returns the badge (`label`, `tone`) and a sentence (`message`) for the state of `agreement`. */
+/** Return the badge (`label`, `tone`) and a sentence (`message`) for the state of `agreement`. */
 export function describeAgreement(agreement) {
   if (agreement.status === 'voided') return describeVoided(agreement);
   if (agreement.status === 'signed') {

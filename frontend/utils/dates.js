@@ -26,22 +26,22 @@ function getLondonParts(instant) {
   return { isoDate: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-/** Returns the London calendar date of `value` as "YYYY-MM-DD". */
+/** Return the London calendar date of `value` as "YYYY-MM-DD". */
 export function getLondonDate(value) {
   return value.length === ISO_DATE_LENGTH ? value : getLondonParts(value).isoDate;
 }
 
-/** Returns today's London date as "YYYY-MM-DD". */
+/** Return today's London date as "YYYY-MM-DD". */
 export function getToday() {
   return getLondonDate(new Date());
 }
 
-/** Returns a Date at device-local midnight on the calendar date of `value`. */
+/** Return a Date at device-local midnight on the calendar date of `value`. */
 export function toLocalDate(value) {
   return parseISO(getLondonDate(value));
 }
 
-/** Returns the device-local year, month and day of `localDate` as "YYYY-MM-DD". */
+/** Return the device-local year, month and day of `localDate` as "YYYY-MM-DD". */
 export function toIsoDate(localDate) {
   return format(localDate, 'yyyy-MM-dd');
 }
@@ -50,7 +50,7 @@ export function addCalendarDays(value, dayCount) {
   return toIsoDate(addDays(toLocalDate(value), dayCount));
 }
 
-/** Returns the calendar days from `now` to `value`; negative when `value` is in the past. */
+/** Return the calendar days from `now` to `value`; negative when `value` is in the past. */
 export function getDaysUntil(value, now = new Date()) {
   return differenceInCalendarDays(toLocalDate(value), toLocalDate(now));
 }

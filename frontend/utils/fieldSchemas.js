@@ -63,7 +63,7 @@ export const addressSchema = z.object({
   postcode: z.string().transform(parsePostcode).pipe(z.string('Enter a full UK postcode, like LS6 2AB.')),
 });
 
-/** Returns a schema that applies `shape` only while the boolean field `switchName` is on. */
+/** Return a schema that applies `shape` only while the boolean field `switchName` is on. */
 export function createSwitchedSchema(switchName, shape) {
   return z.discriminatedUnion(switchName, [
     z.object({ [switchName]: z.literal(false) }),

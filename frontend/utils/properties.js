@@ -37,7 +37,7 @@ export function getWizardSectionNames(user) {
   return ['address', 'details', 'certificates', ...(isAgent(user) ? ['owner'] : [])];
 }
 
-/** Returns the 1-based step at which `user` resumes `draft`. */
+/** Return the 1-based step at which `user` resumes `draft`. */
 export function getResumeStep(draft, user) {
   return Math.min(draft.wizardStep, getWizardSectionNames(user).length);
 }

@@ -79,7 +79,7 @@ export function getInitialValues(tenancy, defaults) {
   };
 }
 
-/** Returns the charges that have an amount, from the form's unparsed `values`. */
+/** Return the charges that have an amount, from the form's unparsed `values`. */
 export function getCharges(values) {
   if (!values.hasCharges) return [];
   return Object.entries(values.charges)
@@ -91,7 +91,7 @@ export function getCharges(values) {
     .filter(({ existingPence, proposedPence }) => existingPence + proposedPence > 0);
 }
 
-/** Returns the part of a request that decides which dates are valid. */
+/** Return the part of a request that decides which dates are valid. */
 export function buildDateProposal(tenancy, defaults, values) {
   const getPastDate = (name) => (values.hasPastIncrease ? values[name] : null);
   const increaseHistory = {
@@ -108,7 +108,7 @@ export function buildDateProposal(tenancy, defaults, values) {
   };
 }
 
-/** Returns a whole request but for its signature. Names that are still blank are left out. */
+/** Return a whole request but for its signature. Names that are still blank are left out. */
 export function buildProposal(tenancy, defaults, values) {
   return {
     ...buildDateProposal(tenancy, defaults, values),

@@ -39,7 +39,7 @@ function describeInterval({ lastIncreaseDate, intervalEndDate, isExtraWeekRequir
 }
 
 /**
- * Returns `{code, title, message, fix?}` for each violation in `assessment` that is not a field's.
+ * Return `{code, title, message, fix?}` for each violation in `assessment` that is not a field's.
  * `fix` is `{label, name, value}`: setting the form field `name` to `value` removes the violation.
  */
 export function explainViolations(assessment, tenancy, serviceMethod) {

@@ -28,12 +28,12 @@ const PHASE_BADGES = {
   lapsed: { label: 'Lapsed', tone: 'neutral' },
 };
 
-/** Returns whether the day on which the tenants must receive an open paper notice is not yet over. */
+/** Return whether the day on which the tenants must receive an open paper notice is not yet over. */
 export function isPaperDue({ isOpen, serviceMethod, servedDate }) {
   return isOpen && serviceMethod !== 'email' && servedDate >= getToday();
 }
 
-/** Returns the status, refined by whether the notice has been delivered, settled or applied. */
+/** Return the status, refined by whether the notice has been delivered, settled or applied. */
 function getNoticePhase(notice) {
   if (notice.appliedAt) return 'applied';
   if (!notice.isOpen) return ['withdrawn', 'notServed'].includes(notice.status) ? notice.status : 'lapsed';
@@ -70,7 +70,7 @@ export function formatService({ serviceMethod, servedDate }) {
   return `${SERVICE_METHODS[serviceMethod].phrase} on ${formatDate(servedDate)}`;
 }
 
-/** Returns what the notice's phase means for a manager or, if `isTenant`, for a tenant. */
+/** Return what the notice's phase means for a manager or, if `isTenant`, for a tenant. */
 export function describeNotice(notice, isTenant) {
   const currentRent = formatRent(notice.currentRentPence, notice.rentPeriod);
   const newRent = formatNewRent(notice);

@@ -21,7 +21,7 @@ export function convertToSignaturePoint({ x, y }, padWidth) {
   return [scaleCoordinate(x, scale, SIGNATURE_BOX.width), scaleCoordinate(y, scale, SIGNATURE_BOX.height)];
 }
 
-/** Returns SVG path data. The first point is repeated so that a single point draws a dot. */
+/** Return SVG path data. The first point is repeated so that a single point draws a dot. */
 export function buildStrokePath(stroke) {
   return `M${[stroke[0], ...stroke].map((point) => point.join(' ')).join('L')}`;
 }

@@ -18,7 +18,7 @@ const PHASE_BADGES = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-/** Returns the status, refined to `upcoming` (signed, not started) or `ending` (active, with an end date). */
+/** Return the status, refined to `upcoming` (signed, not started) or `ending` (active, with an end date). */
 export function getTenancyPhase({ status, signedAt, endDate }) {
   if (status === 'awaitingSignature' && signedAt) return 'upcoming';
   return status === 'active' && endDate ? 'ending' : status;

@@ -18,7 +18,7 @@ export function createTenantSchema({ isEmailOptional }) {
   });
 }
 
-/** Returns the form values of `tenant`, or of a blank one. */
+/** Return the form values of `tenant`, or of a blank one. */
 export function toTenantValues(tenant) {
   return { name: tenant?.name ?? '', email: tenant?.email ?? '', phone: tenant?.phone ?? '' };
 }
@@ -36,7 +36,7 @@ export const termsShape = {
   depositPence: moneySchema,
 };
 
-/** Returns the form values of `termsShape` for `tenancy`, or blank ones. */
+/** Return the form values of `termsShape` for `tenancy`, or blank ones. */
 export function toTermsValues(tenancy) {
   const hasOwnRentDay = tenancy?.periodStartDate !== tenancy?.startDate;
   return {
@@ -48,7 +48,7 @@ export function toTermsValues(tenancy) {
   };
 }
 
-/** Returns the `values` that react-hook-form's `dirtyFields` marks, so that a colleague's other edits survive. */
+/** Return the `values` that react-hook-form's `dirtyFields` marks, so that a colleague's other edits survive. */
 export function pickDirtyValues(values, dirtyFields) {
   return Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
 }

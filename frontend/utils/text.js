@@ -24,7 +24,7 @@ export function formatContactDetails({ email, phone }) {
   return [email, phone].filter(Boolean).join('\n');
 }
 
-/** Returns the capitalised first letters of the first and last words of `name`. */
+/** Return the capitalised first letters of the first and last words of `name`. */
 export function getInitials(name) {
   const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return (letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')).toUpperCase();

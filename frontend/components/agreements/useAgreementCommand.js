@@ -1,7 +1,7 @@
 import { useAgreementAction } from '../../hooks/useAgreements';
 import { useRunAction } from '../../hooks/useRunAction';
 
-/** Returns a function that posts `action`, reports the outcome in a toast and resolves to its success. */
+/** Return a function that posts `action`, reports the outcome in a toast and resolves to its success. */
 export default function useAgreementCommand(agreementId, action, successMessage) {
   const mutation = useAgreementAction(agreementId, action);
   const runAction = useRunAction();

@@ -4,7 +4,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { needsOwnSignature } from '../../utils/agreements';
 import { isManager } from '../../utils/roles';
 
-/** Returns the Button props of what the user should do next with `agreement`, or null. */
+/** Return the Button props of what the user should do next with `agreement`, or null. */
 export default function useNextStep(agreement, { canReplace = false } = {}) {
   const navigation = useNavigation();
   const { user } = useAuth();

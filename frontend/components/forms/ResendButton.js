@@ -6,7 +6,7 @@ import { AppText, Badge, Button, Row } from '../ui';
 
 const RESEND_DELAY_SECONDS = 30;
 
-/** A link that gives way to a countdown after mounting and after each `onResend`. */
+/** A link that a countdown replaces after mounting and after each `onResend`. */
 export default function ResendButton({ onResend }) {
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
   const isWaiting = remainingSeconds > 0;

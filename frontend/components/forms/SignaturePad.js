@@ -10,7 +10,7 @@ const { width, height } = SIGNATURE_BOX;
 const BASELINE_Y = 118;
 const BASELINE_INSET = 20;
 
-/** Touch events outpace rendering, so the points of a stroke accumulate outside React's state. */
+/** Touch events are more frequent than renders, so the points of a stroke accumulate outside React's state. */
 function createStrokeBuffer() {
   const points = [];
   return {

@@ -18,7 +18,7 @@ function Contact({ label, phone, variant }) {
   );
 }
 
-/** Whom to phone about an emergency of `category` at `propertyId`. It needs no connection. */
+/** The phone numbers for an emergency of `category` at `propertyId`. It needs no connection. */
 export default function EmergencyContacts({ propertyId, category }) {
   const { user } = useAuth();
   const home = useReportableHomes().data?.find((candidate) => candidate.propertyId === propertyId);

@@ -85,7 +85,7 @@ function describeForManager(tenancy, createAction) {
   }[phase];
 }
 
-/** Explains a tenancy that is not simply running, and offers the next step. */
+/** The explanation and next action of a tenancy that has not started, is ending or is closed. */
 export default function TenancyStatusCallout({ tenancy, isManagerView }) {
   const navigation = useNavigation();
   const createAction = (title, screenName, tenancyId) => ({

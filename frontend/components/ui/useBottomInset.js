@@ -8,12 +8,12 @@ export function useIsTabScreen() {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 
-/** Returns the distance from the bottom of the window to the floating tab bar. */
+/** Return the distance from the bottom of the window to the floating tab bar. */
 export function useTabBarOffset() {
   return Math.max(useSafeAreaInsets().bottom, sizes.tabBarMargin);
 }
 
-/** Returns the height at the bottom of the window that the tab bar or the home indicator covers. */
+/** Return the height at the bottom of the window that the tab bar or the home indicator covers. */
 export function useBottomInset() {
   const insets = useSafeAreaInsets();
   const tabBarOffset = useTabBarOffset();

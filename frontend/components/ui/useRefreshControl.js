@@ -6,7 +6,7 @@ import { colors } from '../../styles/theme';
 // Offline, a refetch is paused and its promise does not settle until reconnection.
 const MAX_SPINNER_MS = 5000;
 
-/** Returns a pull-to-refresh control that spins during `onRefresh`; undefined without `onRefresh`. */
+/** Return a pull-to-refresh control that spins during `onRefresh`; undefined without `onRefresh`. */
 export default function useRefreshControl(onRefresh) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;

@@ -11,11 +11,11 @@ const MAX_MERGED_BODY_LENGTH = 100_000;
  * @typedef {object} QueuedRequest
  * @property {string} kind The type of request, by which screens select entries.
  * @property {string} recordKey Entries with the same key are sent in order.
- * @property {string} title What the user calls this entry.
+ * @property {string} title The label that the user sees.
  * @property {'POST' | 'PATCH'} method
  * @property {string} path
  * @property {object} body JSON, with upload references in place of file ids.
- * @property {object} [preview] Whatever else a screen needs to draw the entry. Never sent.
+ * @property {object} [preview] Extra data for rendering the entry. Never sent.
  * @property {unknown[]} [responseQueryKey] The query that receives the response.
  * @property {unknown[][]} [staleQueryKeys] The queries to refetch on confirmation.
  */

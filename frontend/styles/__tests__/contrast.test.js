@@ -1,6 +1,6 @@
 import { colors, tones } from '../theme';
 
-/** Returns the RGB channels of hex `layers` composited from the first, which is opaque, upwards. */
+/** Return the RGB channels of hex `layers` composited from the first, which is opaque, upwards. */
 function compositeColors(...layers) {
   return layers.reduce(
     (backdrop, layer) => {

@@ -12,11 +12,11 @@ from dev.demo_data.portfolio import DemoPortfolio
 def draw_signature() -> list[list[list[float]]]:
     """Return a line of loops that shrink from left to right, with an underline."""
     angles = [step / 4 for step in range(150)]
-    loops = [
+    loop_points = [
         [45 + 5.5 * angle - 12 * math.sin(angle), 80 + math.cos(angle) * (42 - angle)]
         for angle in angles
     ]
-    return [loops, [[40, 130], [255, 112]]]
+    return [loop_points, [[40, 130], [255, 112]]]
 
 
 def seed_feature(portfolio: DemoPortfolio) -> None:

@@ -85,7 +85,7 @@ def get_display_name(user: User) -> str:
 
 
 def update_profile(actor: Actor, changes: dict[str, Any]) -> None:
-    """Apply `changes` to the user, and to the contacts that stand for them as a manager."""
+    """Apply `changes` to the user, and to the contacts that represent them as a manager."""
     if changes.get("push_token"):
         # A token identifies a phone, which must not receive the pushes of its previous user.
         previous_users = update(User).where(

@@ -16,7 +16,7 @@ EARLY_GAS_CHECK_WINDOW = relativedelta(months=2)
 REMINDER_THRESHOLD_DAYS = (0, 7, 30, 60)
 # The deadline is 30 days from receipt, counting the day of receipt as day 1.
 DEPOSIT_DEADLINE_OFFSET_DAYS = 29
-# A licence is compulsory from five occupiers, for which the bedroom count stands.
+# A licence is compulsory from five occupiers, which the bedroom count approximates.
 LICENSABLE_BEDROOM_COUNT = 5
 
 

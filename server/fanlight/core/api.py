@@ -1,4 +1,4 @@
-"""The flask-smorest API class, and what is done to every request and reply."""
+"""The flask-smorest API class, and the hooks that run before and after every request."""
 
 import flask_smorest
 from flask import Response, g, make_response, request

@@ -15,7 +15,7 @@ from fanlight.imports.columns import LANDLORD_COLUMNS, Column
 from fanlight.imports.models import ImportStatus, PortfolioImport
 from fanlight.imports.reading import check_upload
 
-# The user is watching, so a job that keeps failing is reported soon.
+# The user waits for the result, so a failing job gets a short retry period.
 RETRY_PERIOD = timedelta(minutes=2)
 REPLY_ID_PATTERN = r'"id": ?"([0-9a-f-]{36})"'
 TRANSITIONS = {ImportStatus.READY: {ImportStatus.PARSING, ImportStatus.IMPORTING}}

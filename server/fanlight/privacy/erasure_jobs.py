@@ -88,7 +88,7 @@ def withdraw_file(file_id: UUID) -> None:
 
 @register_periodic_task()
 def start_due_erasures() -> None:
-    """Give each erasure its own job, so that one failure delays no other. None is given up."""
+    """Enqueue a job for each due erasure that has none pending, so that failures are isolated."""
     pending_ids = select(Job.record_id).filter_by(name=ERASE_JOB, status=JobStatus.PENDING)
     statement = select(Erasure.id).where(
         Erasure.completed_at.is_(None),

@@ -65,7 +65,7 @@ def update_property(actor: Actor, home: Property, values: Mapping[str, Any]) -> 
 
 
 def check_postcode_change(home: Property, postcode: str, chosen_nation: Nation | None) -> None:
-    """Refuse a `postcode` that casts doubt on the stored nation, which selects the legal rules."""
+    """Refuse a `postcode` that may be outside the stored nation, which selects the legal rules."""
     if get_outward_code(postcode) == get_outward_code(home.postcode):
         return
     nation = resolve_nation(postcode, chosen_nation)

@@ -1,4 +1,4 @@
-"""Serving a notice, and what follows."""
+"""Serving a notice, and recording its responses and outcome."""
 
 from typing import Any
 from uuid import UUID

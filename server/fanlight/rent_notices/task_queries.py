@@ -66,17 +66,19 @@ def select_rent_review_tasks(actor: Actor, today: date) -> list[Select[Any]]:
     interval = func.make_interval(MINIMUM_INTERVAL.years, MINIMUM_INTERVAL.months)
     twelve_month_date = cast(INTERVAL_START_DATE + interval, Date)
     return [
-        _select_reviewable(actor, "rentIncreaseAvailable", INTERVAL_START_DATE).where(
+        _select_reviewable_tenancies(actor, "rentIncreaseAvailable", INTERVAL_START_DATE).where(
             latest_start_date >= INTERVAL_START_DATE
         ),
-        _select_reviewable(actor, "rentIncreaseUpcoming", twelve_month_date).where(
+        _select_reviewable_tenancies(actor, "rentIncreaseUpcoming", twelve_month_date).where(
             latest_start_date < INTERVAL_START_DATE,
             latest_start_date + REVIEW_LEAD_TIME >= INTERVAL_START_DATE,
         ),
     ]
 
 
-def _select_reviewable(actor: Actor, kind: str, due_date: SQLColumnExpression[Any]) -> Select[Any]:
+def _select_reviewable_tenancies(
+    actor: Actor, kind: str, due_date: SQLColumnExpression[Any]
+) -> Select[Any]:
     is_within_rent_limit = or_(
         *(
             and_(

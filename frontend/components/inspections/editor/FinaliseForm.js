@@ -39,7 +39,7 @@ export default function FinaliseForm({ inspection }) {
   const finaliseInspection = useFinaliseInspection(getIdentity(inspection));
   const [audience, setAudience] = useState(null);
   const tenancyOptions = useAudienceOptions(inspection.propertyId);
-  // The tenancies may not be on the phone. A chosen option stays listed if they arrive.
+  // The tenancies may not be cached. The selected option stays listed once they load.
   const needsOfflineOption =
     (audience === WHOLE_HOUSE || (!isOnline && tenancyOptions.length === 0)) &&
     !tenancyOptions.some(({ value }) => value === WHOLE_HOUSE);

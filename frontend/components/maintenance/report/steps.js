@@ -13,7 +13,7 @@ const URGENCY_STEP = { key: 'urgency', name: 'Urgency', Body: UrgencyStep, field
 const SAFETY_STEP = { key: 'safety', name: 'Safety', Body: SafetyStep, fieldNames: [] };
 const DETAILS_STEP = { key: 'details', name: 'Details', Body: DetailsStep };
 
-/** Safety advice comes as soon as it is known to apply: for gas, whatever the urgency. */
+/** SAFETY_STEP follows the category for gas, and the urgency for any other emergency. */
 export function getSteps(category, urgency) {
   if (category === 'gas') return [CATEGORY_STEP, SAFETY_STEP, URGENCY_STEP, DETAILS_STEP];
   if (urgency === 'emergency') return [CATEGORY_STEP, URGENCY_STEP, SAFETY_STEP, DETAILS_STEP];

@@ -12,7 +12,7 @@ import TermsStep from './TermsStep';
 const optionalStringSchema = z.string().nullable();
 
 /**
- * Returns the wizard's steps. A step's `Body` gets `control`, `nation` and, once saved, `tenancy`.
+ * Return the wizard's steps. A step's `Body` gets `control`, `nation` and, once saved, `tenancy`.
  * `shape` declares its fields. The tenancy is saved when the last step that has fields is submitted.
  */
 export function getWizardSteps({ isAlreadySigned }) {
@@ -45,7 +45,7 @@ export function getWizardSteps({ isAlreadySigned }) {
   ];
 }
 
-/** Returns the form values of every step for `tenancy`, or blank ones. */
+/** Return the form values of every step for `tenancy`, or blank ones. */
 export function toWizardValues(tenancy) {
   return {
     isAlreadySigned: tenancy?.isAlreadySigned ?? false,

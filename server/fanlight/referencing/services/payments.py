@@ -56,7 +56,7 @@ def schedule_reconciliation(reference: ReferenceRequest) -> None:
 
 
 def pay_for_reference(reference: ReferenceRequest, actor: Actor, card: Card) -> None:
-    """Charge `card`, unless an earlier attempt turns out to have been paid."""
+    """Charge `card`, unless the gateway records an earlier attempt as paid."""
     require_unpaid_reference(reference)
     reconcile_payment(reference)
     if reference.payment_id is not None:

@@ -22,7 +22,7 @@ NOTICE_TERM_NAMES = {
 
 
 def check_correction(tenancy: Tenancy, terms: Mapping[str, Any]) -> None:
-    """Raise 409 if `terms` could make a pending increase void without anyone noticing."""
+    """Raise 409 if `terms` change a value against which a pending increase was validated."""
     is_changed = any(terms[name] != getattr(tenancy, name) for name in NOTICE_TERM_NAMES & {*terms})
     if is_changed and has_pending_increase(tenancy.id):
         message = f"Tenancy {tenancy.id} has a pending increase that relies on its current terms"
@@ -30,7 +30,7 @@ def check_correction(tenancy: Tenancy, terms: Mapping[str, Any]) -> None:
 
 
 def check_email_change(contact: Contact, changes: Mapping[str, Any]) -> None:
-    """Raise 409 if an open notice relies on the current address, which may be a stranger's."""
+    """Raise 409 if `changes` replace an `email` at which an open notice is served."""
     if changes.get("email", contact.email) == contact.email:
         return
     notice_id = db.session.scalar(
