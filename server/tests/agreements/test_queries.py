@@ -17,16 +17,26 @@ from tests.support.tasks import get_task_kinds
 MAX_QUERY_COUNT = 8
 
 
-def test_task_follows_the_agreement(letting):
-    agreement = create_draft_agreement(letting.landlord, letting.tenancy)
+def test_draft_is_a_task_to_send(letting):
+    create_draft_agreement(letting.landlord, letting.tenancy)
+
     assert get_task_kinds(letting.landlord, "agreement") == ["agreementToSend"]
 
-    letting.landlord.post(get_path(agreement, "send"))
+
+def test_sent_agreement_is_a_task_to_sign(letting):
+    create_sent_agreement(letting.landlord, letting.tenancy)
+
     assert get_task_kinds(letting.landlord, "agreement") == ["agreementToSign"]
 
-    sign_agreement(letting.landlord, agreement)
+
+def test_agreement_that_the_manager_has_signed_is_a_task_that_awaits_signature(letting):
+    sign_agreement(letting.landlord, create_sent_agreement(letting.landlord, letting.tenancy))
+
     assert get_task_kinds(letting.landlord, "agreement") == ["agreementAwaitingSignature"]
 
+
+def test_declined_agreement_is_a_task_until_it_is_replaced(letting):
+    agreement = create_sent_agreement(letting.landlord, letting.tenancy)
     letting.sian.post(get_path(agreement, "decline"), {"reason": "Wrong rent"})
     assert get_task_kinds(letting.landlord, "agreement") == ["agreementDeclined"]
 

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { createPage, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import { chooseSheetAction } from '../../../../tests/support/sheets';
 import MaintenanceDetailScreen from '../MaintenanceDetailScreen';
 import MaintenanceEditScreen from '../MaintenanceEditScreen';
-import { REPAIR, pressButton } from './repairFixtures';
+import { REPAIR } from './repairFixtures';
 
 const PATH = '/maintenance-requests/repair-1';
 const TENANCY = {

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 export const HOME = {
   propertyId: 'property-1',
   tenancyId: 'tenancy-1',
@@ -30,8 +28,3 @@ export const REPAIR = {
   canComment: true,
   allowedActions: [],
 };
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}

@@ -2,11 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { createPage, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import MaintenanceListScreen from '../MaintenanceListScreen';
 import TenantRepairFormScreen from '../TenantRepairFormScreen';
-import { HOME, REPAIR, pressButton } from './repairFixtures';
+import { HOME, REPAIR } from './repairFixtures';
 
 const ONLINE = {
   user: createUser('tenant'),

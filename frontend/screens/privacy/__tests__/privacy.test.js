@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { createPage, failWith, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import DataExportScreen from '../DataExportScreen';
@@ -15,10 +16,6 @@ const PREVIEW = {
   openOrderCount: 0,
   agencies: [],
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test.each([
   [{ liveTenancyCount: 1 }, 'Your tenancy does not end'],
