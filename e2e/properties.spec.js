@@ -17,7 +17,7 @@ test('acceptance check 2: a wizard quit at step 2 is a draft that resumes at ste
   await submitAddress(page);
   await expect(page.getByText('Step 2 of 3', { exact: true })).toBeVisible();
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Exit');
   const draftCard = page.getByRole('button', { name: /14 Ash Grove/ });
   await expect(draftCard).toContainText('Draft');
   await page.reload();

@@ -37,7 +37,7 @@ export function OfflineQueueProvider({ children }) {
       localFiles,
       generateId: randomUUID,
       onConfirmed: (entry, record) => refreshQueries(queryClient, entry, record),
-      onFailed: (entry) => showToast(`Not sent: ${entry.title}`, 'danger'),
+      onFailed: (entry) => showToast(`Not sent: ${entry.title}.`, 'danger'),
     }),
   );
 

@@ -2,7 +2,14 @@ import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
 
-/** @returns {{showToast: (message: string, tone?: string) => void}} */
+/** Holds `{toast, activeOutletId, registerOutlet}`, apart from ToastContext so that only outlets rerender. */
+export const ToastOutletContext = createContext(null);
+
+/**
+ * `message` ends with a full stop.
+ *
+ * @returns {{showToast: (message: string, tone?: string) => void}}
+ */
 export function useToast() {
   return useContext(ToastContext);
 }

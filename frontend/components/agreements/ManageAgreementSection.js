@@ -24,9 +24,9 @@ export default function ManageAgreementSection({ agreement }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const { id: agreementId, tenancyId } = agreement;
-  const sendReminder = useAgreementCommand(agreementId, 'remind', 'Reminder sent');
-  const reassignSigner = useAgreementCommand(agreementId, 'reassign', 'You now sign for the landlord');
-  const voidAgreement = useAgreementCommand(agreementId, 'void', 'Agreement voided');
+  const sendReminder = useAgreementCommand(agreementId, 'remind', 'Reminder sent.');
+  const reassignSigner = useAgreementCommand(agreementId, 'reassign', 'You now sign for the landlord.');
+  const voidAgreement = useAgreementCommand(agreementId, 'void', 'Agreement voided.');
   const pendingSigners = isSignable(agreement) ? getPendingSigners(agreement) : [];
   const pendingManager = pendingSigners.find((signer) => signer.role !== 'tenant');
 

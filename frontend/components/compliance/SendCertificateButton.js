@@ -15,7 +15,7 @@ export default function SendCertificateButton({ tenancy, kind, onSent }) {
   function sendCopy() {
     sendCertificate.mutate(kind, {
       onSuccess() {
-        showToast('Copy sent to the tenants');
+        showToast('Copy sent to the tenants.');
         onSent();
       },
       onError: showError,

@@ -26,7 +26,7 @@ export default function DocumentMenu({ document, sheetProps, ...sharingProps }) 
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(document.id, {
-      onSuccess: () => showToast('Document deleted'),
+      onSuccess: () => showToast('Document deleted.'),
       onError: showError,
     });
   }

@@ -12,7 +12,7 @@ export default function RenameDocumentSheet({ document, onClosed }) {
 
   async function saveDetails(values) {
     await updateMutation.mutateAsync(values);
-    showToast('Document saved');
+    showToast('Document saved.');
   }
 
   return (

@@ -15,7 +15,7 @@ export default function ShareDocumentSheet({ document, otherManager, openTenanci
 
   async function saveSharing(values) {
     await updateMutation.mutateAsync(toSharingBody(values, document, otherManager));
-    showToast('Sharing saved');
+    showToast('Sharing saved.');
   }
 
   return (

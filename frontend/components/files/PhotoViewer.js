@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../styles/theme';
-import { AppText, IconButton, Row } from '../ui';
+import { AppText, IconButton, Row, ToastOutlet } from '../ui';
 import Photo from './Photo';
 import ZoomableView from './ZoomableView';
 
@@ -52,6 +52,7 @@ export default function PhotoViewer({ photos, index, onIndexChange, onClose }) {
             />
           </Row>
         )}
+        <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -23,3 +23,4 @@ export { default as TextListField } from './TextListField';
 export { default as useStepBack } from './useStepBack';
 export { default as useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 export { default as useZodForm } from './useZodForm';
+export { default as WizardScreen } from './WizardScreen';

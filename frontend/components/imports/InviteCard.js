@@ -24,7 +24,7 @@ export default function InviteCard({ importId, role, count, invitedAt }) {
         confirmLabel: 'Send invites',
         icon: 'mail-outline',
       },
-      successMessage: 'The invites are on their way',
+      successMessage: 'The invites are on their way.',
     });
   }
 

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, spacing } from '../../styles/theme';
-import { AppText, IconButton, Row, Stack } from '../ui';
+import { AppText, IconButton, Row, Stack, ToastOutlet, useIsShortWindow } from '../ui';
 import SheetScrollView from './SheetScrollView';
 
 const CLOSE_DRAG_DISTANCE = 80;
@@ -29,6 +29,7 @@ export default function BottomSheet({
 }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const hasScrollingBars = useIsShortWindow() && isScrollable;
   const [isMounted, setIsMounted] = useState(isVisible);
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
@@ -91,24 +92,31 @@ export default function BottomSheet({
                     <AppText variant="statistic" role="heading" numberOfLines={3}>
                       {title}
                     </AppText>
-                    {Boolean(subtitle) && <AppText numberOfLines={3}>{subtitle}</AppText>}
+                    {Boolean(subtitle) && !hasScrollingBars && (
+                      <AppText numberOfLines={3}>{subtitle}</AppText>
+                    )}
                   </Stack>
                   <IconButton icon="close" label="Close" onPress={() => onClose()} />
                 </Row>
               </View>
             </GestureDetector>
             {isScrollable ? (
-              <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+              <SheetScrollView contentContainerStyle={styles.content}>
+                {Boolean(subtitle) && hasScrollingBars && <AppText>{subtitle}</AppText>}
+                {children}
+                {Boolean(footer) && hasScrollingBars && <Stack gap="sm">{footer}</Stack>}
+              </SheetScrollView>
             ) : (
               children
             )}
-            {Boolean(footer) && (
+            {Boolean(footer) && !hasScrollingBars && (
               <Stack gap="sm" style={styles.footer}>
                 {footer}
               </Stack>
             )}
           </Animated.View>
         </KeyboardAvoidingView>
+        {isVisible && <ToastOutlet />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -3,7 +3,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { colors, durations, radius, spacing, surfaceStyle } from '../../styles/theme';
-import { AppText, Button, IconBox, Stack } from '../ui';
+import { AppText, Button, IconBox, Stack, ToastOutlet } from '../ui';
 
 export default function ConfirmDialog({
   title,
@@ -37,6 +37,7 @@ export default function ConfirmDialog({
           </Stack>
         </ScrollView>
       </View>
+      <ToastOutlet />
     </Animated.View>
   );
 

@@ -22,7 +22,7 @@ export default function DiscardDraftButton({ draft, onDiscarded }) {
     if (!isConfirmed) return;
     discardDraft.mutate(draft.id, {
       onSuccess() {
-        showToast('Draft discarded');
+        showToast('Draft discarded.');
         onDiscarded();
       },
       onError: showError,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useAuth } from '../../contexts/AuthContext';
@@ -11,8 +10,8 @@ import { useToast } from '../../contexts/ToastContext';
 import { useActivateProperty, useCreateProperty, useUpdateProperty } from '../../hooks/useProperties';
 import { hasPropertyAt } from '../../services/propertiesService';
 import { getResumeStep, getWizardSectionNames } from '../../utils/properties';
-import { FormErrorBanner, useStepBack, useUnsavedChangesGuard, useZodForm } from '../forms';
-import { Button, Heading, OfflineNotice, Row, Screen, WizardHeader } from '../ui';
+import { FormErrorBanner, useUnsavedChangesGuard, useZodForm, WizardScreen } from '../forms';
+import { Button, Heading, OfflineNotice } from '../ui';
 import DiscardDraftButton from './DiscardDraftButton';
 import { PROPERTY_SECTIONS } from './propertySections';
 
@@ -70,44 +69,33 @@ export default function PropertyWizard({ draft }) {
     if (!isLastStep) return;
     await activateProperty.mutateAsync(draft.id);
     haptics.playLightImpact();
-    showToast('Property added');
+    showToast('Property added.');
   });
 
   function showPreviousStep() {
     form.clearErrors();
     setStep(step - 1);
   }
-  useStepBack(step > 1, showPreviousStep);
 
   return (
-    <Screen
-      scrollKey={step}
+    <WizardScreen
       title="Add property"
       subtitle={draft && `Draft saved · ${draft.address1}`}
       actions={draft && <DiscardDraftButton draft={draft} onDiscarded={leaveWizard} />}
-      toolbar={<WizardHeader step={step} stepCount={sectionNames.length} stepName={name} />}
+      step={step}
+      stepCount={sectionNames.length}
+      stepName={name}
+      onStepBack={showPreviousStep}
       footer={
         <>
           <OfflineNotice action="save this step" />
           <FormErrorBanner control={form.control} />
-          <Row wrap>
-            {step > 1 && <Button title="Previous" variant="secondary" onPress={showPreviousStep} />}
-            <Button
-              title={isLastStep ? 'Finish' : 'Continue'}
-              isDisabled={!isOnline}
-              onPress={saveStep}
-              style={styles.mainAction}
-            />
-          </Row>
+          <Button title={isLastStep ? 'Finish' : 'Continue'} isDisabled={!isOnline} onPress={saveStep} />
         </>
       }
     >
       <Heading {...heading} />
       <Fields form={form} />
-    </Screen>
+    </WizardScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  mainAction: { flexGrow: 1, flexShrink: 1 },
-});

@@ -14,7 +14,7 @@ export default function useCoverUpload(propertyId) {
 
   function finishUpload() {
     setPendingFile(null);
-    showToast('Cover photo saved');
+    showToast('Cover photo saved.');
   }
 
   function startUpload(file) {

@@ -39,7 +39,7 @@ export default function usePropertyActions(property) {
       icon: 'archive-outline',
       isDestructive: true,
     });
-    if (isConfirmed) await runMutation(archiveMutation, property.id, 'Property archived');
+    if (isConfirmed) await runMutation(archiveMutation, property.id, 'Property archived.');
   }
 
   async function removeCover() {
@@ -50,13 +50,13 @@ export default function usePropertyActions(property) {
       isDestructive: true,
     });
     const changes = { propertyId: property.id, coverFileId: null };
-    if (isConfirmed) await runMutation(updateMutation, changes, 'Cover photo removed');
+    if (isConfirmed) await runMutation(updateMutation, changes, 'Cover photo removed.');
   }
 
   return {
     archiveProperty,
     removeCover,
-    restoreProperty: () => runMutation(restoreMutation, property.id, 'Property restored'),
+    restoreProperty: () => runMutation(restoreMutation, property.id, 'Property restored.'),
     editSection: (section) => navigation.navigate('PropertyEdit', { propertyId: property.id, section }),
   };
 }

@@ -8,8 +8,14 @@ import { useCreateReference } from '../../hooks/useReferencing';
 import { createChoiceSchema, moneySchema } from '../../utils/fieldSchemas';
 import { formatPence } from '../../utils/money';
 import { applicantShape, ORDER_STEP_NAMES, REFERENCE_PRODUCTS } from '../../utils/referencing';
-import { FormErrorBanner, OptionCardsField, useStepBack, useUnsavedChangesGuard, useZodForm } from '../forms';
-import { Button, Heading, OfflineNotice, Screen, WizardHeader } from '../ui';
+import {
+  FormErrorBanner,
+  OptionCardsField,
+  useUnsavedChangesGuard,
+  useZodForm,
+  WizardScreen,
+} from '../forms';
+import { Button, Heading, OfflineNotice } from '../ui';
 import ApplicantStep from './ApplicantStep';
 
 const productSchema = z.object({ product: createChoiceSchema('Choose a report.') });
@@ -45,8 +51,6 @@ export default function OrderWizard({ prices, subject, initialValues }) {
   const { dirtyFields } = useFormState({ control: form.control });
   const allowLeaving = useUnsavedChangesGuard(Object.keys(dirtyFields).some((name) => name !== 'product'));
   const stepIndex = product ? 1 : 0;
-  const showFirstStep = () => setProduct(null);
-  useStepBack(stepIndex > 0, showFirstStep);
 
   const productOptions = prices.map((price) => ({
     ...REFERENCE_PRODUCTS[price.product],
@@ -65,18 +69,13 @@ export default function OrderWizard({ prices, subject, initialValues }) {
   });
 
   return (
-    <Screen
+    <WizardScreen
       title="Order a reference"
       subtitle={REFERENCE_PRODUCTS[product]?.label}
-      scrollKey={stepIndex}
-      onBack={product ? showFirstStep : navigation.goBack}
-      toolbar={
-        <WizardHeader
-          step={stepIndex + 1}
-          stepCount={ORDER_STEP_NAMES.length}
-          stepName={ORDER_STEP_NAMES[stepIndex]}
-        />
-      }
+      step={stepIndex + 1}
+      stepCount={ORDER_STEP_NAMES.length}
+      stepName={ORDER_STEP_NAMES[stepIndex]}
+      onStepBack={() => setProduct(null)}
       footer={
         <>
           <OfflineNotice action="order a reference" />
@@ -97,6 +96,6 @@ export default function OrderWizard({ prices, subject, initialValues }) {
           <OptionCardsField control={form.control} name="product" label="Report" options={productOptions} />
         </>
       )}
-    </Screen>
+    </WizardScreen>
   );
 }

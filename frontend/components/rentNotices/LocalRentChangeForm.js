@@ -31,7 +31,7 @@ export default function LocalRentChangeForm({ tenancy }) {
 
   async function recordChange(change) {
     await changeMutation.mutateAsync(change);
-    showToast('Change of rent recorded');
+    showToast('Change of rent recorded.');
   }
 
   return (

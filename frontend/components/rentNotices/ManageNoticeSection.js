@@ -21,12 +21,12 @@ export default function ManageNoticeSection({ notice }) {
   const withdrawNotice = () =>
     runAction(withdrawMutation.mutateAsync, {
       confirmation: WITHDRAW_DIALOG,
-      successMessage: 'Notice withdrawn',
+      successMessage: 'Notice withdrawn.',
     });
   const recordChallenge = () =>
     runAction(challengeMutation.mutateAsync, {
       confirmation: challengeDialog,
-      successMessage: 'Challenge recorded',
+      successMessage: 'Challenge recorded.',
     });
   const isAvailable = (action) => notice.actions.includes(action);
 

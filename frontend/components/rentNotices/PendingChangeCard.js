@@ -18,7 +18,7 @@ export default function PendingChangeCard({ tenancy, change, canCancel }) {
   const cancelChange = () =>
     runAction(cancelMutation.mutateAsync, {
       confirmation: CANCEL_DIALOG,
-      successMessage: 'Change cancelled',
+      successMessage: 'Change cancelled.',
     });
 
   return (

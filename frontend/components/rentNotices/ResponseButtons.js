@@ -46,7 +46,7 @@ export default function ResponseButtons({ notice }) {
         title="Accept the new rent?"
         message={`You’ll pay ${formatNewRent(notice)}. Remember to change your standing order, and to report it if you claim Universal Credit or Housing Benefit.`}
         submitLabel="Accept the new rent"
-        onSubmit={(note) => sendResponse(acceptMutation, note, 'You’ve accepted the new rent')}
+        onSubmit={(note) => sendResponse(acceptMutation, note, 'You’ve accepted the new rent.')}
       />
       <ReasonSheet
         {...challengeSheet.sheetProps}
@@ -55,7 +55,7 @@ export default function ResponseButtons({ notice }) {
         message={`This tells your landlord. It is not an application to the tribunal. For a tribunal to decide your rent, it must receive form MR1 from you by ${formatTribunalDeadline(notice)}.`}
         placeholder="For example, what similar homes nearby cost"
         submitLabel="Tell my landlord"
-        onSubmit={(note) => sendResponse(challengeMutation, note, 'We’ve told your landlord')}
+        onSubmit={(note) => sendResponse(challengeMutation, note, 'We’ve told your landlord.')}
       />
     </>
   );

@@ -31,8 +31,8 @@ function useConfirmedAction(tenancy, action, dialog, successMessage) {
 /** A manager's actions for the current status of `tenancy`. */
 export default function TenancyActionsSection({ tenancy }) {
   const navigation = useNavigation();
-  const cancelTenancy = useConfirmedAction(tenancy, 'cancel', CANCEL_DIALOG, 'Tenancy cancelled');
-  const withdrawEnd = useConfirmedAction(tenancy, 'withdraw-end', WITHDRAW_DIALOG, 'The tenancy continues');
+  const cancelTenancy = useConfirmedAction(tenancy, 'cancel', CANCEL_DIALOG, 'Tenancy cancelled.');
+  const withdrawEnd = useConfirmedAction(tenancy, 'withdraw-end', WITHDRAW_DIALOG, 'The tenancy continues.');
   if (isClosed(tenancy)) return null;
 
   const createOpener = (screenName, params) => () =>

@@ -60,7 +60,7 @@ function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
 
   function sendInvite() {
     invitation.mutate(tenant.id, {
-      onSuccess: () => showToast(`Invite sent to ${tenant.email}`),
+      onSuccess: () => showToast(`Invite sent to ${tenant.email}.`),
       onError: showError,
     });
   }

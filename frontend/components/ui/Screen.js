@@ -8,11 +8,13 @@ import OfflineBar from './OfflineBar';
 import ScreenHeader from './ScreenHeader';
 import ScrollContent from './ScrollContent';
 import { useBottomInset } from './useBottomInset';
+import useIsShortWindow from './useIsShortWindow';
 
 /**
  * The frame of every screen. `toolbar` is fixed below the header and `footer` above the keyboard or
  * the bottom inset. With `isScrollable` false, `children` fill the screen and scroll themselves.
  * A change of `scrollKey`, such as a wizard's step, remounts `children` scrolled to the top.
+ * In a short window the header, toolbar and footer of a scrollable screen scroll with `children`.
  */
 export default function Screen({
   title,
@@ -30,6 +32,7 @@ export default function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const isShortWindow = useIsShortWindow();
   const [footerHeight, setFooterHeight] = useState(0);
 
   const footerView = Boolean(footer) && (
@@ -41,22 +44,37 @@ export default function Screen({
     </View>
   );
 
+  const headerView = (
+    <>
+      {header ?? (
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          onBack={onBack}
+          actions={actions}
+          isCompact={isShortWindow && !isScrollable}
+        />
+      )}
+      {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
+    </>
+  );
+  const hasScrollingBars = isShortWindow && isScrollable;
+  const scrollProps = hasScrollingBars
+    ? { header: headerView, footer: footerView }
+    : { footerHeight: footer ? footerHeight : 0 };
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <OfflineBar />
-      {header ?? <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={actions} />}
-      {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
+      {!hasScrollingBars && headerView}
       {isScrollable ? (
         <>
-          <ScrollContent
-            key={scrollKey}
-            onRefresh={onRefresh}
-            footerHeight={footer ? footerHeight : 0}
-            contentStyle={contentStyle}
-          >
+          <ScrollContent key={scrollKey} onRefresh={onRefresh} contentStyle={contentStyle} {...scrollProps}>
             {children}
           </ScrollContent>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+          {!hasScrollingBars && (
+            <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+          )}
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>

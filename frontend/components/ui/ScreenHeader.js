@@ -9,7 +9,8 @@ import Row from './Row';
 import { useIsTabScreen } from './useBottomInset';
 import useIsLargeText from './useIsLargeText';
 
-export default function ScreenHeader({ title, subtitle, onBack, actions }) {
+/** With `isCompact` it has one line of title and no subtitle. */
+export default function ScreenHeader({ title, subtitle, onBack, actions, isCompact }) {
   const navigation = useContext(NavigationContext);
   const isTabScreen = useIsTabScreen();
   const isLargeText = useIsLargeText();
@@ -20,17 +21,17 @@ export default function ScreenHeader({ title, subtitle, onBack, actions }) {
   const wrapsActions = isLargeText && !canGoBack;
 
   return (
-    <Row gap="md" wrap={wrapsActions} style={styles.header}>
+    <Row gap="md" wrap={wrapsActions} style={[styles.header, isCompact && styles.compact]}>
       {canGoBack && (
         <IconButton icon="chevron-back" label="Back" onPress={() => (onBack ?? navigation.goBack)()} />
       )}
       <View style={wrapsActions ? styles.wrappingText : styles.text}>
         {Boolean(title) && (
-          <AppText variant="title" role="heading" numberOfLines={2}>
+          <AppText variant="title" role="heading" numberOfLines={isCompact ? 1 : 2}>
             {title}
           </AppText>
         )}
-        {Boolean(subtitle) && <AppText numberOfLines={1}>{subtitle}</AppText>}
+        {Boolean(subtitle) && !isCompact && <AppText numberOfLines={1}>{subtitle}</AppText>}
       </View>
       {actions && <Row>{actions}</Row>}
     </Row>
@@ -39,6 +40,7 @@ export default function ScreenHeader({ title, subtitle, onBack, actions }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  compact: { minHeight: 0, paddingVertical: spacing.xs },
   text: { flex: 1 },
   wrappingText: { flexGrow: 1, flexShrink: 1 },
 });

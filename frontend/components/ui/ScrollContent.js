@@ -1,15 +1,25 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../styles/theme';
 import { useBottomInset } from './useBottomInset';
 import useRefreshControl from './useRefreshControl';
 
-/** A scrolling column with the page gutter. `footerHeight` is that of any actions pinned below it. */
-export default function ScrollContent({ onRefresh, footerHeight = 0, contentStyle, children }) {
+/**
+ * A scrolling column with the page gutter. `footerHeight` is that of any actions pinned below it.
+ * `header` and `footer` scroll with the column, at the full width.
+ */
+export default function ScrollContent({
+  onRefresh,
+  footerHeight = 0,
+  header,
+  footer,
+  contentStyle,
+  children,
+}) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = spacing.xl + (footerHeight ? 0 : bottomInset);
+  const paddingBottom = spacing.xl + (footerHeight || footer ? 0 : bottomInset);
 
   return (
     <KeyboardAwareScrollView
@@ -17,15 +27,18 @@ export default function ScrollContent({ onRefresh, footerHeight = 0, contentStyl
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={styles.scrollView}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+      contentContainerStyle={styles.container}
     >
-      {children}
+      {header}
+      <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>
+      {footer}
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
+  container: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

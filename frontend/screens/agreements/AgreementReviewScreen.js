@@ -11,7 +11,7 @@ export default function AgreementReviewScreen({ route, navigation }) {
   const { agreementId } = route.params;
   const { isOnline } = useNetwork();
   const agreementQuery = useAgreement(agreementId);
-  const sendAgreement = useAgreementCommand(agreementId, 'send', 'Sent for signing');
+  const sendAgreement = useAgreementCommand(agreementId, 'send', 'Sent for signing.');
 
   async function sendAndContinue() {
     if (await sendAgreement()) navigation.popTo('AgreementDetail', { agreementId });

@@ -64,13 +64,13 @@ function Signing({ agreement, navigation }) {
   async function signAgreement(values) {
     const { status } = await signMutation.mutateAsync({ ...values, pdfSha256: readSha256 });
     haptics.playLightImpact();
-    showToast(status === 'signed' ? 'Everyone has now signed' : 'You’ve signed the agreement');
+    showToast(status === 'signed' ? 'Everyone has now signed.' : 'You’ve signed the agreement.');
     signingSheet.close();
   }
 
   async function declineAgreement(reason) {
     await declineMutation.mutateAsync({ reason });
-    showToast('We’ve told everyone that you declined');
+    showToast('We’ve told everyone that you declined.');
   }
 
   function renderFooter() {

@@ -33,7 +33,7 @@ export default function CertificateUploadScreen({ route }) {
 
   async function saveCertificate(values) {
     const { expiryDate } = await createCertificate.mutateAsync({ kind, ...values });
-    showToast(`Saved. In date until ${formatDate(expiryDate)}`);
+    showToast(`Saved. In date until ${formatDate(expiryDate)}.`);
   }
 
   return (

@@ -46,7 +46,7 @@ function ArrangementsForm({ repair, assignees }) {
   async function saveChanges(values) {
     const changes = Object.entries(values).filter(([name, value]) => value !== initialRepair[name]);
     await mutation.mutateAsync(Object.fromEntries(changes));
-    showToast('Arrangements saved');
+    showToast('Arrangements saved.');
   }
 
   return (

@@ -37,7 +37,7 @@ function SectionForm({ property, section }) {
 
   async function saveChanges(values) {
     await updateProperty.mutateAsync({ propertyId: property.id, ...getChanges(values, initialProperty) });
-    showToast('Changes saved');
+    showToast('Changes saved.');
   }
 
   return (

@@ -34,7 +34,7 @@ export default function ReferenceDetailScreen({ navigation, route }) {
   const deletion = useDeleteReference();
 
   async function deleteReference() {
-    const options = { confirmation: DELETE_DIALOG, successMessage: 'Reference removed' };
+    const options = { confirmation: DELETE_DIALOG, successMessage: 'Reference removed.' };
     if (await runAction(() => deletion.mutateAsync(referenceId), options)) navigation.goBack();
   }
 

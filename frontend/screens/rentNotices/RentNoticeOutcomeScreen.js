@@ -89,9 +89,9 @@ function OutcomeForm({ notice }) {
   async function recordOutcome(values) {
     if (values.outcome === 'withdrawn') {
       await withdrawMutation.mutateAsync();
-      showToast('Notice withdrawn');
+      showToast('Notice withdrawn.');
     } else {
-      showToast(`Recorded: ${formatNewRent(await outcomeMutation.mutateAsync(values))}`);
+      showToast(`Recorded: ${formatNewRent(await outcomeMutation.mutateAsync(values))}.`);
     }
   }
 

@@ -35,7 +35,7 @@ function CorrectionForm({ tenancy }) {
 
   async function correctTerms(values) {
     await correction.mutateAsync(pickDirtyValues(values, dirtyFields));
-    showToast('Correction recorded');
+    showToast('Correction recorded.');
   }
 
   return (

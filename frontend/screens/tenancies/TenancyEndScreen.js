@@ -46,7 +46,7 @@ function EndForm({ tenancy }) {
 
   async function recordEnd(values) {
     const { status } = await ending.mutateAsync(values);
-    showToast(status === 'ended' ? 'Tenancy ended' : 'End date recorded');
+    showToast(status === 'ended' ? 'Tenancy ended.' : 'End date recorded.');
   }
 
   return (

@@ -38,7 +38,7 @@ function TenantForm({ tenancy, contactId }) {
 
   async function correctTenant(values) {
     await correction.mutateAsync(values);
-    showToast('Details saved');
+    showToast('Details saved.');
   }
 
   return (

@@ -31,7 +31,7 @@ function NoticeForm({ tenancy }) {
   async function giveNotice(values) {
     await notice.mutateAsync(values);
     haptics.playLightImpact();
-    showToast('Your notice has been given');
+    showToast('Your notice has been given.');
   }
 
   return (

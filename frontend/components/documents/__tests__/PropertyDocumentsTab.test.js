@@ -45,7 +45,7 @@ test('the landlord switch shares with that role', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: 'The landlord' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  await screen.findByText('Sharing saved');
+  await screen.findByText('Sharing saved.');
   expect(getRequests('PATCH /documents/document-1')[0].body).toEqual({ visibleTo: ['landlord'] });
 });
 

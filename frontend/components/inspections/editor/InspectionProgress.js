@@ -31,7 +31,7 @@ const DISCARD_OPTIONS = {
     cancelLabel: 'Keep it',
     isDestructive: true,
   },
-  successMessage: 'Inspection discarded',
+  successMessage: 'Inspection discarded.',
 };
 
 /** Downloads a thumbnail while there is a connection, for a room that may have none. */

@@ -13,7 +13,7 @@ function RepairButton({ inspectionId, item }) {
   const mutation = useRaiseRepair(inspectionId);
   const openRepair = () => navigation.navigate('MaintenanceDetail', { requestId: item.repairId });
   const raiseRepair = () =>
-    runAction(() => mutation.mutateAsync(item.id), { successMessage: 'Repair logged' });
+    runAction(() => mutation.mutateAsync(item.id), { successMessage: 'Repair logged.' });
 
   return item.repairId ? (
     <Button title="View repair" icon="checkmark" variant="secondary" isCompact onPress={openRepair} />

@@ -25,7 +25,7 @@ export default function ShareReportButton({ inspection }) {
 
   async function shareReport({ audience }) {
     await mutation.mutateAsync(toAudienceBody(audience));
-    showToast('Report shared');
+    showToast('Report shared.');
   }
 
   return (

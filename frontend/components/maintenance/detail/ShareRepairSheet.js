@@ -11,7 +11,7 @@ export default function ShareRepairSheet({ repair, options, ...sheetProps }) {
 
   async function shareRepair({ audience }) {
     await mutation.mutateAsync({ action: 'share', ...toAudienceBody(audience) });
-    showToast('Repair shared');
+    showToast('Repair shared.');
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -6,11 +6,9 @@ import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useReportRepair } from '../../../hooks/useMaintenance';
 import { reportSchema } from '../../../utils/repairSchemas';
-import { FormErrorBanner, useUnsavedChangesGuard, useZodForm } from '../../forms';
-import { Button, Screen, WizardHeader } from '../../ui';
+import { FormErrorBanner, useUnsavedChangesGuard, useZodForm, WizardScreen } from '../../forms';
+import { Button } from '../../ui';
 import { BLANK_VALUES, getSteps } from './steps';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** `renderHomeField(form)` draws the choice of home on the first step, where there is one to make. */
 export default function RepairWizard({ title, submitLabel, initialValues, renderHomeField }) {
@@ -35,11 +33,7 @@ export default function RepairWizard({ title, submitLabel, initialValues, render
   // Before the first submit, react-hook-form does not revalidate a field when it changes.
   useEffect(() => clearErrors(), [clearErrors, home?.id, category, urgency]);
 
-  useUnsavedChangesGuard(isDirty && stepIndex === 0, removeDraft);
-  // Back, including Android's button and the iOS swipe, goes to the previous step.
-  usePreventRemove(stepIndex > 0, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type) ? showStep(stepIndex - 1) : navigation.dispatch(action),
-  );
+  const allowLeaving = useUnsavedChangesGuard(isDirty, removeDraft);
 
   async function showNextStep() {
     if (fieldNames.length === 0 || (await form.trigger(fieldNames))) showStep(stepIndex + 1);
@@ -49,16 +43,18 @@ export default function RepairWizard({ title, submitLabel, initialValues, render
     const requestId = await reportRepair(values);
     await removeDraft();
     haptics.playLightImpact();
+    allowLeaving();
     navigation.replace('MaintenanceDetail', { requestId });
   });
 
-  // The key resets the scroll position for each step.
   return (
-    <Screen
-      key={stepKey}
+    <WizardScreen
       title={title}
       subtitle={home?.address1}
-      toolbar={<WizardHeader step={stepIndex + 1} stepCount={steps.length} stepName={name} />}
+      step={stepIndex + 1}
+      stepCount={steps.length}
+      stepName={name}
+      onStepBack={() => showStep(stepIndex - 1)}
       footer={
         <>
           <FormErrorBanner control={control} />
@@ -70,6 +66,6 @@ export default function RepairWizard({ title, submitLabel, initialValues, render
       }
     >
       <Body control={control} homeField={renderHomeField?.(form)} />
-    </Screen>
+    </WizardScreen>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useNetwork } from '../../../contexts/NetworkContext';
@@ -23,8 +22,8 @@ import {
 import { explainViolations, FIELD_VIOLATIONS } from '../../../utils/rentNoticeViolations';
 import { formatHomeName } from '../../../utils/tenancies';
 import LandlordAddressSheet from '../../accounts/LandlordAddressSheet';
-import { FormErrorBanner, useStepBack, useUnsavedChangesGuard, useZodForm } from '../../forms';
-import { Button, OfflineNotice, Row, Screen, WizardHeader } from '../../ui';
+import { FormErrorBanner, useUnsavedChangesGuard, useZodForm, WizardScreen } from '../../forms';
+import { Button, OfflineNotice } from '../../ui';
 import ChargesStep from './ChargesStep';
 import DateStep from './DateStep';
 import RentStep from './RentStep';
@@ -69,7 +68,6 @@ export default function NoticeWizard({ tenancy, defaults }) {
     form.clearErrors();
     setStepIndex(index);
   }
-  useStepBack(stepIndex > 0, () => showStep(stepIndex - 1));
 
   function applyFix(fix) {
     form.clearErrors();
@@ -117,33 +115,29 @@ export default function NoticeWizard({ tenancy, defaults }) {
   async function serveNotice(signature) {
     const notice = await sendProposal(serveMutation, signature);
     haptics.playLightImpact();
-    showToast(notice.serviceMethod === 'email' ? 'Sending the notice' : 'Signed and ready to print');
+    showToast(notice.serviceMethod === 'email' ? 'Sending the notice.' : 'Signed and ready to print.');
     allowLeaving();
     navigation.replace('RentNoticeDetail', { noticeId: notice.id });
   }
 
   return (
     <>
-      <Screen
-        scrollKey={key}
+      <WizardScreen
         title="Rent increase notice"
         subtitle={formatHomeName(tenancy)}
-        toolbar={<WizardHeader step={stepIndex + 1} stepCount={STEPS.length} stepName={name} />}
+        step={stepIndex + 1}
+        stepCount={STEPS.length}
+        stepName={name}
+        onStepBack={() => showStep(stepIndex - 1)}
         footer={
           <>
             <OfflineNotice action="serve a notice" />
             <FormErrorBanner control={form.control} />
-            <Row wrap>
-              {stepIndex > 0 && (
-                <Button title="Previous" variant="secondary" onPress={() => showStep(stepIndex - 1)} />
-              )}
-              <Button
-                title={isLastStep ? 'Serve notice' : 'Continue'}
-                isDisabled={!isOnline || explanations.length > 0}
-                onPress={form.createSubmitHandler(isLastStep ? serveNotice : completeStep)}
-                style={styles.mainAction}
-              />
-            </Row>
+            <Button
+              title={isLastStep ? 'Serve notice' : 'Continue'}
+              isDisabled={!isOnline || explanations.length > 0}
+              onPress={form.createSubmitHandler(isLastStep ? serveNotice : completeStep)}
+            />
           </>
         }
       >
@@ -157,12 +151,8 @@ export default function NoticeWizard({ tenancy, defaults }) {
           }
           onPreview={openPreview}
         />
-      </Screen>
+      </WizardScreen>
       <LandlordAddressSheet {...addressPrompt.sheetProps} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  mainAction: { flexGrow: 1, flexShrink: 1 },
-});

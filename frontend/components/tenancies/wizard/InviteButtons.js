@@ -23,7 +23,7 @@ export default function InviteButtons({ tenancy }) {
   function sendInvites() {
     invitation.mutate(undefined, {
       onSuccess() {
-        showToast(`${formatCount(inviteCount, 'invite')} sent`);
+        showToast(`${formatCount(inviteCount, 'invite')} sent.`);
         openDetail();
       },
     });

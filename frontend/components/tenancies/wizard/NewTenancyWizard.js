@@ -7,7 +7,7 @@ import { useCreateTenancy } from '../../../hooks/useTenancies';
 import { IconButton } from '../../ui';
 import { toWizardValues } from './steps';
 import useWizardForm from './useWizardForm';
-import WizardScreen from './WizardScreen';
+import TenancyStepScreen from './TenancyStepScreen';
 
 const BLANK_VALUES = toWizardValues();
 const DISCARD_DIALOG = {
@@ -55,7 +55,7 @@ export default function NewTenancyWizard({ property, draft, saveDraft }) {
   }
 
   return (
-    <WizardScreen
+    <TenancyStepScreen
       wizard={wizard}
       nation={property.nation}
       title="Add tenants"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 
 import { useDialog } from '../../../contexts/DialogContext';
@@ -6,10 +5,9 @@ import { useUpdateTenancy } from '../../../hooks/useTenancies';
 import { formatHomeName } from '../../../utils/tenancies';
 import { pickDirtyValues } from '../../../utils/tenancySchemas';
 import { useUnsavedChangesGuard } from '../../forms';
-import { IconButton } from '../../ui';
 import { toWizardValues } from './steps';
 import useWizardForm from './useWizardForm';
-import WizardScreen from './WizardScreen';
+import TenancyStepScreen from './TenancyStepScreen';
 
 const VOID_SIGNATURES_DIALOG = {
   title: 'Change the agreement?',
@@ -21,7 +19,6 @@ const VOID_SIGNATURES_DIALOG = {
 
 /** The wizard for a tenancy that the server has. It opens at `stepKey`, or at the first unfinished step. */
 export default function SavedTenancyWizard({ tenancy, stepKey }) {
-  const navigation = useNavigation();
   const { confirm } = useDialog();
   const updateMutation = useUpdateTenancy(tenancy.id);
   const wizard = useWizardForm({
@@ -41,14 +38,13 @@ export default function SavedTenancyWizard({ tenancy, stepKey }) {
   }
 
   return (
-    <WizardScreen
+    <TenancyStepScreen
       wizard={wizard}
       nation={tenancy.nation}
       tenancy={tenancy}
       title="Set up tenancy"
       subtitle={formatHomeName(tenancy)}
       saveLabel="Save and continue"
-      actions={<IconButton icon="close" label="Finish later" onPress={() => navigation.goBack()} />}
     />
   );
 }

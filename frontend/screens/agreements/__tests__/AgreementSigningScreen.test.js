@@ -51,7 +51,7 @@ test('the signature is sent with the hash of the PDF that was shown', async () =
 
   await drawAndSign();
 
-  expect(await screen.findByText('You’ve signed the agreement')).toBeOnTheScreen();
+  expect(await screen.findByText('You’ve signed the agreement.')).toBeOnTheScreen();
   const { strokes, ...otherFields } = getRequests(SIGN_ROUTE)[0].body;
   expect(otherFields).toEqual({ typedName: 'Siân Ŵyn', pdfSha256: 'hash-1' });
   expect([strokes[0][0], strokes[0].at(-1)]).toEqual([

@@ -117,7 +117,7 @@ describe('a draft', () => {
     await renderDraft({ wizardStep: 3, type: 'flat' });
     await pressControl('radio', 'No gas');
 
-    await pressControl('button', 'Previous');
+    await pressControl('button', 'Back');
     await pressControl('button', 'Continue');
 
     expect(await screen.findByRole('radio', { name: 'No gas' })).toBeChecked();
@@ -138,7 +138,7 @@ describe('a draft', () => {
     expect(getRequests('DELETE /properties/p1')).toHaveLength(0);
 
     fireEvent.press(screen.getByText('Discard draft'));
-    expect(await screen.findByText('Draft discarded')).toBeOnTheScreen();
+    expect(await screen.findByText('Draft discarded.')).toBeOnTheScreen();
   });
 });
 

@@ -1,16 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { FormErrorBanner, useStepBack } from '../../forms';
-import { Button, Screen, WizardHeader } from '../../ui';
+import { FormErrorBanner, WizardScreen } from '../../forms';
+import { Button } from '../../ui';
 import InviteButtons from './InviteButtons';
 
 /** The frame around the current step of `wizard`, which comes from `useWizardForm`. */
-export default function WizardScreen({ wizard, nation, tenancy, saveLabel, ...screenProps }) {
-  const navigation = useNavigation();
+export default function TenancyStepScreen({ wizard, nation, tenancy, saveLabel, ...screenProps }) {
   const { form, steps, stepIndex, isSaveStep } = wizard;
   const { key, name, Body } = steps[stepIndex];
-  const canEditPreviousStep = stepIndex > 0 && !tenancy?.signedAt;
-  useStepBack(canEditPreviousStep, wizard.showPreviousStep);
 
   const footer =
     key === 'invite' ? (
@@ -26,16 +21,18 @@ export default function WizardScreen({ wizard, nation, tenancy, saveLabel, ...sc
       </>
     );
 
-  // The key resets the scroll position for each step.
   return (
-    <Screen
-      key={key}
+    <WizardScreen
       {...screenProps}
-      onBack={canEditPreviousStep ? wizard.showPreviousStep : navigation.goBack}
-      toolbar={<WizardHeader step={stepIndex + 1} stepCount={steps.length} stepName={name} />}
+      step={stepIndex + 1}
+      stepCount={steps.length}
+      stepName={name}
+      canStepBack={stepIndex > 0 && !tenancy?.signedAt}
+      onStepBack={wizard.showPreviousStep}
+      exitLabel="Finish later"
       footer={footer}
     >
       <Body control={form.control} nation={nation} tenancy={tenancy} />
-    </Screen>
+    </WizardScreen>
   );
 }
