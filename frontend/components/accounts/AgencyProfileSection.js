@@ -6,8 +6,7 @@ import { ListRow, RowGroup } from '../ui';
 
 export default function AgencyProfileSection({ agency, isEditable }) {
   const navigation = useNavigation();
-  const createNavigationHandler = (routeName) =>
-    isEditable ? () => navigation.navigate(routeName) : undefined;
+  const createOpener = (routeName) => (isEditable ? () => navigation.navigate(routeName) : undefined);
 
   return (
     <RowGroup>
@@ -16,7 +15,7 @@ export default function AgencyProfileSection({ agency, isEditable }) {
         title="Agency details"
         subtitle={agency.address ? formatAddress(agency.address) : 'No office address yet'}
         caption={agency.outOfHoursPhone && `Out of hours: ${agency.outOfHoursPhone}`}
-        onPress={createNavigationHandler('AgencyDetails')}
+        onPress={createOpener('AgencyDetails')}
       />
       <ListRow
         icon="color-palette-outline"
@@ -26,7 +25,7 @@ export default function AgencyProfileSection({ agency, isEditable }) {
           agency.logoFileId ? 'Logo added' : 'No logo',
           agency.reportFooter ? 'Footer added' : 'No footer',
         )}
-        onPress={createNavigationHandler('AgencyBranding')}
+        onPress={createOpener('AgencyBranding')}
       />
     </RowGroup>
   );

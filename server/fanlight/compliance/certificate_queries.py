@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, Text, and_, case, cast, func, literal, select
+from sqlalchemy import ColumnElement, Select, Text, func, literal, or_, select
 
 from fanlight.compliance.certificate_kinds import CERTIFICATES, CertificateDefinition
 from fanlight.compliance.models import CertificateKind
@@ -13,24 +13,25 @@ from fanlight.core.access import Actor
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page, merge_statements
-from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.documents.models import Document
 from fanlight.documents.permissions import build_document_filter
-from fanlight.properties.models import EpcRating, Property, PropertyStatus
+from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.permissions import build_property_filter
 from fanlight.properties.rules import DUE_SOON_PERIOD, CertificateStatus, get_certificate_status
 
 IS_ACTIVE = Property.status == PropertyStatus.ACTIVE
-CREATED_DATE = cast(Property.created_at, Date)
-UNLETTABLE_EPC_RATINGS = (EpcRating.F, EpcRating.G)
 DATED_STATUSES = (CertificateStatus.EXPIRED, CertificateStatus.DUE_SOON, CertificateStatus.IN_DATE)
 SORT_COLUMN_NAMES = ("sort_date", "property_id", "kind")
 
 
-def build_in_date_filter(today: date) -> ColumnElement[bool]:
-    """Return the condition that no certificate that the property needs is expired or missing."""
-    return and_(
-        *(~item.is_required | (item.expiry_column >= today) for item in CERTIFICATES.values())
+def build_noncompliant_filter(today: date) -> ColumnElement[bool]:
+    """Return the condition that a certificate that the property needs is expired or missing."""
+    return or_(
+        *(
+            build_status_filter(definition, status, today)
+            for definition in CERTIFICATES.values()
+            for status in (CertificateStatus.EXPIRED, CertificateStatus.MISSING)
+        )
     )
 
 
@@ -132,36 +133,3 @@ def get_newest_documents(actor: Actor, property_id: UUID) -> dict[CertificateKin
         .order_by(Document.category, Document.created_at.desc())
     )
     return {kinds[document.category]: document for document in db.session.scalars(statement)}
-
-
-@register_task_query
-def select_certificate_tasks(actor: Actor, today: date) -> list[Select[Any]]:
-    statements = [select_expiry_tasks(kind, today) for kind in CERTIFICATES]
-    low_ratings = select_tasks(
-        "epcRatingTooLow",
-        TaskPriority.OVERDUE,
-        ref_id=Property.id,
-        property_id=Property.id,
-        due_date=CREATED_DATE,
-    ).where(Property.epc_rating.in_(UNLETTABLE_EPC_RATINGS))
-    is_managed = build_property_filter(actor)
-    return [statement.where(is_managed, IS_ACTIVE) for statement in (*statements, low_ratings)]
-
-
-def select_expiry_tasks(kind: CertificateKind, today: date) -> Select[Any]:
-    definition = CERTIFICATES[kind]
-    expiry = definition.expiry_column
-    is_expired, is_missing = expiry < today, expiry.is_(None)
-    return select_tasks(
-        case(
-            (is_expired, f"{kind}Expired"), (is_missing, f"{kind}Missing"), else_=f"{kind}DueSoon"
-        ),
-        case(
-            (is_expired, TaskPriority.OVERDUE),
-            (is_missing, TaskPriority.WAITING),
-            else_=TaskPriority.DUE_SOON,
-        ),
-        ref_id=Property.id,
-        property_id=Property.id,
-        due_date=func.coalesce(expiry, CREATED_DATE),
-    ).where(build_status_filter(definition, None, today))

@@ -6,7 +6,7 @@ from sqlalchemy.orm import joinedload
 
 from fanlight.compliance.certificate_kinds import CERTIFICATES
 from fanlight.compliance.models import CertificateKind
-from fanlight.compliance.move_in import lock_move_in_record
+from fanlight.compliance.move_in import lock_move_in_record, refresh_move_in_states
 from fanlight.compliance.reminders import send_digests
 from fanlight.core.addresses import format_address
 from fanlight.core.audit import record_event
@@ -29,6 +29,11 @@ EARLIEST_DIGEST_TIME = time(7)
 def send_certificate_digests() -> None:
     if get_now().astimezone(LONDON).time() >= EARLIEST_DIGEST_TIME:
         send_digests(get_today())
+
+
+@register_periodic_task(timedelta(minutes=15))
+def refresh_move_ins() -> None:
+    refresh_move_in_states()
 
 
 @register_job("compliance.email_certificate")

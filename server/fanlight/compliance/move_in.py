@@ -3,9 +3,11 @@
 from datetime import date
 from typing import Any
 
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from fanlight.compliance.models import MoveInRecord
+from fanlight.compliance.move_in_queries import build_open_move_in_filter, join_move_in_tables
 from fanlight.core.access import Actor
 from fanlight.core.audit import record_event
 from fanlight.core.clock import get_today
@@ -42,6 +44,22 @@ def update_move_in_record(actor: Actor, tenancy: Tenancy, changes: dict[str, Any
             record_date_change(actor, tenancy, PAST_DATE_LABELS[name], value)
     update_record(record, changes)
     check_deposit_protection(record)
+    tenancy.is_move_in_open = True
+
+
+def refresh_move_in_states() -> None:
+    """Set `Tenancy.is_move_in_open` from the checklists. A locked row waits for the next call."""
+    is_open = build_open_move_in_filter(get_today())
+    changed_ids = (
+        join_move_in_tables(select(Tenancy.id))
+        .where(Tenancy.is_move_in_open != is_open.is_(True))
+        .with_for_update(of=Tenancy, key_share=True, skip_locked=True)
+    )
+    db.session.execute(
+        update(Tenancy)
+        .where(Tenancy.id.in_(changed_ids))
+        .values(is_move_in_open=~Tenancy.is_move_in_open)
+    )
 
 
 def check_past_date(name: str, value: date | None) -> None:

@@ -10,39 +10,31 @@ from sqlalchemy import (
     Date,
     Select,
     SQLColumnExpression,
-    Text,
     and_,
     case,
     cast,
     func,
-    literal,
     or_,
     select,
     true,
-    union_all,
 )
 
 from fanlight.accounts.models import Contact
 from fanlight.compliance.certificate_kinds import CERTIFICATES, CertificateDefinition
 from fanlight.compliance.models import MoveInRecord
 from fanlight.compliance.rules import DEPOSIT_DEADLINE_OFFSET_DAYS
-from fanlight.core.access import Actor
 from fanlight.core.clock import LONDON, get_today
 from fanlight.core.database import db
-from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.documents.models import Document, DocumentShare
 from fanlight.properties.models import Nation, Property
-from fanlight.properties.permissions import build_property_filter
-from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
+from fanlight.tenancies.models import Tenancy, TenancyTenant
+from fanlight.tenancies.sharing import CLOSED_STATUSES
 
-MOVE_IN_LEAD_TIME = timedelta(days=14)
-FOLLOW_UP_LEAD_TIME = timedelta(days=30)
 # A tenancy that was already signed and is older than this was set up outside the product.
 RECENT_START_PERIOD = timedelta(days=30)
 
 IS_IN_ENGLAND = Property.nation == Nation.ENGLAND
 HAS_DEPOSIT = Tenancy.deposit_pence > 0
-IS_CURRENT = Tenancy.status.in_([TenancyStatus.AWAITING_SIGNATURE, TenancyStatus.ACTIVE])
 DEPOSIT_DEADLINE = case(
     (IS_IN_ENGLAND, MoveInRecord.deposit_received_date + DEPOSIT_DEADLINE_OFFSET_DAYS)
 )
@@ -163,66 +155,19 @@ def build_incomplete_filter(duties: dict[str, Duty]) -> ColumnElement[bool]:
 
 IS_SAFETY_INCOMPLETE = build_incomplete_filter(SAFETY_DUTIES)
 IS_DEPOSIT_INCOMPLETE = build_incomplete_filter(DEPOSIT_DUTIES)
-DEPOSIT_TASK_DATE = func.coalesce(DEPOSIT_DEADLINE, Tenancy.start_date)
-# Every incomplete duty lacks one of these dates, so this rules out most tenancies before a join.
-HAS_UNRECORDED_DATE = or_(
-    *(
-        column.is_(None)
-        for column in MoveInRecord.__table__.columns
-        if isinstance(column.type, Date) and column.key != "right_to_rent_follow_up_date"
+IS_DEPOSIT_HELD = MoveInRecord.deposit_received_date.is_not(None)
+IS_OPEN = Tenancy.status.not_in(CLOSED_STATUSES)
+
+
+def build_recent_setup_filter(today: date) -> ColumnElement[bool]:
+    """Return the condition that the tenancy was signed in the product or has started recently."""
+    return ~Tenancy.is_already_signed | (Tenancy.start_date >= today - RECENT_START_PERIOD)
+
+
+def build_open_move_in_filter(today: date) -> ColumnElement[bool]:
+    """Return the condition that the tenancy has a move-in task today, or may have one later."""
+    return IS_OPEN & or_(
+        Tenancy.signed_at.is_(None),
+        build_recent_setup_filter(today) & (IS_SAFETY_INCOMPLETE | IS_DEPOSIT_INCOMPLETE),
+        IS_DEPOSIT_HELD & IS_DEPOSIT_INCOMPLETE,
     )
-)
-IS_OPEN = Tenancy.status.not_in([TenancyStatus.ENDED, TenancyStatus.CANCELLED])
-
-
-def select_duty_task(
-    kind: str, due_date: SQLColumnExpression[Any], *conditions: ColumnElement[bool]
-) -> Select[Any]:
-    """Select one row if the enclosing statement's tenancy meets `conditions`."""
-    statement: Select[Any] = select(literal(kind, Text).label("kind"), due_date.label("due_date"))
-    return statement.where(*conditions).correlate(Tenancy, Property, MoveInRecord)
-
-
-@register_task_query
-def select_move_in_tasks(actor: Actor, today: date) -> list[Select[Any]]:
-    def select_visible(
-        kind: str | SQLColumnExpression[str],
-        due_date: SQLColumnExpression[Any],
-        *conditions: ColumnElement[bool],
-    ) -> Select[Any]:
-        priority = case((due_date < today, TaskPriority.OVERDUE), else_=TaskPriority.DUE_SOON)
-        tasks = select_tasks(
-            kind, priority, ref_id=Tenancy.id, property_id=Tenancy.property_id, due_date=due_date
-        )
-        return join_move_in_tables(tasks).where(build_property_filter(actor), *conditions)
-
-    is_moving_in = and_(
-        IS_CURRENT,
-        Tenancy.start_date <= today + MOVE_IN_LEAD_TIME,
-        ~Tenancy.is_already_signed | (Tenancy.start_date >= today - RECENT_START_PERIOD),
-    )
-    is_deposit_held = MoveInRecord.deposit_received_date.is_not(None)
-    # Both kinds come from one scan of the open tenancies.
-    duty_tasks = union_all(
-        select_duty_task(
-            "moveInIncomplete", Tenancy.start_date, is_moving_in, IS_SAFETY_INCOMPLETE
-        ),
-        select_duty_task(
-            "depositUnprotected",
-            DEPOSIT_TASK_DATE,
-            is_moving_in | is_deposit_held,
-            IS_DEPOSIT_INCOMPLETE,
-        ),
-    ).lateral()
-    follow_up_date = MoveInRecord.right_to_rent_follow_up_date
-    return [
-        select_visible(
-            duty_tasks.c.kind, duty_tasks.c.due_date, IS_OPEN, HAS_UNRECORDED_DATE
-        ).join_from(Tenancy, duty_tasks, true()),
-        select_visible(
-            "rightToRentFollowUp",
-            follow_up_date,
-            IS_CURRENT,
-            follow_up_date <= today + FOLLOW_UP_LEAD_TIME,
-        ),
-    ]

@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Integer, Select, SQLColumnExpression, Text, select, type_coerce
-from sqlalchemy.sql.visitors import iterate
 
 from fanlight.core.access import Actor
 
@@ -36,7 +35,7 @@ def register_task_query(query: TaskQuery) -> TaskQuery:
 
 def select_tasks(
     kind: str | SQLColumnExpression[str],
-    priority: TaskPriority | SQLColumnExpression[int],
+    priority: TaskPriority,
     *,
     ref_id: SQLColumnExpression[UUID],
     property_id: SQLColumnExpression[Any],
@@ -48,17 +47,14 @@ def select_tasks(
     the tasks of one priority, so an index on it keeps the first page fast.
     """
     return select(
-        # The C collation sorts as Python does, which merges the results of several queries.
-        type_coerce(kind, Text).collate("C").label("kind"),
+        type_coerce(kind, Text).label("kind"),
         type_coerce(priority, Integer).label("priority"),
         ref_id.label("ref_id"),
         property_id.label("property_id"),
         due_date.label("due_date"),
-    )
+    ).execution_options(task_priority=priority)
 
 
-def get_task_priorities(statement: Select[Any]) -> set[TaskPriority]:
-    """Return the priorities that a `select_tasks` statement names, or all if it names none."""
-    elements = iterate(statement.selected_columns.priority)
-    values = [getattr(element, "value", None) for element in elements]
-    return {value for value in values if isinstance(value, TaskPriority)} or set(TaskPriority)
+def get_task_priority(statement: Select[Any]) -> TaskPriority:
+    """Return the priority with which `select_tasks` built `statement`."""
+    return TaskPriority(statement.get_execution_options()["task_priority"])

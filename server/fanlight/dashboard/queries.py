@@ -4,10 +4,10 @@ from datetime import date
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Select, func, select, true
+from sqlalchemy import Select, func, select
 
 from fanlight.agreements.task_queries import select_agreements_awaiting_signature
-from fanlight.compliance.certificate_queries import build_in_date_filter
+from fanlight.compliance.certificate_queries import build_noncompliant_filter
 from fanlight.core.access import Actor, Role
 from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.core.clock import get_today
@@ -29,8 +29,10 @@ def get_dashboard(actor: Actor) -> dict[str, Any]:
     annual_rent_pence = sum(
         calculate_annual_rent(figures.pop(f"{period}_rent_pence"), period) for period in RentPeriod
     )
+    noncompliant_count = figures.pop("noncompliant_property_count")
     task_page = fetch_task_page(actor, {"limit": DASHBOARD_TASK_COUNT})
     return figures | {
+        "compliant_property_count": figures["property_count"] - noncompliant_count,
         "monthly_rent_roll_pence": annual_rent_pence // 12,
         "tasks": task_page["items"],
         "has_more_tasks": task_page["next_cursor"] is not None,
@@ -40,29 +42,20 @@ def get_dashboard(actor: Actor) -> dict[str, Any]:
 @lru_cache(maxsize=8)
 def select_figures(role: Role | None, today: date) -> Select[Any]:
     actor = build_placeholder_actor(role)
-    properties = select_property_figures(actor, today).subquery()
-    tenancies = select_tenancy_figures(actor).subquery()
-    statement = select(
-        properties,
-        tenancies,
-        count_rows(select_open_repairs(actor)).label("open_maintenance_count"),
-        count_rows(select_orders_awaiting_reply(actor)).label("orders_awaiting_reply_count"),
-        count_rows(select_agreements_awaiting_signature(actor)).label(
-            "agreements_awaiting_signature_count"
-        ),
-    ).join_from(properties, tenancies, true())
-    return statement.execution_options(is_unprepared=True)
-
-
-def select_property_figures(actor: Actor, today: date) -> Select[Any]:
-    is_active = Property.status == PropertyStatus.ACTIVE
-    return select(
-        func.count().filter(is_active).label("property_count"),
-        func.count().filter(Property.status == PropertyStatus.DRAFT).label("draft_property_count"),
-        func.count()
-        .filter(is_active, build_in_date_filter(today))
-        .label("compliant_property_count"),
-    ).where(build_property_filter(actor))
+    properties = select(Property.id).where(build_property_filter(actor))
+    active_properties = properties.where(Property.status == PropertyStatus.ACTIVE)
+    counted_statements = {
+        "property_count": active_properties,
+        "draft_property_count": properties.where(Property.status == PropertyStatus.DRAFT),
+        # The expiry indexes find these few, where counting the compliant would read every row.
+        "noncompliant_property_count": active_properties.where(build_noncompliant_filter(today)),
+        "open_maintenance_count": select_open_repairs(actor),
+        "orders_awaiting_reply_count": select_orders_awaiting_reply(actor),
+        "agreements_awaiting_signature_count": select_agreements_awaiting_signature(actor),
+    }
+    counts = [count_rows(statement).label(name) for name, statement in counted_statements.items()]
+    tenancy_figures = select_tenancy_figures(actor).subquery()
+    return select(tenancy_figures, *counts).execution_options(is_unprepared=True)
 
 
 def select_tenancy_figures(actor: Actor) -> Select[Any]:

@@ -57,6 +57,11 @@ class MaintenanceRequest(Record):
         Index(None, "sort_rank", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "property_id", "created_at"),
+        Index(
+            "ix_maintenance_requests_open",
+            "property_id",
+            postgresql_where="status IN ('reported', 'acknowledged', 'inProgress')",
+        ),
     )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"))

@@ -54,6 +54,7 @@ class Property(Record):
     __tablename__ = "properties"
     __table_args__ = (
         CheckConstraint("status = 'draft' OR landlord_id IS NOT NULL", name="has_landlord"),
+        Index(None, "agency_id", "id"),
         Index(None, "agency_id", "created_at", "id"),
         Index(None, "landlord_id", "created_at", "id"),
         Index(None, "agency_id", "status", "created_at", "id"),

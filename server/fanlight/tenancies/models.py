@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text, true
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -62,6 +62,13 @@ class Tenancy(Record):
         Index(None, "status", "start_date"),
         Index(None, "status", "end_date"),
         Index(None, "notice_end_date", postgresql_where=text("notice_end_date IS NOT NULL")),
+        Index("ix_tenancies_move_in_open", "start_date", postgresql_where=text("is_move_in_open")),
+        Index(
+            "ix_tenancies_active_rent",
+            "property_id",
+            postgresql_include=["rent_period", "rent_pence"],
+            postgresql_where=text("status = 'active'"),
+        ),
     )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"), index=True)
@@ -93,6 +100,8 @@ class Tenancy(Record):
     # When a tenant gave notice, and the last day that the notice names.
     notice_given_at: Mapped[datetime | None]
     notice_end_date: Mapped[date | None]
+    # False once no move-in duty remains, so that the task list skips the tenancy's checklist.
+    is_move_in_open: Mapped[bool] = mapped_column(default=True, server_default=true())
 
     property: Mapped[Property] = relationship(lazy="raise")
     tenants: Mapped[list[Contact]] = relationship(

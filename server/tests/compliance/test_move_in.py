@@ -1,14 +1,25 @@
 from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import select
 
+from fanlight.core.database import db
 from fanlight.documents.models import DocumentCategory
+from fanlight.tenancies.models import Tenancy
 from tests.factories.accounts import create_tenant
 from tests.factories.documents import create_document
 from tests.factories.tenancies import create_tenancy
 from tests.support.client import get_error, run_jobs, sign_in
 from tests.support.tasks import get_task_kinds, get_tasks
 
+SIGNED_AT = datetime(2027, 1, 2, tzinfo=UTC)
+SAFETY_FIELD_NAMES = [
+    "rightToRentDate",
+    "gasSafetyGivenDate",
+    "epcGivenDate",
+    "eicrGivenDate",
+    "alarmsTestedDate",
+]
 PROTECTION = {
     "depositReceivedDate": "2027-01-04",
     "depositScheme": "tds",
@@ -24,9 +35,7 @@ def tenant(app):
 
 @pytest.fixture
 def tenancy(home, tenant):
-    return create_tenancy(
-        home, tenant, start_date=date(2027, 1, 8), signed_at=datetime(2027, 1, 2, tzinfo=UTC)
-    )
+    return create_tenancy(home, tenant, start_date=date(2027, 1, 8), signed_at=SIGNED_AT)
 
 
 def get_items(client, tenancy):
@@ -110,14 +119,7 @@ def test_deposit_task_remains_until_the_prescribed_information_is_given(client, 
 
 def test_completed_safety_duties_clear_the_move_in_task(client, tenancy):
     kinds_before = get_task_kinds(client, "moveIn")
-    names = [
-        "rightToRentDate",
-        "gasSafetyGivenDate",
-        "epcGivenDate",
-        "eicrGivenDate",
-        "alarmsTestedDate",
-    ]
-    update_checklist(client, tenancy, **dict.fromkeys(names, "2027-01-08"))
+    update_checklist(client, tenancy, **dict.fromkeys(SAFETY_FIELD_NAMES, "2027-01-08"))
 
     assert (kinds_before, get_task_kinds(client, "moveIn")) == (["moveInIncomplete"], [])
 
@@ -157,3 +159,51 @@ def test_tenant_reads_where_the_deposit_is_protected(client, tenant, tenancy):
         "depositReference": "EW1234567",
         "depositProtectedDate": "2027-01-06",
     }
+
+
+def complete_checklist(client, tenancy):
+    names = [*SAFETY_FIELD_NAMES, "prescribedInformationDate"]
+    update_checklist(client, tenancy, **PROTECTION, **dict.fromkeys(names, "2027-01-08"))
+    run_jobs()
+
+
+def test_completed_checklist_closes_the_move_in(client, tenancy):
+    complete_checklist(client, tenancy)
+
+    assert db.session.scalar(select(Tenancy.is_move_in_open)) is False
+
+
+def test_incomplete_checklist_keeps_its_tasks_after_the_periodic_run(client, tenancy):
+    run_jobs()
+
+    assert sorted(get_task_kinds(client, ("moveIn", "deposit"))) == [
+        "depositUnprotected",
+        "moveInIncomplete",
+    ]
+
+
+def test_removed_entry_restores_the_task_at_once(client, tenancy):
+    complete_checklist(client, tenancy)
+    update_checklist(client, tenancy, alarmsTestedDate=None)
+
+    assert get_task_kinds(client, "moveIn") == ["moveInIncomplete"]
+
+
+def test_new_duty_restores_the_task_at_the_periodic_run(client, home, tenancy):
+    home.has_gas = False
+    complete_checklist(client, tenancy)
+    update_checklist(client, tenancy, gasSafetyGivenDate=None)
+    run_jobs()
+    client.patch(f"/properties/{home.id}", {"hasGas": True})
+    run_jobs()
+
+    assert get_task_kinds(client, "moveIn") == ["moveInIncomplete"]
+
+
+def test_deposit_received_for_a_long_running_tenancy_raises_its_task(client, home):
+    tenancy = create_tenancy(home, is_already_signed=True, signed_at=SIGNED_AT)
+    run_jobs()
+    update_checklist(client, tenancy, depositReceivedDate="2027-01-04")
+    run_jobs()
+
+    assert get_task_kinds(client, "deposit") == ["depositUnprotected"]

@@ -36,3 +36,9 @@ def test_cached_statement_returns_only_the_tasks_of_its_caller(clients):
 
     assert second_ids
     assert first_ids.isdisjoint(second_ids)
+
+
+def test_tasks_are_ordered_by_priority_and_then_by_date(clients):
+    keys = [(task["priority"], task["dueDate"]) for task in fetch_all_tasks(clients[0], limit=7)]
+
+    assert keys == sorted(keys)
