@@ -40,3 +40,9 @@ def test_every_process_logs_json_lines(deployment, let):
     entries = [json.loads(line) for line in lines if not GUNICORN_MASTER_LINE.match(line)]
 
     assert {"Request finished", "Job finished"} <= {entry["message"] for entry in entries}
+
+
+def test_request_is_logged_with_the_id_in_its_reply(deployment, let):
+    request_id = let.tenant.send_request("GET", "/me").headers["X-Request-Id"]
+
+    assert f'"requestId": "{request_id}"' in deployment.read_logs()

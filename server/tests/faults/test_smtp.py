@@ -2,16 +2,12 @@
 
 import ssl
 from dataclasses import replace
-from datetime import UTC, datetime, timedelta
-from ipaddress import ip_address
 
 import pytest
 from aiosmtpd.smtp import AuthResult
-from cryptography import x509
-from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
 from fanlight.core.mail import MailContent, send_mail
+from tests.faults.support.certificates import create_certificate
 from tests.faults.support.smtp_server import SmtpServer
 
 RECIPIENT = "sam@example.test"
@@ -26,24 +22,7 @@ class DisconnectingServer(SmtpServer):
 
 @pytest.fixture
 def certificate_path(tmp_path):
-    key, now = ec.generate_private_key(ec.SECP256R1()), datetime.now(UTC)
-    name = x509.Name.from_rfc4514_string("CN=fanlight.test")
-    certificate = (
-        x509.CertificateBuilder(name, name, key.public_key(), 1)
-        .not_valid_before(now - timedelta(days=1))
-        .not_valid_after(now + timedelta(days=1))
-        .add_extension(
-            x509.SubjectAlternativeName([x509.IPAddress(ip_address("127.0.0.1"))]), critical=False
-        )
-        .sign(key, hashes.SHA256())
-    )
-    pem = serialization.Encoding.PEM
-    key_pem = key.private_bytes(
-        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    path = tmp_path / "certificate.pem"
-    path.write_bytes(certificate.public_bytes(pem) + key_pem)
-    return path
+    return create_certificate(tmp_path)
 
 
 @pytest.fixture

@@ -8,9 +8,9 @@ EVENT_TIMEOUT_SECONDS = 60
 
 
 class RecordingSocket:
-    def __init__(self, url, token):
+    def __init__(self, url, token, **client_options):
         self.events = Queue()
-        self.client = Client(reconnection=False)
+        self.client = Client(reconnection=False, **client_options)
         self.client.on("*", lambda name, payload: self.events.put((name, payload)))
         self.client.on("disconnect", lambda _reason: self.events.put(("disconnect", None)))
         self.client.connect(

@@ -66,7 +66,7 @@ def test_image_is_limited_to_10_megabytes(let):
 
 
 @pytest.mark.parametrize(
-    ("image_format", "mode"), [("JPEG", "RGB"), ("PNG", "RGBA"), ("WEBP", "RGB")]
+    ("image_format", "mode"), [("JPEG", "RGB"), ("PNG", "RGBA"), ("WEBP", "RGB"), ("HEIF", "RGB")]
 )
 def test_image_of_64_megapixels_is_converted_outside_the_web_process(
     deployment, let, image_format, mode
@@ -183,6 +183,14 @@ def test_import_of_20000_rows_completes(deployment):
 
 def test_import_above_20000_rows_is_refused(let):
     assert_refused(upload_rows(let.landlord, 20_001), 422, 20_000)
+
+
+def test_import_of_10_megabytes_is_read(let):
+    content = build_csv({}).ljust(10 * MEBIBYTE, b"\n")
+
+    response = let.landlord.upload_file(content, "portfolio.csv", "/imports")
+
+    assert wait_for_import(let.landlord, response)["propertyCount"] == 1
 
 
 def test_import_above_10_megabytes_is_refused(let):
