@@ -53,7 +53,7 @@ function SectionForm({ property, section }) {
       {section === PROPERTY_SECTIONS.owner && (
         <Callout
           tone="warning"
-          message="A new owner who has an account will see this property’s history, and the current one will lose access."
+          message="A new owner who has an account will see this property’s history, but not your messages with the current one, who will lose access."
         />
       )}
       <section.Fields form={form} />
