@@ -1,10 +1,12 @@
 """Processes and PostgreSQL stop under continuous writes. Leases and backoff run in real time."""
 
 import signal
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 
 import pytest
 
+from tests.factories.agreements import build_signature
 from tests.faults.support import records
 from tests.faults.support.deployment import create_deployment
 from tests.faults.support.http_client import HttpClient
@@ -60,6 +62,31 @@ def test_nothing_is_lost_when_postgresql_restarts(deployment, cluster, signal_nu
         cluster.start()
 
     assert_writes_survive_interruptions(deployment, restart_cluster)
+
+
+def test_notice_and_signature_take_effect_once_after_postgresql_crashes(deployment, cluster):
+    let, draft_let = records.create_let(deployment), records.create_let(deployment, is_signed=False)
+    agreement = records.send_agreement(draft_let)
+    agreement_path = f"/agreements/{agreement['id']}"
+    writes = [
+        (let.landlord, "/rent-notices", records.build_earliest_notice_body(let)),
+        (draft_let.tenant, f"{agreement_path}/sign", build_signature(agreement)),
+    ]
+    deployment.wait_for_jobs()
+
+    with ThreadPoolExecutor(len(writes)) as executor:
+        with deployment.block_commits():
+            results = executor.map(lambda write: HttpClient.post_until_acknowledged(*write), writes)
+            wait_until(lambda: deployment.count_blocked_connections() >= len(writes))
+            cluster.stop(signal.SIGQUIT)
+        cluster.start()
+        notice, _ = results
+    deployment.wait_for_jobs()
+
+    event_types = [event["type"] for event in draft_let.landlord.get(agreement_path)["timeline"]]
+    assert event_types.count("agreementSignatureAdded") == 1
+    assert [item["id"] for item in let.landlord.list_items("/rent-notices")] == [notice["id"]]
+    assert len(deployment.smtp_server.list_messages(let.tenant_email, records.NOTICE_SUBJECT)) == 1
 
 
 def test_api_reports_503_while_postgresql_is_down(deployment, cluster):

@@ -4,7 +4,7 @@ import json
 import os
 import subprocess
 import sys
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from uuid import uuid4
 
 import psycopg
@@ -19,6 +19,13 @@ from tests.faults.support.smtp_server import SmtpServer
 
 CELERY_COMMAND = ("celery", "--app=fanlight.worker", "--quiet")
 INHERITED_VARIABLE_PREFIXES = ("PATH", "HOME", "LANG", "PG")
+# Storing its reply is a request's last statement.
+CREATE_BLOCKING_TRIGGER = """
+    CREATE OR REPLACE FUNCTION wait_for_test_lock() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NEW; END';
+    CREATE OR REPLACE TRIGGER wait_for_test_lock BEFORE INSERT OR UPDATE ON idempotent_replies
+        FOR EACH ROW WHEN (NEW.status_code <> 0) EXECUTE FUNCTION wait_for_test_lock()
+"""
 
 
 class WebServer(Process):
@@ -148,8 +155,9 @@ class Deployment:
     @contextmanager
     def block_commits(self):
         """Stall each POST that has an Idempotency-Key after its work and before its commit."""
-        with psycopg.connect(self.database_url) as connection:
-            connection.execute("LOCK TABLE idempotent_replies IN SHARE MODE")
+        with closing(psycopg.connect(self.database_url, autocommit=True)) as connection:
+            connection.execute(CREATE_BLOCKING_TRIGGER)
+            connection.execute("SELECT pg_advisory_lock(1)")
             yield
 
     def read_logs(self):
