@@ -38,7 +38,7 @@ def fetch_task_page(actor: Actor, query: Mapping[str, Any]) -> Page:
     rows: list[Row[Any]] = []
     for priority in list(TaskPriority)[cursor_priority:]:
         statement = get_statement(priority, has_cursor=priority == cursor_priority)
-        rows += statement.fetch_rows({**query, "limit": query["limit"] - len(rows)}, parameters)
+        rows += statement.fetch_rows(query, parameters)
         if len(rows) > query["limit"]:
             break
     return statement.build_page(rows, query["limit"])
