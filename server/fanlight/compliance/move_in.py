@@ -18,7 +18,7 @@ from fanlight.core.records import RecordType, update_record
 from fanlight.core.schemas import convert_to_camel_case
 from fanlight.tenancies.models import Tenancy
 
-# The fields that hold the date of something that has happened, and their words in the history.
+# The fields that hold a past date, and their labels in the audit history.
 PAST_DATE_LABELS = {
     "right_to_rent_date": "Right to rent checked",
     "gas_safety_given_date": "Gas safety record given",

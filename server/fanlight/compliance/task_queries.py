@@ -47,7 +47,7 @@ IS_CURRENT = Tenancy.status.in_([TenancyStatus.AWAITING_SIGNATURE, TenancyStatus
 
 @register_task_query
 def select_certificate_tasks(actor: Actor, today: date) -> list[Select[Any]]:
-    def select_visible(
+    def select_visible_tasks(
         kind: str, priority: TaskPriority, due_date: SQLColumnExpression[Any]
     ) -> Select[Any]:
         return select_tasks(
@@ -55,19 +55,19 @@ def select_certificate_tasks(actor: Actor, today: date) -> list[Select[Any]]:
         ).where(build_property_filter(actor), IS_ACTIVE)
 
     statements = [
-        select_visible("epcRatingTooLow", TaskPriority.OVERDUE, CREATED_DATE).where(
+        select_visible_tasks("epcRatingTooLow", TaskPriority.OVERDUE, CREATED_DATE).where(
             Property.epc_rating.in_(UNLETTABLE_EPC_RATINGS)
         )
     ]
     for kind, definition in CERTIFICATES.items():
         statements += [
-            select_visible(f"{kind}Expired", TaskPriority.OVERDUE, definition.expiry_column).where(
-                build_status_filter(definition, CertificateStatus.EXPIRED, today)
-            ),
-            select_visible(f"{kind}DueSoon", TaskPriority.DUE_SOON, definition.expiry_column).where(
-                build_status_filter(definition, CertificateStatus.DUE_SOON, today)
-            ),
-            select_visible(f"{kind}Missing", TaskPriority.WAITING, CREATED_DATE).where(
+            select_visible_tasks(
+                f"{kind}Expired", TaskPriority.OVERDUE, definition.expiry_column
+            ).where(build_status_filter(definition, CertificateStatus.EXPIRED, today)),
+            select_visible_tasks(
+                f"{kind}DueSoon", TaskPriority.DUE_SOON, definition.expiry_column
+            ).where(build_status_filter(definition, CertificateStatus.DUE_SOON, today)),
+            select_visible_tasks(f"{kind}Missing", TaskPriority.WAITING, CREATED_DATE).where(
                 build_status_filter(definition, CertificateStatus.MISSING, today)
             ),
         ]

@@ -31,7 +31,7 @@ def build_manager_share_filter(actor: Actor) -> ColumnElement[bool]:
     names_landlord = Document.visible_to.any_() == str(Role.LANDLORD)
     if not actor.is_agent:
         return names_landlord & (Document.agency_id.is_not(None) | Document.uploaded_by.is_(None))
-    # An admin has every job of the staff.
+    # The role `agentAdmin` has all the access of `agentStaff`.
     roles = sorted({str(actor.role), str(Role.AGENT_STAFF)})
     names_agent = or_(*(Document.visible_to.any_() == role for role in roles))
     return names_agent & (Document.agency_id.is_(None) | names_landlord)

@@ -23,7 +23,7 @@ REVIEW_LEAD_TIME = relativedelta(months=2)
 
 @register_task_query
 def select_notice_tasks(actor: Actor, today: date) -> list[Select[Any]]:
-    def select_visible(
+    def select_visible_tasks(
         kind: str, priority: TaskPriority, due_date: SQLColumnExpression[Any]
     ) -> Select[Any]:
         return select_tasks(
@@ -41,17 +41,21 @@ def select_notice_tasks(actor: Actor, today: date) -> list[Select[Any]]:
     )
     is_open = RentNotice.closed_at.is_(None)
     return [
-        select_visible("rentNoticeNotServed", TaskPriority.OVERDUE, RentNotice.served_date).where(
+        select_visible_tasks(
+            "rentNoticeNotServed", TaskPriority.OVERDUE, RentNotice.served_date
+        ).where(
             RentNotice.status == RentNoticeStatus.NOT_SERVED,
             RentNotice.served_date >= today - NOT_SERVED_REMINDER_PERIOD,
             ~later_notices.exists(),
         ),
-        select_visible("rentNoticeToDeliver", TaskPriority.DUE_SOON, RentNotice.served_date).where(
+        select_visible_tasks(
+            "rentNoticeToDeliver", TaskPriority.DUE_SOON, RentNotice.served_date
+        ).where(
             is_open,
             RentNotice.service_method != ServiceMethod.EMAIL,
             RentNotice.served_date >= today,
         ),
-        select_visible(
+        select_visible_tasks(
             "rentNoticeChallenged", TaskPriority.WAITING, RentNotice.effective_date
         ).where(
             is_open, RentNotice.status == RentNoticeStatus.CHALLENGED, RentNotice.outcome.is_(None)
