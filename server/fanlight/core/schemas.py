@@ -3,14 +3,14 @@
 import re
 import unicodedata
 from datetime import date
-from functools import cache
+from functools import cache, cached_property
 from typing import Any
 
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import Schema, ValidationError, fields, validate
-from sqlalchemy import Row
 
 from fanlight.core.addresses import normalize_postcode
+from fanlight.core.serialization import Converter, build_serializer
 
 MAX_PENCE = 100_000_000
 MAX_NAME_LENGTH = 120
@@ -29,11 +29,13 @@ class ApiSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """The default tries `obj[attr]` first, which raises for each field of a `Row`."""
-        if isinstance(obj, Row) and "." not in attr:
-            return getattr(obj, attr, default)
-        return super().get_attribute(obj, attr, default)
+    @cached_property
+    def serialize_object(self) -> Converter:
+        return build_serializer(self)
+
+    def _serialize(self, obj: Any, *, many: bool = False) -> Any:
+        """Give marshmallow's result several times faster, which matters for a page of rows."""
+        return list(map(self.serialize_object, obj)) if many else self.serialize_object(obj)
 
 
 class Text(fields.String):
