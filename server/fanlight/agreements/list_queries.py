@@ -1,11 +1,8 @@
 """A page of agreements, selected as columns in two queries."""
 
-from collections import defaultdict
-from collections.abc import Collection
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import Select, case, func, select
+from sqlalchemy import Select, any_, case, func, select
 
 from fanlight.accounts.models import Contact
 from fanlight.agreements.models import (
@@ -20,10 +17,9 @@ from fanlight.agreements.permissions import (
     is_own_signer,
 )
 from fanlight.core.access import Actor
-from fanlight.core.database import JsonObject, db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
 from fanlight.files.models import File
-from fanlight.tenancies.queries import select_matching_tenancy_ids
+from fanlight.tenancies.queries import build_tenancy_search_filter
 
 PDF_FILE_ID = case(
     (Agreement.status == AgreementStatus.SIGNED, Agreement.completed_file_id),
@@ -54,7 +50,7 @@ SUMMARY_SELECT: Select[Any] = (
 )
 SIGNER_SELECT: Select[Any] = (
     select(
-        AgreementSigner.version_id,
+        AgreementSigner.version_id.label("parent_id"),
         AgreementSigner.contact_id,
         AgreementSigner.role,
         func.coalesce(AgreementSigner.user_id, Contact.user_id).label("user_id"),
@@ -64,6 +60,7 @@ SIGNER_SELECT: Select[Any] = (
         Contact.name,
     )
     .join(AgreementSigner.contact)
+    .where(AgreementSigner.version_id == any_(PARENT_IDS))
     .order_by(AgreementSigner.position)
 )
 
@@ -79,17 +76,15 @@ def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
     if query.get("status"):
         statement = statement.where(Agreement.status.in_(query["status"]))
     if query.get("search"):
-        tenancy_ids = select_matching_tenancy_ids(query["search"])
-        statement = statement.where(Agreement.tenancy_id.in_(tenancy_ids))
+        statement = statement.where(
+            build_tenancy_search_filter(
+                Agreement.property_id, Agreement.tenancy_id, query["search"]
+            )
+        )
     page = fetch_page(statement, query, [Agreement.created_at, Agreement.id])
-    signers = fetch_signers(actor, [row.version_id for row in page["items"]])
-    items = [{**row._asdict(), "signers": signers[row.version_id]} for row in page["items"]]
-    return {**page, "items": items}
-
-
-def fetch_signers(actor: Actor, version_ids: Collection[UUID]) -> dict[UUID, list[JsonObject]]:
-    signers = defaultdict(list)
-    for row in db.session.execute(SIGNER_SELECT.where(AgreementSigner.version_id.in_(version_ids))):
-        is_current_user = is_own_signer(actor, row.role, row.contact_id)
-        signers[row.version_id].append({**row._asdict(), "is_current_user": is_current_user})
-    return signers
+    signers = fetch_child_rows(SIGNER_SELECT, [item["version_id"] for item in page["items"]])
+    for item in page["items"]:
+        item["signers"] = signers[item["version_id"]]
+        for signer in item["signers"]:
+            signer["is_current_user"] = is_own_signer(actor, signer["role"], signer["contact_id"])
+    return page

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -9,10 +10,11 @@ from sqlalchemy import ColumnElement, Select, Text, func, literal, or_, select
 
 from fanlight.compliance.certificate_kinds import CERTIFICATES, CertificateDefinition
 from fanlight.compliance.models import CertificateKind
-from fanlight.core.access import Actor
+from fanlight.core.access import Actor, Role
+from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page, merge_statements
+from fanlight.core.pagination import Page, PageStatement, merge_statements
 from fanlight.documents.models import Document
 from fanlight.documents.permissions import build_document_filter
 from fanlight.properties.models import Property, PropertyStatus
@@ -52,11 +54,13 @@ def build_status_filter(
     return definition.is_required & conditions[status]
 
 
-def select_certificates(kind: CertificateKind, status: CertificateStatus | None) -> Select[Any]:
+def select_certificates(
+    kind: CertificateKind, status: CertificateStatus | None, today: date
+) -> Select[Any]:
     definition = CERTIFICATES[kind]
     expiry = definition.expiry_column
     # An index supplies the order of the bare column.
-    sort_date = expiry if status in DATED_STATUSES else func.coalesce(expiry, get_today())
+    sort_date = expiry if status in DATED_STATUSES else func.coalesce(expiry, today)
     return select(
         Property.id.label("property_id"),
         Property.address1.label("property_address"),
@@ -81,21 +85,30 @@ def describe_certificate(values: dict[str, Any], today: date) -> dict[str, Any]:
 
 def list_certificates(actor: Actor, query: Mapping[str, Any]) -> Page:
     today = get_today()
+    statement = build_certificate_statement(
+        actor.role, query.get("status"), today, has_cursor="cursor" in query
+    )
+    rows = statement.fetch_rows(query, get_actor_parameters(actor))
+    page = statement.build_page(rows, query["limit"])
+    page["items"] = [describe_certificate(item, today) for item in page["items"]]
+    return page
+
+
+@lru_cache(maxsize=32)
+def build_certificate_statement(
+    role: Role | None, status: CertificateStatus | None, today: date, *, has_cursor: bool
+) -> PageStatement:
+    """The result is cached, because building the statement takes longer than executing it."""
+    is_managed = build_property_filter(build_placeholder_actor(role))
     statements = [
-        select_certificates(kind, query.get("status")).where(
-            build_property_filter(actor),
-            IS_ACTIVE,
-            build_status_filter(definition, query.get("status"), today),
+        select_certificates(kind, status, today).where(
+            is_managed, IS_ACTIVE, build_status_filter(definition, status, today)
         )
         for kind, definition in CERTIFICATES.items()
     ]
-    merged_certificates = merge_statements(
-        statements, SORT_COLUMN_NAMES, has_cursor="cursor" in query
-    )
-    sort_key = [merged_certificates.c[name] for name in SORT_COLUMN_NAMES]
-    page = fetch_page(select(merged_certificates), query, sort_key, is_descending=False)
-    page["items"] = [describe_certificate(row._asdict(), today) for row in page["items"]]
-    return page
+    certificates = merge_statements(statements, SORT_COLUMN_NAMES, has_cursor=has_cursor)
+    sort_key = [certificates.c[name] for name in SORT_COLUMN_NAMES]
+    return PageStatement(select(certificates), sort_key, has_cursor=has_cursor, is_descending=False)
 
 
 def get_property_certificates(actor: Actor, home: Property) -> list[dict[str, Any]]:

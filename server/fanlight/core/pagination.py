@@ -3,10 +3,13 @@
 from collections.abc import Mapping, Sequence
 from itertools import starmap
 from typing import Any, TypedDict
+from uuid import UUID
 
 from flask import request
 from itsdangerous import BadData, URLSafeSerializer
+from marshmallow import Schema
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Integer,
     Label,
@@ -15,6 +18,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Subquery,
     Text,
+    Uuid,
     bindparam,
     cast,
     tuple_,
@@ -23,12 +27,13 @@ from sqlalchemy import (
 from sqlalchemy.types import TypeEngine
 
 from fanlight.core.config import get_config
-from fanlight.core.database import db
+from fanlight.core.database import Base, JsonObject, db
 from fanlight.core.errors import InvalidInputError
 
 SortKey = Sequence[SQLColumnExpression[Any]]
 
 PAGE_ROW_LIMIT = bindparam("page_row_limit", type_=Integer)
+PARENT_IDS = bindparam("parent_ids", type_=ARRAY(Uuid))
 
 
 class Page(TypedDict):
@@ -66,7 +71,8 @@ class PageStatement:
         if len(rows) > limit:
             last_key = [str(value) for value in rows[limit - 1][-len(self.sort_key) :]]
             next_cursor = build_cursor_serializer(self.sort_key).dumps(last_key)
-        items = [row[0] if self.has_single_entity else row for row in rows[:limit]]
+        page_rows = rows[:limit]
+        items = [row[0] for row in page_rows] if self.has_single_entity else convert_rows(page_rows)
         return {"items": items, "next_cursor": next_cursor}
 
 
@@ -80,12 +86,36 @@ def fetch_page(
     """Return the page of `statement` that `query["cursor"]` and `query["limit"]` select.
 
     `sort_key` must be unique and free of nulls, so end it with the id. An item is the selected
-    entity if `statement` selects exactly one, and otherwise the row.
+    entity if `statement` selects exactly one, and otherwise a dictionary of the row's columns.
     """
     page_statement = PageStatement(
         statement, sort_key, has_cursor="cursor" in query, is_descending=is_descending
     )
     return page_statement.build_page(page_statement.fetch_rows(query, {}), query["limit"])
+
+
+def convert_rows(rows: Sequence[Row[Any]]) -> list[JsonObject]:
+    """Return `rows`, which have the same columns, as dictionaries. These are faster to read."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]
+
+
+def get_schema_columns(model: type[Base], schema: type[Schema]) -> list[ColumnElement[Any]]:
+    """Return the columns of `model` that `schema` shows. Rows load faster than entities."""
+    field_names = schema().fields.keys()
+    return [column for column in model.__table__.columns if column.name in field_names]
+
+
+def fetch_child_rows(
+    statement: Select[Any], parent_ids: Sequence[UUID]
+) -> dict[UUID, list[JsonObject]]:
+    """Return the rows of `statement`, which filters by `PARENT_IDS`, by their `parent_id`."""
+    children: dict[UUID, list[JsonObject]] = {parent_id: [] for parent_id in parent_ids}
+    if parent_ids:
+        rows = db.session.execute(statement, {PARENT_IDS.key: parent_ids}).all()
+        for child in convert_rows(rows):
+            children[child["parent_id"]].append(child)
+    return children
 
 
 def merge_statements(
@@ -110,7 +140,10 @@ def limit_to_page(
     if has_cursor:
         key = tuple_(*sort_key)
         boundary = tuple_(*starmap(build_cursor_value, enumerate(key.type.types)))
-        statement = statement.where(key < boundary if is_descending else key > boundary)
+        # PostgreSQL estimates a row comparison from its first column. For a strict one it would
+        # ignore the rows that tie there, and might scan them all in the belief that none exist.
+        is_in_range = key <= boundary if is_descending else key >= boundary
+        statement = statement.where(is_in_range, key != boundary)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
     return statement.order_by(*ordering).limit(PAGE_ROW_LIMIT)
 

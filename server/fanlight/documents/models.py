@@ -47,6 +47,7 @@ class Document(Record):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "property_id", "created_at", "id"),
+        Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id"))

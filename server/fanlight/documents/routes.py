@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 from flask_smorest import Blueprint
-from sqlalchemy import Row
 
 from fanlight.core.access import MANAGER_ROLES, allow_roles, allow_signed_in, get_actor
 from fanlight.core.pagination import Page
@@ -34,7 +33,7 @@ def list_documents(query: dict[str, Any]) -> Page:
 @allow_roles(*MANAGER_ROLES)
 @blueprint.arguments(DocumentCreateSchema)
 @blueprint.response(201, DocumentSchema)
-def create_document(body: dict[str, Any]) -> Row[Any]:
+def create_document(body: dict[str, Any]) -> dict[str, Any]:
     """File an upload under a property. It is private unless `visibleTo` names a role."""
     actor = get_actor()
     get_managed_property(actor, body["property_id"])
@@ -45,7 +44,7 @@ def create_document(body: dict[str, Any]) -> Row[Any]:
 @blueprint.get("/documents/<uuid:document_id>")
 @allow_signed_in
 @blueprint.response(200, DocumentSchema)
-def get_document(document_id: UUID) -> Row[Any]:
+def get_document(document_id: UUID) -> dict[str, Any]:
     actor = get_actor()
     return queries.get_document_row(actor, get_visible_document(actor, document_id).id)
 
@@ -54,7 +53,7 @@ def get_document(document_id: UUID) -> Row[Any]:
 @allow_roles(*MANAGER_ROLES)
 @blueprint.arguments(DocumentUpdateSchema)
 @blueprint.response(200, DocumentSchema)
-def update_document(changes: dict[str, Any], document_id: UUID) -> Row[Any]:
+def update_document(changes: dict[str, Any], document_id: UUID) -> dict[str, Any]:
     """Rename a document, or change its category or who it is shared with."""
     actor = get_actor()
     services.update_document(actor, get_visible_document(actor, document_id, lock=True), changes)

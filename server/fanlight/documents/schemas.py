@@ -1,7 +1,6 @@
 from typing import Any
 
 from marshmallow import fields, validate
-from sqlalchemy import Row
 
 from fanlight.core.access import MANAGER_ROLES, Role
 from fanlight.core.schemas import ApiSchema, Choice, PageQuerySchema, RecordSchema, Text
@@ -39,8 +38,9 @@ class DocumentSchema(RecordSchema):
     is_protected = fields.Boolean(required=True)
     is_sharing_locked = fields.Boolean(required=True)
 
-    def get_only_tenancy_id(self, document: Row[Any]) -> str | None:
-        return str(document.tenancy_ids[0]) if len(document.tenancy_ids) == 1 else None
+    def get_only_tenancy_id(self, document: dict[str, Any]) -> str | None:
+        tenancy_ids = document["tenancy_ids"]
+        return str(tenancy_ids[0]) if len(tenancy_ids) == 1 else None
 
 
 class DocumentUpdateSchema(ApiSchema):

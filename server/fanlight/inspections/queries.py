@@ -1,16 +1,16 @@
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, and_, any_, select, tuple_
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import User
 from fanlight.core.access import Actor
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
 from fanlight.core.search import build_search_filter
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.inspections.hazards import calculate_hazard_score, get_hazard_band
@@ -30,16 +30,19 @@ from fanlight.tenancies.permissions import build_tenancy_filter
 from fanlight.tenancies.sharing import CLOSED_STATUSES
 
 INSPECTION_COLUMNS = tuple(Inspection.__table__.columns)
-BASELINE_ITEM_COLUMNS = (
-    InspectionItem.inspection_id,
+ITEM_FIELD_NAMES = tuple(InspectionItem.__table__.columns.keys())
+SELECT_ITEMS = (
+    select(InspectionItem).where(~InspectionItem.is_removed).order_by(InspectionItem.position)
+)
+SELECT_BASELINE_ITEMS = SELECT_ITEMS.with_only_columns(
+    InspectionItem.inspection_id.label("parent_id"),
     InspectionItem.id,
     InspectionItem.kind,
     InspectionItem.room,
     InspectionItem.item,
     InspectionItem.rating,
     InspectionItem.photo_file_ids,
-)
-ITEM_FIELD_NAMES = tuple(InspectionItem.__table__.columns.keys())
+).where(InspectionItem.inspection_id == any_(PARENT_IDS))
 
 
 def list_inspections(actor: Actor, query: Mapping[str, Any]) -> Page:
@@ -57,50 +60,36 @@ def list_inspections(actor: Actor, query: Mapping[str, Any]) -> Page:
     return fetch_page(statement, query, [Inspection.created_at, Inspection.id])
 
 
+@cache
 def build_baseline_filter() -> ColumnElement[bool]:
     """Return the condition that an inspection is its property's latest final one of its type."""
-    later_inspection = aliased(Inspection)
-    later_inspections = select(later_inspection.id).where(
-        later_inspection.property_id == Inspection.property_id,
-        later_inspection.type == Inspection.type,
-        later_inspection.status == InspectionStatus.FINAL,
-        tuple_(later_inspection.created_at, later_inspection.id)
-        > tuple_(Inspection.created_at, Inspection.id),
+    later = aliased(Inspection)
+    later_inspections = select(later.id).where(
+        later.property_id == Inspection.property_id,
+        later.type == Inspection.type,
+        later.status == InspectionStatus.FINAL,
+        tuple_(later.created_at, later.id) > tuple_(Inspection.created_at, Inspection.id),
     )
     return and_(Inspection.status == InspectionStatus.FINAL, ~later_inspections.exists())
 
 
 def list_baselines(actor: Actor, query: Mapping[str, Any]) -> Page:
     """List the oldest baselines first, since their properties are the next to be inspected."""
-    statement = select(*INSPECTION_COLUMNS).where(
-        build_baseline_filter(), build_manager_filter(actor, Inspection.property_id)
-    )
+    statement = select(
+        Inspection.id, Inspection.property_id, Inspection.type, Inspection.inspected_date
+    ).where(build_baseline_filter(), build_manager_filter(actor, Inspection.property_id))
     if "property_id" in query:
         statement = statement.where(Inspection.property_id == query["property_id"])
     sort_key = [Inspection.created_at, Inspection.id]
     page = fetch_page(statement, query, sort_key, is_descending=False)
-
-    items_by_inspection_id = defaultdict(list)
-    items = select_items([row.id for row in page["items"]]).with_only_columns(
-        *BASELINE_ITEM_COLUMNS
-    )
-    for item in db.session.execute(items):
-        items_by_inspection_id[item.inspection_id].append(item)
-    page["items"] = [
-        {**row._asdict(), "items": items_by_inspection_id[row.id]} for row in page["items"]
-    ]
+    items = fetch_child_rows(SELECT_BASELINE_ITEMS, [baseline["id"] for baseline in page["items"]])
+    for baseline in page["items"]:
+        baseline["items"] = items[baseline["id"]]
     return page
 
 
-def select_items(inspection_ids: Sequence[UUID]) -> Select[tuple[InspectionItem]]:
-    statement = select(InspectionItem).where(
-        InspectionItem.inspection_id.in_(inspection_ids), ~InspectionItem.is_removed
-    )
-    return statement.order_by(InspectionItem.position)
-
-
 def get_items(inspection_id: UUID) -> Sequence[InspectionItem]:
-    return db.session.scalars(select_items([inspection_id])).all()
+    return db.session.scalars(SELECT_ITEMS.filter_by(inspection_id=inspection_id)).all()
 
 
 def get_shared_tenancies(

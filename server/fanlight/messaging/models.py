@@ -29,7 +29,14 @@ class Thread(Record):
     __table_args__ = (
         CheckConstraint("(context_type = 'tenancy') = (tenancy_id IS NOT NULL)", name="tenancy"),
         CheckConstraint("(context_type = 'order') = (supplier_id IS NOT NULL)", name="supplier"),
-        Index(None, "last_activity_at", "id"),
+        # A search filters by the included columns, and so reads no rows of the table.
+        Index(
+            "ix_threads_for_search",
+            "last_activity_at",
+            "id",
+            postgresql_include=["property_id", "tenancy_id", "supplier_id", "subject"],
+        ),
+        Index(None, "supplier_id", "context_type", "last_activity_at", "id"),
         Index(None, "context_type", "last_activity_at", "id"),
         Index(
             "ix_threads_with_messages",
@@ -46,7 +53,7 @@ class Thread(Record):
     tenancy_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("tenancies.id", ondelete="CASCADE"), index=True
     )
-    supplier_id: Mapped[UUID | None] = mapped_column(ForeignKey("suppliers.id"), index=True)
+    supplier_id: Mapped[UUID | None] = mapped_column(ForeignKey("suppliers.id"))
     # What an order is for, such as "Gas safety check".
     subject: Mapped[str | None]
     message_count: Mapped[int] = mapped_column(server_default="0")

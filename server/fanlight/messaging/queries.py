@@ -17,7 +17,7 @@ from sqlalchemy import (
     true,
 )
 
-from fanlight.accounts.models import Agency, Contact, Supplier, User
+from fanlight.accounts.models import Agency, Supplier, User
 from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
@@ -42,7 +42,8 @@ from fanlight.messaging.permissions import (
 from fanlight.messaging.rules import PREVIEW_LENGTH
 from fanlight.notifications.queries import MAX_UNREAD_COUNT
 from fanlight.properties.models import Property
-from fanlight.tenancies.models import Tenancy, TenancyTenant
+from fanlight.tenancies.models import Tenancy
+from fanlight.tenancies.queries import build_tenancy_search_filter
 
 
 def select_thread_details() -> Select[Any]:
@@ -120,20 +121,8 @@ def describe_thread(values: dict[str, Any], members: list[Row[Any]]) -> dict[str
 
 def build_thread_search_filter(search: str) -> ColumnElement[bool]:
     """Match the address, a tenant's name, or an order's supplier and subject."""
-    home = select(Property.id).where(
-        Property.id == Thread.property_id, build_search_filter(Property.search_text, search)
-    )
-    tenant = (
-        select(TenancyTenant.tenancy_id)
-        .join(Contact)
-        .where(
-            TenancyTenant.tenancy_id == Thread.tenancy_id,
-            build_search_filter(Contact.search_text, search),
-        )
-    )
     return or_(
-        home.exists(),
-        tenant.exists(),
+        build_tenancy_search_filter(Thread.property_id, Thread.tenancy_id, search),
         and_(
             Thread.supplier_id.is_not(None),
             *map(build_order_term_filter, split_search_terms(search)),

@@ -29,6 +29,7 @@ class Notification(Record):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "created_at", postgresql_where=text("read_at IS NULL")),
+        Index(None, "user_id", "property_id", "created_at", "id"),
         Index(None, "ref_id"),
     )
 

@@ -6,14 +6,16 @@ from sqlalchemy import func, select
 
 from fanlight.core.access import Actor
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import Page, fetch_page, get_schema_columns
 from fanlight.core.records import get_visible_record
 from fanlight.notifications.models import Notification, NotificationPreference
 from fanlight.notifications.permissions import build_notification_filter
 from fanlight.notifications.rules import get_role_categories
+from fanlight.notifications.schemas import NotificationSchema
 
 # A badge shows any larger count as "99+", so counting stops here.
 MAX_UNREAD_COUNT = 100
+SELECT_NOTIFICATIONS = select(*get_schema_columns(Notification, NotificationSchema))
 
 
 def get_visible_notification(actor: Actor, notification_id: UUID) -> Notification:
@@ -21,9 +23,9 @@ def get_visible_notification(actor: Actor, notification_id: UUID) -> Notificatio
 
 
 def fetch_notification_page(actor: Actor, query: Mapping[str, Any]) -> Page:
-    statement = select(Notification).where(build_notification_filter(actor))
+    statement = SELECT_NOTIFICATIONS.where(build_notification_filter(actor))
     if "property_id" in query:
-        statement = statement.filter_by(property_id=query["property_id"])
+        statement = statement.where(Notification.property_id == query["property_id"])
     if "is_unread" in query:
         is_unread = Notification.read_at.is_(None)
         statement = statement.where(is_unread if query["is_unread"] else ~is_unread)

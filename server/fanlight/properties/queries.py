@@ -1,6 +1,5 @@
 """Property rows with their rent, tenants and certificate states."""
 
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import date
 from typing import Any
@@ -9,24 +8,21 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Date,
-    Row,
     Select,
-    Uuid,
     any_,
     cast,
     func,
-    literal,
     or_,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import joinedload
 
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor
 from fanlight.core.clock import get_today
-from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.database import JsonObject
+from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
 from fanlight.core.records import get_visible_record
 from fanlight.core.search import build_search_filter
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
@@ -60,6 +56,23 @@ SUMMARY_COLUMNS = (
     Property.epc_expiry,
     Property.eicr_expiry,
 )
+TENANT_NAMES = (
+    select(func.array_agg(aggregate_order_by(Contact.name, TenancyTenant.position)))
+    .join_from(TenancyTenant, Contact)
+    .where(TenancyTenant.tenancy_id == Tenancy.id)
+    .scalar_subquery()
+)
+SELECT_OPEN_TENANCIES = (
+    select(
+        Tenancy.property_id.label("parent_id"),
+        Tenancy.status,
+        Tenancy.rent_pence,
+        Tenancy.rent_period,
+        TENANT_NAMES.label("tenant_names"),
+    )
+    .where(Tenancy.property_id == any_(PARENT_IDS), Tenancy.status.in_(OPEN_TENANCY_STATUSES))
+    .order_by(Tenancy.room_name, Tenancy.start_date)
+)
 
 
 def list_properties(actor: Actor, query: Mapping[str, Any]) -> Page:
@@ -68,10 +81,8 @@ def list_properties(actor: Actor, query: Mapping[str, Any]) -> Page:
         build_property_filter(actor), *build_list_conditions(query, today)
     )
     page = fetch_page(statement, query, [Property.created_at, Property.id])
-    tenancies = get_open_tenancies([row.id for row in page["items"]])
-    page["items"] = [
-        build_summary(row._asdict(), tenancies[row.id], today) for row in page["items"]
-    ]
+    tenancies = get_open_tenancies([item["id"] for item in page["items"]])
+    page["items"] = [build_summary(item, tenancies[item["id"]], today) for item in page["items"]]
     return page
 
 
@@ -143,38 +154,15 @@ def build_property_search_filter(search: str) -> ColumnElement[bool]:
     )
 
 
-def get_open_tenancies(property_ids: Sequence[UUID]) -> dict[UUID, list[Row[Any]]]:
+def get_open_tenancies(property_ids: Sequence[UUID]) -> dict[UUID, list[JsonObject]]:
     """Return the active and upcoming tenancies of each property, with their tenants' names."""
-    tenant_names = (
-        select(func.array_agg(aggregate_order_by(Contact.name, TenancyTenant.position)))
-        .join_from(TenancyTenant, Contact)
-        .where(TenancyTenant.tenancy_id == Tenancy.id)
-        .scalar_subquery()
-    )
-    statement = (
-        select(
-            Tenancy.property_id,
-            Tenancy.status,
-            Tenancy.rent_pence,
-            Tenancy.rent_period,
-            tenant_names.label("tenant_names"),
-        )
-        .where(
-            Tenancy.property_id == any_(literal(property_ids, ARRAY(Uuid))),
-            Tenancy.status.in_(OPEN_TENANCY_STATUSES),
-        )
-        .order_by(Tenancy.room_name, Tenancy.start_date)
-    )
-    tenancies = defaultdict(list)
-    for row in db.session.execute(statement):
-        tenancies[row.property_id].append(row)
-    return tenancies
+    return fetch_child_rows(SELECT_OPEN_TENANCIES, property_ids)
 
 
 def build_summary(
-    values: dict[str, Any], open_tenancies: Sequence[Row[Any]], today: date
+    values: dict[str, Any], open_tenancies: Sequence[JsonObject], today: date
 ) -> dict[str, Any]:
-    active_tenancies = [row for row in open_tenancies if row.status == TenancyStatus.ACTIVE]
+    active_tenancies = [row for row in open_tenancies if row["status"] == TenancyStatus.ACTIVE]
     return values | {
         "gas_safety_status": get_certificate_status(
             values["gas_safety_expiry"], today, is_required=values["has_gas"]
@@ -183,13 +171,13 @@ def build_summary(
         "eicr_status": get_certificate_status(values["eicr_expiry"], today),
         "monthly_rent_pence": sum_rent(active_tenancies, RentPeriod.MONTHLY),
         "weekly_rent_pence": sum_rent(active_tenancies, RentPeriod.WEEKLY),
-        "tenant_names": [name for row in active_tenancies for name in row.tenant_names or ()],
+        "tenant_names": [name for row in active_tenancies for name in row["tenant_names"] or ()],
         "has_upcoming_tenancy": len(open_tenancies) > len(active_tenancies),
     }
 
 
-def sum_rent(tenancies: Sequence[Row[Any]], rent_period: RentPeriod) -> int:
-    return sum(row.rent_pence for row in tenancies if row.rent_period == rent_period)
+def sum_rent(tenancies: Sequence[JsonObject], rent_period: RentPeriod) -> int:
+    return sum(row["rent_pence"] for row in tenancies if row["rent_period"] == rent_period)
 
 
 @register_task_query

@@ -5,11 +5,10 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
-from sqlalchemy.orm import joinedload
 
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import Page, fetch_page, get_schema_columns
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.properties.models import Property
 from fanlight.referencing.models import (
@@ -20,16 +19,19 @@ from fanlight.referencing.models import (
 )
 from fanlight.referencing.permissions import build_reference_filter
 from fanlight.referencing.rules import RESULT_TIMEOUT
+from fanlight.referencing.schemas import ReferenceSummarySchema
 from fanlight.tenancies.models import Tenancy, TenancyTenant
+
+PROPERTY_ADDRESS = select(Property.address1).where(Property.id == ReferenceRequest.property_id)
+SELECT_SUMMARIES = select(
+    *get_schema_columns(ReferenceRequest, ReferenceSummarySchema),
+    PROPERTY_ADDRESS.scalar_subquery().label("property_address"),
+)
 
 
 def fetch_reference_page(actor: Actor, query: Mapping[str, Any]) -> Page:
-    statement = (
-        select(ReferenceRequest)
-        .where(build_reference_filter(actor))
-        .filter_by(**{name: query[name] for name in ("property_id", "status") if name in query})
-        .options(joinedload(ReferenceRequest.property).load_only(Property.address1))
-    )
+    filters = {name: query[name] for name in ("property_id", "status") if name in query}
+    statement = SELECT_SUMMARIES.filter_by(**filters).where(build_reference_filter(actor))
     if "tenancy_id" in query:
         statement = statement.where(build_tenancy_reference_filter(query["tenancy_id"]))
     if "search" in query:

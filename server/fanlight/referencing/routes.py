@@ -40,7 +40,7 @@ blueprint = Blueprint("referencing", __name__)
 def build_reply(reference: ReferenceRequest) -> dict[str, Any]:
     columns = ReferenceRequest.__table__.columns.keys()
     return {name: getattr(reference, name) for name in columns} | {
-        "property": reference.property,
+        "property_address": reference.property.address1 if reference.property else None,
         "is_overdue": is_overdue(reference, get_today()),
         "is_refundable": is_refundable(reference, get_today()),
         "timeline": get_timeline(reference.id, get_actor()),

@@ -92,9 +92,7 @@ class ReferenceSummarySchema(RecordSchema):
     applicant_name = fields.String(required=True)
     applicant_email = fields.String(required=True)
     property_id = fields.UUID(required=True, allow_none=True)
-    property_address = fields.String(
-        attribute="property.address1", dump_default=None, allow_none=True
-    )
+    property_address = fields.String(required=True, allow_none=True)
     tenancy_id = fields.UUID(required=True, allow_none=True)
     product = Choice(ReferenceProduct, required=True, allow_none=True)
     price_pence = fields.Integer(required=True)

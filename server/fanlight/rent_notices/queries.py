@@ -20,7 +20,7 @@ from fanlight.rent_notices.services import proposals
 from fanlight.rent_notices.services.rent_changes import has_ended
 from fanlight.rent_notices.services.responses import find_own_recipient, get_available_actions
 from fanlight.tenancies.models import Tenancy
-from fanlight.tenancies.queries import select_matching_tenancy_ids
+from fanlight.tenancies.queries import build_tenancy_search_filter
 from fanlight.tenancies.services.endings import is_assured
 from fanlight.tenancies.services.events import format_home_name
 
@@ -36,14 +36,18 @@ def list_notices(actor: Actor, query: Mapping[str, Any]) -> Page:
         .where(build_notice_filter(actor))
     )
     if query.get("search"):
-        tenancy_ids = select_matching_tenancy_ids(query["search"])
-        statement = statement.where(RentNotice.tenancy_id.in_(tenancy_ids))
+        statement = statement.where(
+            build_tenancy_search_filter(
+                RentNotice.property_id, RentNotice.tenancy_id, query["search"]
+            )
+        )
     if "is_open" in query:
         is_open = RentNotice.closed_at.is_(None)
         statement = statement.where(is_open if query["is_open"] else ~is_open)
     page = fetch_page(statement, query, [RentNotice.created_at, RentNotice.id])
     page["items"] = [
-        {**get_summary(row.RentNotice), "tenant_note": row.tenant_note} for row in page["items"]
+        {**get_summary(row["RentNotice"]), "tenant_note": row["tenant_note"]}
+        for row in page["items"]
     ]
     return page
 

@@ -4,12 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     Select,
     SQLColumnExpression,
     func,
     select,
-    union_all,
 )
 
 from fanlight.accounts.models import Agency, Contact, InviteStatus
@@ -17,7 +15,7 @@ from fanlight.core.access import Actor
 from fanlight.core.audit import AuditEvent, select_events
 from fanlight.core.clock import get_today
 from fanlight.core.database import JsonObject, db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import Page, fetch_page, get_schema_columns
 from fanlight.core.search import build_search_filter
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
@@ -27,9 +25,7 @@ from fanlight.tenancies.schemas import TenancySummarySchema
 from fanlight.tenancies.services.endings import get_earliest_end_date, is_assured
 from fanlight.tenancies.services.invites import get_invite_statuses
 
-SUMMARY_COLUMNS = [
-    column for column in Tenancy.__table__.columns if column.name in TenancySummarySchema().fields
-]
+SUMMARY_COLUMNS = get_schema_columns(Tenancy, TenancySummarySchema)
 
 
 def list_tenancies(actor: Actor, query: Mapping[str, Any]) -> Page:
@@ -46,18 +42,30 @@ def list_tenancies(actor: Actor, query: Mapping[str, Any]) -> Page:
     if "status" in query:
         statement = statement.where(Tenancy.status == query["status"])
     if query.get("search"):
-        statement = statement.where(Tenancy.id.in_(select_matching_tenancy_ids(query["search"])))
+        statement = statement.where(
+            build_tenancy_search_filter(Tenancy.property_id, Tenancy.id, query["search"])
+        )
     return fetch_page(statement, query, [Tenancy.start_date, Tenancy.id])
 
 
-def select_matching_tenancy_ids(search: str) -> CompoundSelect[tuple[UUID]]:
-    """Select the tenancies whose address, or one of whose tenants' names, matches `search`."""
-    by_address = select(Tenancy.id).join(Property)
-    by_name = select(TenancyTenant.tenancy_id).join(Contact)
-    return union_all(
-        by_address.where(build_search_filter(Property.search_text, search)).correlate(None),
-        by_name.where(build_search_filter(Contact.search_text, search)).correlate(None),
+def build_tenancy_search_filter(
+    property_id: SQLColumnExpression[Any], tenancy_id: SQLColumnExpression[Any], search: str
+) -> ColumnElement[bool]:
+    """Match the address of `property_id`, or the name of a tenant of `tenancy_id`.
+
+    PostgreSQL hashes each subquery if it pays to, and reads the list only until the page is full.
+    """
+    home = select(Property.id).where(
+        Property.id == property_id, build_search_filter(Property.search_text, search)
     )
+    tenant = (
+        select(TenancyTenant.tenancy_id)
+        .join(Contact)
+        .where(
+            TenancyTenant.tenancy_id == tenancy_id, build_search_filter(Contact.search_text, search)
+        )
+    )
+    return home.exists() | tenant.exists()
 
 
 def find_contact_tenancy_id(contact_id: UUID) -> UUID | None:
