@@ -10,7 +10,6 @@ from typing import Any
 
 from dateutil.parser import parserinfo
 from marshmallow import Schema, ValidationError
-from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from fanlight.imports.columns import Column
 from fanlight.properties.models import EpcRating, Nation, PropertyType
@@ -63,6 +62,7 @@ DATE_PATTERNS = [
     re.compile(r"(?P<month>[a-z]+)\.? (?P<day>\d\d?)(st|nd|rd|th)?,? (?P<year>\d{4})"),
 ]
 # The serial numbers of 1954 to 2091.
+DATE_SERIAL_EPOCH = date(1899, 12, 30)
 DATE_SERIAL = re.compile(r"[2-6]\d{4}(\.0+)?")
 FIRST_TWENTIETH_CENTURY_YEAR = 70
 DATE_WORDS = parserinfo()
@@ -112,7 +112,7 @@ def parse_date(text: str) -> date:
     """Parse a whole date. One that is all numbers has the day or a four-digit year first."""
     text = TIME_SUFFIX.sub("", WEEKDAY_PREFIX.sub("", unicodedata.normalize("NFKC", text).lower()))
     if DATE_SERIAL.fullmatch(text):
-        return WINDOWS_EPOCH.date() + timedelta(days=float(text))
+        return DATE_SERIAL_EPOCH + timedelta(days=float(text))
     match = next(filter(None, (pattern.fullmatch(text) for pattern in DATE_PATTERNS)), None)
     if match is None:
         raise CellError("invalidDate")

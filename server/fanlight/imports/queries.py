@@ -1,9 +1,8 @@
 """Reads a manager's whole portfolio, to compare it with a sheet or to export it."""
 
-from collections.abc import Sequence
-from typing import Any
+from collections.abc import Iterator, Sequence
 
-from sqlalchemy import Row, and_, func, or_, select
+from sqlalchemy import RowMapping, and_, func, or_, select
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Contact, ContactKind
@@ -27,6 +26,8 @@ from fanlight.properties.models import Property, PropertyStatus
 from fanlight.properties.permissions import build_property_filter
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.tenancies.rules import Occupancy
+
+EXPORT_BATCH_SIZE = 200
 
 
 def load_portfolio(actor: Actor) -> Portfolio:
@@ -75,8 +76,8 @@ def _load_homes(actor: Actor) -> dict[HomeKey, ExistingHome]:
     return homes
 
 
-def get_export_rows(actor: Actor) -> Sequence[Row[Any]]:
-    """Return a row for each current or signed upcoming tenant, and for each home without one."""
+def stream_export_batches(actor: Actor) -> Iterator[Sequence[RowMapping]]:
+    """Yield a row for each current or signed upcoming tenant, and for each home without one."""
     landlord = aliased(Contact)
     attributes = {
         **{column: getattr(Property, name) for column, name in PROPERTY_ATTRIBUTES.items()},
@@ -100,4 +101,5 @@ def get_export_rows(actor: Actor) -> Sequence[Row[Any]]:
         .order_by(Property.postcode, Property.address1, Property.id)
         .order_by(Tenancy.room_name, Tenancy.start_date, TenancyTenant.position)
     )
-    return db.session.execute(statement).all()
+    result = db.session.execute(statement, execution_options={"yield_per": EXPORT_BATCH_SIZE})
+    return result.mappings().partitions()

@@ -13,7 +13,6 @@ from itertools import chain, islice
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
 
 from fanlight.core.errors import (
     ApiError,
@@ -144,6 +143,9 @@ def _split_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def _read_workbook(content: bytes) -> Table:
     """Read the visible sheet whose header names the most columns."""
+    # Only the worker reads workbooks, so a web process need not hold this package in memory.
+    from openpyxl import load_workbook
+
     # openpyxl's warnings quote cell values, which must stay out of the logs.
     with (
         _convert_parser_errors(),

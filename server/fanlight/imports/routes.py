@@ -1,4 +1,3 @@
-from functools import partial
 from io import BytesIO
 from typing import Any
 from uuid import UUID
@@ -15,12 +14,11 @@ from fanlight.downloads.routes import DOWNLOAD_HEADERS
 from fanlight.files.routes import MULTIPART_OVERHEAD_BYTES, get_upload_name, parse_multipart_body
 from fanlight.files.rules import create_size_error
 from fanlight.files.schemas import FileUploadSchema
-from fanlight.files.thread_pool import run_cpu_bound
 from fanlight.imports import services
 from fanlight.imports.invites import request_invites
 from fanlight.imports.models import PortfolioImport
 from fanlight.imports.permissions import build_import_filter, get_visible_import
-from fanlight.imports.queries import get_export_rows
+from fanlight.imports.queries import stream_export_batches
 from fanlight.imports.reading import MAX_SHEET_BYTES
 from fanlight.imports.schemas import ColumnChoiceSchema, ImportSchema, ImportSummarySchema
 from fanlight.imports.workbooks import XLSX_MIME, build_export, build_template
@@ -140,5 +138,5 @@ def download_template() -> Response:
 @blueprint.response(200, BINARY_SCHEMA, content_type=XLSX_MIME)
 def export_portfolio() -> Response:
     """Return the caller's properties and current tenancies, in the columns of an import."""
-    records = [row._mapping for row in get_export_rows(get_actor())]
-    return send_workbook(run_cpu_bound(partial(build_export, records)), "Fanlight portfolio.xlsx")
+    content = build_export(stream_export_batches(get_actor()))
+    return send_workbook(content, "Fanlight portfolio.xlsx")

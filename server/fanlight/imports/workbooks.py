@@ -1,18 +1,20 @@
 """Writes the export, the template and the file of rejected rows as XLSX workbooks."""
 
+import pickle
+import re
 from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
+from functools import partial
 from io import BytesIO
-from typing import Any
+from itertools import chain
+from tempfile import TemporaryDirectory, TemporaryFile
+from typing import IO, Any
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
+from fanlight.files.thread_pool import run_cpu_bound
 from fanlight.imports.cells import NO_GAS
 from fanlight.imports.columns import LABELS, STANDARD_COLUMNS, Column
 from fanlight.imports.planning import Plan
@@ -23,6 +25,7 @@ from fanlight.properties.rules import suggest_nation
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 COLUMN_WIDTH = 22
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f]")
 PROBLEM_HEADING = "What to fix"
 KEYWORD_COLUMNS = (Column.PROPERTY_TYPE, Column.RENT_PERIOD, Column.NATION)
 TEMPLATE_NOTES = [
@@ -43,16 +46,28 @@ def build_template() -> bytes:
     return _build_workbook(headings, [], notes=TEMPLATE_NOTES)
 
 
-def build_export(records: Iterable[Mapping[Any, Any]]) -> bytes:
-    """Write the standard columns, and each other column in which a record has a value."""
-    rows = [_format_record(record) for record in records]
-    columns = [
-        column
-        for column in Column
-        if column in STANDARD_COLUMNS or any(row[column] is not None for row in rows)
-    ]
-    headings = [LABELS[column] for column in columns]
-    return _build_workbook(headings, ([row[column] for column in columns] for row in rows))
+def build_export(record_batches: Iterable[Iterable[Mapping[Any, Any]]]) -> bytes:
+    """Write the standard columns, and each other column in which a record has a value.
+
+    The header depends on every record, so the batches wait in a temporary file, not in memory.
+    """
+    used_columns = set(STANDARD_COLUMNS)
+    with TemporaryFile() as batch_file:
+        for records in record_batches:
+            rows = [_format_record(record) for record in records]
+            used_columns.update(column for row in rows for column in row if row[column] is not None)
+            pickle.dump(rows, batch_file)
+        columns = [column for column in Column if column in used_columns]
+        headings = [LABELS[column] for column in columns]
+        cell_rows = ([row[column] for column in columns] for row in _read_rows(batch_file))
+        return run_cpu_bound(partial(_build_workbook, headings, cell_rows))
+
+
+def _read_rows(batch_file: IO[bytes]) -> Iterator[Values]:
+    size_bytes = batch_file.tell()
+    batch_file.seek(0)
+    while batch_file.tell() < size_bytes:
+        yield from pickle.load(batch_file)
 
 
 def build_rejected_rows(plan: Plan) -> bytes:
@@ -97,40 +112,36 @@ def _format_record(record: Mapping[Any, Any]) -> Values:
     return values
 
 
-def _create_cell(sheet: Any, value: Any) -> Any:
-    if value is None or value == "":
-        return None
-    if isinstance(value, str):
-        cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", value))
-        # openpyxl would store text that starts with "=" as a formula.
-        cell.data_type = "s"
-        if value.startswith(FORMULA_PREFIXES):
-            cell.quotePrefix = True
-        return cell
-    cell = WriteOnlyCell(sheet, value)
-    if isinstance(value, date | Decimal):
-        cell.number_format = "dd/mm/yyyy" if isinstance(value, date) else "£#,##0.00"
-    return cell
+def _write_row(sheet: Any, index: int, values: Sequence[Any], formats: Mapping[type, Any]) -> None:
+    """Write text as text, whatever it resembles. `formats` has the format of each value's type."""
+    for column_index, value in enumerate(values):
+        if isinstance(value, str) and value:
+            text = CONTROL_CHARACTERS.sub("", value)
+            text_format = formats[str] if text.startswith(FORMULA_PREFIXES) else None
+            sheet.write_string(index, column_index, text, text_format)
+        elif value is not None:
+            sheet.write(index, column_index, value, formats.get(type(value)))
 
 
 def _build_workbook(
     headings: Sequence[str], rows: Iterable[Sequence[Any]], notes: Sequence[str] = ()
 ) -> bytes:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Portfolio")
-    sheet.freeze_panes = "A2"
-    header_cells = [_create_cell(sheet, heading) for heading in headings]
-    for number, cell in enumerate(header_cells, start=1):
-        sheet.column_dimensions[get_column_letter(number)].width = COLUMN_WIDTH
-        if cell is not None:
-            cell.font = Font(name="Calibri", size=11, bold=True)
-    sheet.append(header_cells)
-    for row in rows:
-        sheet.append([_create_cell(sheet, value) for value in row])
-    if notes:
-        notes_sheet = workbook.create_sheet("How to fill it in")
-        for note in notes:
-            notes_sheet.append([note])
     stream = BytesIO()
-    workbook.save(stream)
+    with (
+        TemporaryDirectory() as directory,
+        Workbook(stream, {"constant_memory": True, "tmpdir": directory}) as workbook,
+    ):
+        formats = {
+            str: workbook.add_format({"quote_prefix": True}),
+            date: workbook.add_format({"num_format": "dd/mm/yyyy"}),
+            Decimal: workbook.add_format({"num_format": "£#,##0.00"}),
+        }
+        sheet = workbook.add_worksheet("Portfolio")
+        sheet.freeze_panes(1, 0)
+        sheet.set_column(0, len(headings) - 1, COLUMN_WIDTH)
+        sheet.set_row(0, cell_format=workbook.add_format({"bold": True}))
+        for index, row in enumerate(chain([headings], rows)):
+            _write_row(sheet, index, row, formats)
+        if notes:
+            workbook.add_worksheet("How to fill it in").write_column(0, 0, notes)
     return stream.getvalue()

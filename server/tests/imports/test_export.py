@@ -63,6 +63,22 @@ def test_cell_that_resembles_a_formula_stays_text(agent, name):
     assert (cell.value, cell.data_type, cell.quotePrefix) == (name, "s", True)
 
 
+def test_cell_that_resembles_rich_text_markup_stays_text(agent):
+    name = "<r><t>Sam</t></r>"
+    import_sheet(agent, build_csv({"Tenant name": name}))
+
+    assert load_workbook(BytesIO(export_portfolio(agent))).active["N2"].value == name
+
+
+def test_export_does_not_depend_on_the_batch_size(agent, monkeypatch):
+    import_sheet(agent, build_csv({"Address line 1": "1 Elm Road"}, EXTRA_CELLS))
+    expected_values = read_values(export_portfolio(agent))
+
+    monkeypatch.setattr("fanlight.imports.queries.EXPORT_BATCH_SIZE", 1)
+
+    assert read_values(export_portfolio(agent)) == expected_values
+
+
 def test_rejected_rows_import_once_fixed(agent):
     record = import_sheet(agent, build_csv({"Postcode": "LS6"}, {"Tenant name": "Ada Reed"}))
     workbook = load_workbook(BytesIO(agent.get(f"/imports/{record['id']}/rejected-rows").data))
