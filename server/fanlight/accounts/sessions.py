@@ -23,6 +23,7 @@ ACTOR_COLUMNS = (
     User.id.label("user_id"),
     User.email,
     User.name,
+    User.phone,
     Membership.id.label("membership_id"),
     Membership.role,
     Membership.agency_id,

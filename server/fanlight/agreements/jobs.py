@@ -9,7 +9,7 @@ from fanlight.agreements.pdf import (
     append_signing_record,
     render_agreement_pdf,
 )
-from fanlight.agreements.services.events import emit_agreement_update, get_signer_membership_ids
+from fanlight.agreements.services.events import emit_agreement_update, select_signer_membership_ids
 from fanlight.agreements.services.rendering import build_signing_record, load_agreement_branding
 from fanlight.agreements.terms import Section
 from fanlight.core.database import db
@@ -77,7 +77,7 @@ def get_copy_recipients(agreement: Agreement) -> list[Contact]:
     parties = [db.session.get_one(Contact, landlord_id)] + [
         signer.contact
         for signer in agreement.current_version.signers
-        if get_signer_membership_ids(agreement, [signer])
+        if db.session.scalar(select_signer_membership_ids(agreement, [signer]))
     ]
     return list({party.email: party for party in parties}.values())
 

@@ -16,7 +16,7 @@ from fanlight.documents.sharing import share_tenant_documents_with_landlord, wit
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
 from fanlight.properties.models import Property, PropertyStatus
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import get_manager_membership_ids, select_manager_membership_ids
 from fanlight.properties.services import record_property_event
 
 APPOINTMENT_TRANSITIONS = {
@@ -131,7 +131,7 @@ def notify_managers(actor: Actor, home: Property, kind: str, title: str) -> None
         path=f"/properties/{home.id}",
         property_id=home.id,
     )
-    notify_members(get_manager_membership_ids(home.id), content, actor)
+    notify_members(select_manager_membership_ids(home.id), content, actor)
 
 
 def notify_former_agency(actor: Actor, home: Property, membership_ids: Collection[UUID]) -> None:

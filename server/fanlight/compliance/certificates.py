@@ -1,5 +1,6 @@
 """Records a new certificate and gives tenants their copy."""
 
+from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
@@ -79,16 +80,15 @@ def record_certificate(
         current_tenancies = select(Tenancy.id).where(
             Tenancy.property_id == home.id, Tenancy.status.in_(CURRENT_STATUSES)
         )
-        for tenancy_id in db.session.scalars(current_tenancies).all():
-            give_certificate(actor, tenancy_id, kind, document)
+        give_certificate(actor, db.session.scalars(current_tenancies).all(), kind, document)
     return document
 
 
 def give_certificate(
-    actor: Actor, tenancy_id: UUID, kind: CertificateKind, document: Document
+    actor: Actor, tenancy_ids: Collection[UUID], kind: CertificateKind, document: Document
 ) -> None:
     """Share `document` in the app, and email it to each tenant, who needs no account."""
-    share_document(actor, document, [tenancy_id], should_notify=False)
-    enqueue_job(
-        "compliance.email_certificate", tenancy_id, {"kind": kind, "document_id": str(document.id)}
-    )
+    share_document(actor, document, tenancy_ids, should_notify=False)
+    arguments = {"kind": kind, "document_id": str(document.id)}
+    for tenancy_id in tenancy_ids:
+        enqueue_job("compliance.email_certificate", tenancy_id, arguments)

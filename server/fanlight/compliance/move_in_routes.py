@@ -55,7 +55,7 @@ def send_certificate(body: dict[str, Any], tenancy_id: UUID) -> dict[str, Any]:
         raise ConflictError(
             "certificateNotOnFile", f"Property {property_id} has no document of kind {kind}"
         )
-    give_certificate(actor, tenancy_id, kind, document)
+    give_certificate(actor, [tenancy_id], kind, document)
     return get_checklist(tenancy_id)
 
 

@@ -33,6 +33,7 @@ class Actor(UserMixin):  # type: ignore[misc]
     user_id: UUID
     email: str
     name: str
+    phone: str | None
     membership_id: UUID | None
     role: Role | None
     agency_id: UUID | None

@@ -10,7 +10,8 @@ from sqlalchemy.orm import Mapped
 
 from fanlight.core.access import Actor
 from fanlight.core.database import Record, db
-from fanlight.core.records import RecordType
+from fanlight.core.deferred_writes import defer_insert
+from fanlight.core.records import RecordType, get_column_values
 from fanlight.core.schemas import Choice, RecordSchema
 
 USERS = table("users", column("id"), column("name"))
@@ -54,13 +55,13 @@ def record_event(
     property_id: UUID | None = None,
     tenancy_id: UUID | None = None,
     is_internal: bool = False,
-) -> None:
+) -> AuditEvent:
     """Append an event. `actor` is None for a change that the system made.
 
     `summary` is shown to users. It can never be erased, so it must hold no person's name,
     contact details or free text. An event with `is_internal` is never shown to tenants.
     """
-    db.session.add(
+    return defer_insert(
         AuditEvent(
             actor_user_id=actor.user_id if actor else None,
             type=event_type,
@@ -72,6 +73,11 @@ def record_event(
             is_internal=is_internal,
         )
     )
+
+
+def build_timeline_entry(event: AuditEvent, actor: Actor) -> dict[str, Any]:
+    """Return the `event` that `actor` has just caused, for `AuditEventSchema`."""
+    return {**get_column_values(event), "actor_name": actor.name}
 
 
 def select_events(*conditions: ColumnElement[bool]) -> Select[Any]:

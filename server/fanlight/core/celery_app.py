@@ -9,7 +9,7 @@ from kombu.transport import TRANSPORT_ALIASES
 
 from fanlight.core.config import Config
 from fanlight.core.database import build_database_url
-from fanlight.core.jobs import RUN_JOB_TASK_NAME, run_job
+from fanlight.core.jobs import PUBLISH_JOBS_TASK_NAME, RUN_JOB_TASK_NAME, run_job
 from fanlight.core.periodic import PERIODIC_TASKS, run_periodic_task
 from fanlight.core.watchdog import exit_on_timeout
 
@@ -59,6 +59,11 @@ def create_celery_app(app: Flask, config: Config) -> Celery:
     def run_job_in_context(job_id: str) -> None:
         with exit_on_timeout(f"job {job_id}", config.job_timeout_seconds), app.app_context():
             run_job(UUID(job_id))
+
+    @celery_app.task(name=PUBLISH_JOBS_TASK_NAME, shared=False)
+    def publish_each_job(*job_ids: str) -> None:
+        for job_id in job_ids:
+            celery_app.send_task(RUN_JOB_TASK_NAME, [job_id])
 
     @celery_app.task(name=RUN_PERIODIC_TASK_NAME, shared=False)
     def run_periodic_task_in_context(name: str) -> None:

@@ -4,7 +4,7 @@ import logging
 from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
@@ -28,6 +28,7 @@ from fanlight.core.clock import get_now
 
 logger = logging.getLogger(__name__)
 
+ItemT = TypeVar("ItemT")
 JsonObject = dict[str, Any]
 
 
@@ -94,17 +95,18 @@ def acquire_transaction_lock(key: str) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
-def call_after_commit(callback: Callable[[], object]) -> None:
-    """Run `callback` after the current transaction commits. A rollback discards it."""
-    db.session.info.setdefault("commit_callbacks", []).append(callback)
+def call_after_commit(callback: Callable[[list[ItemT]], object], item: ItemT) -> None:
+    """After the commit, call `callback` once with every `item` that the transaction gave it."""
+    items_by_callback = db.session.info.setdefault("commit_callbacks", {})
+    items_by_callback.setdefault(callback, []).append(item)
 
 
 def commit_transaction() -> None:
-    callbacks = db.session.info.pop("commit_callbacks", [])
+    items_by_callback = db.session.info.pop("commit_callbacks", {})
     db.session.commit()
-    for callback in callbacks:
+    for callback, items in items_by_callback.items():
         try:
-            callback()
+            callback(items)
         except Exception:
             # The write is durable, so the caller must still see success. Jobs are republished
             # from their rows, and clients refetch when their socket reconnects.

@@ -4,12 +4,13 @@ import logging
 from typing import Any
 
 from flask import Flask, g, request
-from psycopg.errors import DeadlockDetected
+from psycopg.errors import DeadlockDetected, UniqueViolation
 from sqlalchemy.exc import DataError, IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException
 
+from fanlight.core.database import Base
 from fanlight.core.errors import ApiError
 
 logger = logging.getLogger(__name__)
@@ -25,6 +26,13 @@ DATABASE_ERRORS = (
     PoolTimeoutError,
     StaleDataError,
 )
+# The error code for a client-generated id that is already in use, by primary key constraint.
+DUPLICATE_ID_CODES: dict[str | None, str] = {}
+
+
+def register_duplicate_id_code(model: type[Base], code: str) -> None:
+    """Reply 409 `code` to the insert of a `model` whose id exists. No query need check for it."""
+    DUPLICATE_ID_CODES[f"pk_{model.__tablename__}"] = code
 
 
 def register_error_handlers(app: Flask) -> None:
@@ -73,8 +81,11 @@ def handle_recursion_error(_error: RecursionError) -> ErrorReply:
 
 
 def handle_database_error(error: Exception) -> ErrorReply:
-    """Log `error` in every case: a service should have locked the row or refused the value."""
+    """Log all but a duplicate id: a service should have locked the row or refused the value."""
     cause = getattr(error, "orig", None)
+    if isinstance(cause, UniqueViolation) and cause.diag.constraint_name in DUPLICATE_ID_CODES:
+        code = DUPLICATE_ID_CODES[cause.diag.constraint_name]
+        return build_error_reply(409, code, f"`id` already exists in {cause.diag.table_name}")
     if isinstance(error, IntegrityError | StaleDataError) or isinstance(cause, DeadlockDetected):
         logger.error("A write conflicted with another or with a constraint", exc_info=error)
         message = "The request conflicts with a concurrent request or a stored record"

@@ -1,11 +1,10 @@
 """Durable background jobs. The row is the job; the Celery message only carries its id."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
-from functools import partial
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
@@ -22,12 +21,14 @@ from fanlight.core.database import (
     db,
     rollback_transaction,
 )
+from fanlight.core.deferred_writes import defer_insert
 
 logger = logging.getLogger(__name__)
 
 Handler = TypeVar("Handler", bound=Callable[..., None])
 
 RUN_JOB_TASK_NAME = "run_job"
+PUBLISH_JOBS_TASK_NAME = "publish_jobs"
 LEASE_DURATION = timedelta(seconds=30)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=15)
@@ -103,15 +104,22 @@ def enqueue_job(
         due_at=due_at,
         retry_deadline_at=due_at + retry_period,
     )
-    db.session.add(job)
     if not delay:
-        publish_after_commit(job)
+        # PostgreSQL reads the timestamp "now" as the start of the transaction.
+        job.published_at = "now"  # type: ignore[assignment]
+        call_after_commit(publish_jobs, job.id)
+    defer_insert(job)
 
 
 def publish_after_commit(job: Job) -> None:
     job.published_at = func.now()
-    send_task = current_app.extensions["celery"].send_task
-    call_after_commit(partial(send_task, RUN_JOB_TASK_NAME, [str(job.id)]))
+    call_after_commit(publish_jobs, job.id)
+
+
+def publish_jobs(job_ids: Sequence[UUID]) -> None:
+    """Send one message. For several jobs a worker sends one each, so that they run in parallel."""
+    task_name = RUN_JOB_TASK_NAME if len(job_ids) == 1 else PUBLISH_JOBS_TASK_NAME
+    current_app.extensions["celery"].send_task(task_name, [str(job_id) for job_id in job_ids])
 
 
 def build_runnable_job_filter() -> ColumnElement[bool]:

@@ -1,10 +1,11 @@
 """Celery's PostgreSQL transport, changed to survive a restart of the database."""
 
+import json
 from contextlib import closing
 from typing import Any
 
 from kombu.transport.sqlalchemy import Channel, Transport
-from sqlalchemy import select
+from sqlalchemy import insert, select
 from sqlalchemy.exc import SQLAlchemyError
 
 
@@ -21,6 +22,13 @@ class PostgresChannel(Channel):
     def basic_publish(self, *arguments: Any, **options: Any) -> Any:
         with closing(self.session):
             return super().basic_publish(*arguments, **options)
+
+    def _put(self, queue: str, payload: Any, **_options: Any) -> None:  # type: ignore[override]
+        """Insert the message without first reading the queue, which the producer has declared."""
+        queue_id = select(self.queue_cls.id).filter_by(name=queue).scalar_subquery()
+        values = {"queue_id": queue_id, "payload": json.dumps(payload)}
+        self.session.execute(insert(self.message_cls).values(values))
+        self.session.commit()
 
 
 class PostgresTransport(Transport):

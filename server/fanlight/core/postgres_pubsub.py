@@ -2,13 +2,14 @@
 
 import json
 import logging
-import threading
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from typing import Any
 
 import psycopg
 from socketio import PubSubManager
+from sqlalchemy import create_engine, text
+from sqlalchemy.exc import OperationalError
 
 logger = logging.getLogger(__name__)
 
@@ -19,6 +20,7 @@ CONNECT_TIMEOUT_SECONDS = 3
 KEEPALIVE_IDLE_SECONDS = 30
 INITIAL_RETRY_DELAY_SECONDS = 0.1
 MAX_RETRY_DELAY_SECONDS = 5.0
+NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
 class PostgresManager(PubSubManager):  # type: ignore[misc]
@@ -33,8 +35,14 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
     def __init__(self, database_url: str, write_only: bool = False) -> None:
         super().__init__(channel=CHANNEL, write_only=write_only)
         self._database_url = database_url
-        self._publisher: psycopg.Connection[Any] | None = None
-        self._publisher_lock = threading.Lock()
+        self._publisher = create_engine(
+            "postgresql+psycopg://",
+            creator=self._open_connection,
+            isolation_level="AUTOCOMMIT",
+            pool_size=1,
+            max_overflow=0,
+            hide_parameters=True,
+        )
 
     def _open_connection(self) -> psycopg.Connection[Any]:
         return psycopg.connect(
@@ -45,23 +53,24 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
             keepalives_idle=KEEPALIVE_IDLE_SECONDS,
         )
 
-    def _send_payload(self, payload: str) -> None:
-        with self._publisher_lock:
-            if self._publisher is None or self._publisher.closed:
-                self._publisher = self._open_connection()
-            self._publisher.execute("SELECT pg_notify(%s, %s)", (CHANNEL, payload))
+    def _send_payloads(self, payloads: list[str]) -> None:
+        with self._publisher.connect() as connection:
+            connection.execute(NOTIFY_STATEMENT, {"channel": CHANNEL, "payloads": payloads})
 
     def _publish(self, data: dict[str, Any]) -> None:
-        """Publish `data`. A failure is logged, since the caller has already committed."""
-        payload = json.dumps(data)
+        self.publish_messages([data])
+
+    def publish_messages(self, messages: Sequence[dict[str, Any]]) -> None:
+        """Publish `messages` in one statement. A failure is logged: the caller has committed."""
+        payloads = [json.dumps(message) for message in messages]
         try:
             try:
-                self._send_payload(payload)
-            except psycopg.OperationalError:
+                self._send_payloads(payloads)
+            except OperationalError:
                 # A connection broken by a database restart reports it only on its next use.
-                self._send_payload(payload)
-        except psycopg.OperationalError:
-            logger.exception("Could not publish method=%s on channel=%s", data["method"], CHANNEL)
+                self._send_payloads(payloads)
+        except OperationalError:
+            logger.exception("Could not publish %d messages on channel=%s", len(payloads), CHANNEL)
 
     def _listen(self) -> Iterator[str]:
         """Yield each payload on the channel, and reconnect with exponential backoff."""

@@ -1,6 +1,7 @@
 """Socket.IO events. They go to per-user rooms after the commit, and carry ids only."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping, Sequence
+from contextvars import ContextVar
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -19,6 +20,8 @@ from fanlight.core.redis_pubsub import ResyncingRedisManager
 ROOMS_PER_MESSAGE = 100
 
 socketio = SocketIO()
+# While `run_commands` runs, the messages that the current thread or greenlet has yet to publish.
+message_buffer: ContextVar[list[dict[str, Any]] | None] = ContextVar("message_buffer", default=None)
 
 
 class DisconnectingManager(PubSubManager):  # type: ignore[misc]
@@ -31,7 +34,12 @@ class DisconnectingManager(PubSubManager):  # type: ignore[misc]
 
 
 class PostgresClientManager(DisconnectingManager, PostgresManager):
-    pass
+    def _publish(self, data: dict[str, Any]) -> None:
+        messages = message_buffer.get()
+        if messages is None:
+            super()._publish(data)
+        else:
+            messages.append(data)
 
 
 class RedisClientManager(DisconnectingManager, ResyncingRedisManager):
@@ -58,14 +66,27 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
+def run_commands(commands: Sequence[Callable[[], object]]) -> None:
+    """Call each Socket.IO command. On PostgreSQL, one statement publishes all of them."""
+    messages: list[dict[str, Any]] = []
+    token = message_buffer.set(messages)
+    try:
+        for command in commands:
+            command()
+    finally:
+        message_buffer.reset(token)
+        if messages:
+            socketio.server.manager.publish_messages(messages)
+
+
 def emit_after_commit(user_ids: Iterable[UUID], event: str, ids: Mapping[str, UUID]) -> None:
     payload = {name: str(value) for name, value in ids.items()}
     rooms = [get_user_room(user_id) for user_id in set(user_ids)]
     for index in range(0, len(rooms), ROOMS_PER_MESSAGE):
         batch = rooms[index : index + ROOMS_PER_MESSAGE]
-        call_after_commit(partial(socketio.emit, event, payload, to=batch))
+        call_after_commit(run_commands, partial(socketio.emit, event, payload, to=batch))
 
 
 def disconnect_after_commit(user_id: UUID) -> None:
     """Disconnect the user's sockets. Those whose session is still valid connect again."""
-    call_after_commit(partial(socketio.close_room, get_user_room(user_id)))
+    call_after_commit(run_commands, partial(socketio.close_room, get_user_room(user_id)))

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Row, Select, select
 from sqlalchemy.sql.base import ExecutableOption
 
 from fanlight.core.database import Base, Record, db
@@ -57,17 +57,28 @@ def get_visible_record(
     """
     if lock:
         lock_record(model, record_id)
-    statement = select(model, visibility_filter.label("is_visible")).where(model.id == record_id)
-    statement = statement.options(*options).execution_options(populate_existing=True)
-    row = db.session.execute(statement).unique().one_or_none()
+    statement = select(model).options(*options).execution_options(populate_existing=True)
+    record: RecordT = get_visible_row(statement, model, record_id, visibility_filter)[0]
+    return record
+
+
+def get_visible_row(
+    statement: Select[Any],
+    model: type[Record],
+    record_id: UUID,
+    visibility_filter: ColumnElement[bool],
+) -> Row[Any]:
+    """Return the row of `statement` for one record, or raise as `get_visible_record` does."""
+    statement = statement.add_columns(visibility_filter.label("is_visible"))
+    statement = statement.where(model.id == record_id)
+    row = db.session.execute(statement).unique(lambda row: row[0]).one_or_none()
     if row is None:
         raise NotFoundError("notFound", f"{model.__name__} {record_id} does not exist")
     if not row.is_visible:
         raise ForbiddenError(
             "forbidden", f"{model.__name__} {record_id} is not visible to the caller"
         )
-    record: RecordT = row[0]
-    return record
+    return row
 
 
 def is_record_visible(
@@ -82,6 +93,10 @@ def add_record(record: RecordT) -> RecordT:
     db.session.add(record)
     db.session.flush()
     return record
+
+
+def get_column_values(record: Base) -> dict[str, Any]:
+    return {column.name: getattr(record, column.name) for column in record.__table__.columns}
 
 
 def update_record(record: Base, changes: Mapping[str, Any]) -> None:

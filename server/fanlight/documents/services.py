@@ -19,7 +19,7 @@ from fanlight.documents.sharing import (
 )
 from fanlight.files.attachments import attach_files, detach_files
 from fanlight.files.services import delete_file_if_unattached
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
 from fanlight.tenancies.models import Tenancy
 from fanlight.tenancies.sharing import (
     CLOSED_STATUSES,
@@ -143,8 +143,8 @@ def update_manager_roles(actor: Actor, document: Document, roles: set[str]) -> N
     require_owner(actor, document)
     document.visible_to = sorted(roles | (set(document.visible_to) - current_roles))
     new_readers = select(Membership.id).where(
-        Membership.id.in_(get_manager_membership_ids(document.property_id)),
+        Membership.id.in_(select_manager_membership_ids(document.property_id)),
         Membership.role.in_(roles - current_roles),
         Membership.agency_id.is_distinct_from(actor.agency_id),
     )
-    notify_of_document(actor, document, list(db.session.scalars(new_readers)))
+    notify_of_document(actor, document, new_readers.correlate(None))

@@ -18,10 +18,10 @@ from fanlight.documents.models import (
     DocumentShare,
 )
 from fanlight.notifications.models import NotificationCategory
-from fanlight.notifications.services import NotificationContent, notify_members
+from fanlight.notifications.services import MembershipIds, NotificationContent, notify_members
 from fanlight.properties.models import Property
 from fanlight.tenancies.permissions import build_tenant_filter
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import select_tenant_membership_ids
 
 # These concern the owner's or the agency's own affairs; the others, the property or a tenancy.
 PRIVATE_CATEGORIES = (DocumentCategory.INSURANCE, DocumentCategory.INVOICE, DocumentCategory.OTHER)
@@ -47,7 +47,9 @@ def record_document_event(
     )
 
 
-def notify_of_document(actor: Actor | None, document: Document, membership_ids: list[UUID]) -> None:
+def notify_of_document(
+    actor: Actor | None, document: Document, membership_ids: MembershipIds
+) -> None:
     content = NotificationContent(
         category=NotificationCategory.DOCUMENTS,
         kind="documentShared",
@@ -68,16 +70,18 @@ def share_document(
     should_notify: bool = True,
 ) -> None:
     """Add a share with each of `tenancy_ids` that lacks one. The caller authorizes the ids."""
-    for tenancy_id in tenancy_ids:
-        statement = insert(DocumentShare).values(document_id=document.id, tenancy_id=tenancy_id)
-        if db.session.scalar(statement.on_conflict_do_nothing().returning(DocumentShare.shared_at)):
-            record_document_event(
-                actor, document, "document.shared", "shared with the tenants", tenancy_id
-            )
-            if should_notify:
-                notify_of_document(actor, document, get_tenant_membership_ids(tenancy_id))
-    if tenancy_ids:
-        document.visible_to = sorted({*document.visible_to, Role.TENANT})
+    if not tenancy_ids:
+        return
+    rows = [{"document_id": document.id, "tenancy_id": tenancy_id} for tenancy_id in tenancy_ids]
+    statement = insert(DocumentShare).on_conflict_do_nothing().returning(DocumentShare.tenancy_id)
+    new_tenancy_ids = db.session.scalars(statement, rows).all()
+    for tenancy_id in new_tenancy_ids:
+        record_document_event(
+            actor, document, "document.shared", "shared with the tenants", tenancy_id
+        )
+    if should_notify and new_tenancy_ids:
+        notify_of_document(actor, document, select_tenant_membership_ids(*new_tenancy_ids))
+    document.visible_to = sorted({*document.visible_to, Role.TENANT})
 
 
 def unshare_document(

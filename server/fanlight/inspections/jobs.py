@@ -13,8 +13,7 @@ from fanlight.inspections.models import Inspection
 from fanlight.inspections.queries import get_shared_tenancies
 from fanlight.inspections.services.rendering import render_inspection_pdf
 from fanlight.inspections.services.reports import file_report, get_report_title
-from fanlight.properties.recipients import get_manager_membership_ids
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import select_party_membership_ids
 
 
 @register_job("inspections.generate_report")
@@ -32,8 +31,7 @@ def generate_report(inspection_id: UUID) -> None:
 
 
 def get_reader_user_ids(inspection: Inspection) -> list[UUID]:
-    membership_ids = get_manager_membership_ids(inspection.property_id)
-    for tenancy in get_shared_tenancies(inspection.id):
-        membership_ids += get_tenant_membership_ids(tenancy.id)
+    tenancy_ids = [tenancy.id for tenancy in get_shared_tenancies(inspection.id)]
+    membership_ids = select_party_membership_ids(inspection.property_id, *tenancy_ids)
     statement = select(Membership.user_id).where(Membership.id.in_(membership_ids)).distinct()
     return list(db.session.scalars(statement))

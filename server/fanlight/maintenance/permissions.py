@@ -12,6 +12,7 @@ from fanlight.core.records import RecordType, get_visible_record, is_record_visi
 from fanlight.files.attachments import register_file_policy
 from fanlight.files.models import FileAttachment
 from fanlight.maintenance.models import MaintenanceRequest, MaintenanceShare
+from fanlight.properties.models import Property
 from fanlight.properties.permissions import build_manager_filter
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 from fanlight.tenancies.permissions import build_tenant_filter
@@ -67,20 +68,21 @@ def get_visible_repair(
     )
 
 
-def get_reporter_tenancy_id(actor: Actor, property_id: UUID, tenancy_id: UUID | None) -> UUID:
+def get_reporter_tenancy(actor: Actor, property_id: UUID, tenancy_id: UUID | None) -> Tenancy:
     """Return the tenant `actor`'s current tenancy at `property_id`, an active one by preference."""
     statement = (
-        select(Tenancy.id)
+        select(Tenancy)
+        .options(joinedload(Tenancy.property, innerjoin=True).joinedload(Property.landlord))
         .where(Tenancy.property_id == property_id, build_current_tenancy_filter(actor))
         .order_by(Tenancy.status != TenancyStatus.ACTIVE, Tenancy.start_date)
     )
     if tenancy_id is not None:
         statement = statement.where(Tenancy.id == tenancy_id)
-    own_tenancy_id = db.session.scalar(statement)
-    if own_tenancy_id is None:
+    own_tenancy = db.session.scalar(statement)
+    if own_tenancy is None:
         message = f"The caller has no current tenancy {tenancy_id} at property {property_id}"
         raise ForbiddenError("noCurrentTenancy", message)
-    return own_tenancy_id
+    return own_tenancy
 
 
 @register_file_policy(RecordType.MAINTENANCE_REQUEST)

@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Agency, Contact, Membership, User
 from fanlight.core.access import Actor
-from fanlight.core.audit import get_timeline
+from fanlight.core.audit import AuditEvent, build_timeline_entry, get_timeline
 from fanlight.core.clock import LONDON
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
@@ -23,7 +23,7 @@ from fanlight.maintenance.models import (
 from fanlight.maintenance.permissions import build_current_tenancy_filter, build_repair_filter
 from fanlight.maintenance.rules import get_allowed_actions
 from fanlight.properties.models import Property
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
 from fanlight.tenancies.models import Tenancy, TenancyStatus
 from fanlight.tenancies.permissions import build_tenancy_filter
 from fanlight.tenancies.sharing import CLOSED_STATUSES
@@ -55,13 +55,6 @@ def select_open_repairs(actor: Actor) -> Select[Any]:
     return select(MaintenanceRequest.id).where(
         MaintenanceRequest.status.in_(OPEN_STATUSES), build_repair_filter(actor)
     )
-
-
-def get_default_tenancy_ids(property_id: UUID) -> list[UUID]:
-    """Return the property's only active tenancy, or nothing if it has none or several."""
-    statement = select(Tenancy.id).filter_by(property_id=property_id, status=TenancyStatus.ACTIVE)
-    active_ids = list(db.session.scalars(statement))
-    return active_ids if len(active_ids) == 1 else []
 
 
 def build_term_filter(term: str) -> ColumnElement[bool]:
@@ -115,19 +108,13 @@ def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any
         )
     )
     detail = {
-        **{column.key: getattr(repair, column.key) for column in DETAIL_COLUMNS},
-        **get_reporter_and_assignee(repair)._asdict(),
-        "address1": repair.property.address1,
-        "address": repair.property.address,
-        "tenancy_id": tenancies[0].id if len(tenancies) == 1 else None,
-        "tenancies": tenancies,
+        **build_repair_fields(
+            actor, repair, tenancies, get_reporter_and_assignee(repair)._asdict()
+        ),
         "timeline": get_timeline(repair.id, actor),
         "comments": get_comments(actor, repair.id),
         "can_comment": not is_former_tenant,
-        "allowed_actions": get_allowed_actions(repair.status, actor.role),
     }
-    if not actor.is_manager:
-        detail.update(assignee_id=None, reporter_phone=None)
     if is_former_tenant:
         end_date = max(tenancy.end_date or date.min for tenancy in tenancies)
         detail.update(
@@ -137,6 +124,41 @@ def get_repair_detail(actor: Actor, repair: MaintenanceRequest) -> dict[str, Any
             comments=filter_rows_by_end_date(detail["comments"], end_date),
         )
     return detail
+
+
+def build_new_repair_detail(
+    actor: Actor, repair: MaintenanceRequest, tenancies: Sequence[Tenancy], event: AuditEvent
+) -> dict[str, Any]:
+    """Return what `get_repair_detail` would for the `repair` that `actor` has just created."""
+    people = {
+        "reporter_name": actor.name,
+        "reporter_phone": actor.phone,
+        "assignee_id": None,
+        "assignee_name": None,
+    }
+    return {
+        **build_repair_fields(actor, repair, tenancies, people),
+        "timeline": [build_timeline_entry(event, actor)],
+        "comments": [],
+        "can_comment": True,
+    }
+
+
+def build_repair_fields(
+    actor: Actor, repair: MaintenanceRequest, tenancies: Sequence[Any], people: Mapping[str, Any]
+) -> dict[str, Any]:
+    fields = {
+        **{column.key: getattr(repair, column.key) for column in DETAIL_COLUMNS},
+        **people,
+        "address1": repair.property.address1,
+        "address": repair.property.address,
+        "tenancy_id": tenancies[0].id if len(tenancies) == 1 else None,
+        "tenancies": tenancies,
+        "allowed_actions": get_allowed_actions(repair.status, actor.role),
+    }
+    if not actor.is_manager:
+        fields.update(assignee_id=None, reporter_phone=None)
+    return fields
 
 
 def filter_rows_by_end_date(rows: Sequence[Row[Any]], end_date: date) -> list[Row[Any]]:
@@ -176,16 +198,12 @@ def get_reporter_and_assignee(repair: MaintenanceRequest) -> Row[Any]:
     return db.session.execute(statement).one()
 
 
-def select_comments() -> Select[Any]:
-    return select(*MaintenanceComment.__table__.columns, User.name.label("author_name")).join(User)
-
-
-def get_comment(comment_id: UUID) -> Row[Any]:
-    return db.session.execute(select_comments().where(MaintenanceComment.id == comment_id)).one()
-
-
 def get_comments(actor: Actor, request_id: UUID) -> Sequence[Row[Any]]:
-    statement = select_comments().where(MaintenanceComment.request_id == request_id)
+    statement = (
+        select(*MaintenanceComment.__table__.columns, User.name.label("author_name"))
+        .join(User)
+        .where(MaintenanceComment.request_id == request_id)
+    )
     if not actor.is_manager:
         statement = statement.where(~MaintenanceComment.is_internal)
     return db.session.execute(statement.order_by(MaintenanceComment.created_at)).all()
@@ -195,7 +213,7 @@ def list_assignees(repair: MaintenanceRequest, query: Mapping[str, Any]) -> Page
     statement = (
         select(Membership.id, Membership.role, User.name)
         .join(User, User.id == Membership.user_id)
-        .where(Membership.id.in_(get_manager_membership_ids(repair.property_id)))
+        .where(Membership.id.in_(select_manager_membership_ids(repair.property_id)))
     )
     return fetch_page(statement, query, [User.name, Membership.id], is_descending=False)
 

@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_smorest import Blueprint
-from sqlalchemy import Row
+from sqlalchemy.orm import joinedload
 
 from fanlight.core.access import (
     MANAGER_ROLES,
@@ -13,13 +13,20 @@ from fanlight.core.access import (
     get_actor,
 )
 from fanlight.core.pagination import Page
+from fanlight.core.records import get_column_values
 from fanlight.core.schemas import PageQuerySchema, build_page_schema
 from fanlight.files.attachments import authorize_files
 from fanlight.maintenance import queries, schemas, services
-from fanlight.maintenance.permissions import get_reporter_tenancy_id, get_visible_repair
+from fanlight.maintenance.permissions import get_reporter_tenancy, get_visible_repair
 from fanlight.maintenance.rules import TRANSITIONS, MaintenanceAction
+from fanlight.properties.models import Property
 from fanlight.properties.permissions import get_managed_property
-from fanlight.tenancies.sharing import resolve_shared_tenancy_ids
+from fanlight.tenancies.models import Tenancy
+from fanlight.tenancies.sharing import (
+    find_default_tenancy,
+    resolve_shared_tenancies,
+    resolve_shared_tenancy_ids,
+)
 
 blueprint = Blueprint("maintenance", __name__)
 
@@ -51,18 +58,18 @@ def list_reportable_homes(query: dict[str, Any]) -> Page:
 def create_repair(body: dict[str, Any]) -> dict[str, Any]:
     """Report a repair. It is shared with the reporter's tenancy, or the only active one."""
     actor = get_actor()
-    property_id = body.pop("property_id")
-    tenancy_ids = authorize_audience(
+    home, tenancies = authorize_audience(
         actor,
-        property_id,
+        body.pop("property_id"),
         tenancy_id=body.pop("tenancy_id"),
         is_shared_with_all=body.pop("is_shared_with_all_tenancies"),
         is_managers_only=body.pop("is_managers_only"),
     )
     services.check_photo_count(body["photo_file_ids"])
     authorize_files(actor, body["photo_file_ids"], mime_prefix="image/")
-    repair = services.create_repair(actor, property_id, tenancy_ids, body)
-    return queries.get_repair_detail(actor, repair)
+    tenancy_ids = [tenancy.id for tenancy in tenancies]
+    repair, event = services.create_repair(actor, home, tenancy_ids, body)
+    return queries.build_new_repair_detail(actor, repair, tenancies, event)
 
 
 def authorize_audience(
@@ -72,16 +79,18 @@ def authorize_audience(
     tenancy_id: UUID | None,
     is_shared_with_all: bool,
     is_managers_only: bool,
-) -> list[UUID]:
-    """Return the tenancies that will see a new request of `actor` at `property_id`."""
+) -> tuple[Property, list[Tenancy]]:
+    """Return the property of a new request of `actor`, and the tenancies that will see it."""
     if not actor.is_manager:
-        return [get_reporter_tenancy_id(actor, property_id, tenancy_id)]
-    get_managed_property(actor, property_id)
+        own_tenancy = get_reporter_tenancy(actor, property_id, tenancy_id)
+        return own_tenancy.property, [own_tenancy]
+    home = get_managed_property(actor, property_id, options=[joinedload(Property.landlord)])
     if is_managers_only:
-        return []
+        return home, []
     if tenancy_id is None and not is_shared_with_all:
-        return queries.get_default_tenancy_ids(property_id)
-    return resolve_shared_tenancy_ids(
+        default_tenancy = find_default_tenancy(property_id)
+        return home, [default_tenancy] if default_tenancy else []
+    return home, resolve_shared_tenancies(
         property_id, tenancy_id, is_shared_with_all_tenancies=is_shared_with_all
     )
 
@@ -131,11 +140,12 @@ def list_assignees(query: dict[str, Any], request_id: UUID) -> Page:
 @allow_roles(*MANAGER_ROLES, Role.TENANT)
 @blueprint.arguments(schemas.MaintenanceCommentCreateSchema)
 @blueprint.response(201, schemas.MaintenanceCommentSchema)
-def create_comment(body: dict[str, Any], request_id: UUID) -> Row[Any]:
+def create_comment(body: dict[str, Any], request_id: UUID) -> dict[str, Any]:
     """Add a comment. Tenants never see one that has `isInternal`."""
     actor = get_actor()
     repair = get_visible_repair(actor, request_id, is_write=True)
-    return queries.get_comment(services.create_comment(actor, repair, body).id)
+    comment = services.create_comment(actor, repair, body)
+    return {**get_column_values(comment), "author_name": actor.name}
 
 
 def register_action_route(action: MaintenanceAction) -> None:

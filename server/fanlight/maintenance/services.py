@@ -6,18 +6,23 @@ from uuid import UUID
 from sqlalchemy import select
 
 from fanlight.core.access import Actor
+from fanlight.core.audit import AuditEvent
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
+from fanlight.core.deferred_writes import defer_insert, flush_deferred_writes
+from fanlight.core.error_handlers import register_duplicate_id_code
 from fanlight.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from fanlight.core.formatting import format_date
-from fanlight.core.records import RecordType, add_record, check_transition, update_record
+from fanlight.core.records import RecordType, check_transition, update_record
 from fanlight.files.attachments import attach_files
 from fanlight.maintenance.announcements import (
     alert_all_managers,
     build_content,
+    find_audience,
     notify_responsible_managers,
     notify_tenants,
     record_repair_event,
+    record_shared_repair_event,
 )
 from fanlight.maintenance.models import (
     MAX_PHOTO_COUNT,
@@ -29,9 +34,12 @@ from fanlight.maintenance.models import (
     Urgency,
 )
 from fanlight.maintenance.rules import TRANSITIONS, MaintenanceAction
-from fanlight.notifications.services import notify_members
+from fanlight.notifications.services import notify_members, notify_recipients
 from fanlight.properties.models import Property
 from fanlight.properties.recipients import get_manager_membership_ids
+
+register_duplicate_id_code(MaintenanceRequest, "repairAlreadySent")
+register_duplicate_id_code(MaintenanceComment, "repairAlreadySent")
 
 
 def check_photo_count(photo_file_ids: Sequence[UUID]) -> None:
@@ -42,21 +50,23 @@ def check_photo_count(photo_file_ids: Sequence[UUID]) -> None:
 
 
 def create_repair(
-    actor: Actor, property_id: UUID, tenancy_ids: Sequence[UUID], values: Mapping[str, Any]
-) -> MaintenanceRequest:
-    """Create a request that `tenancy_ids` see. The caller authorizes every id."""
-    check_unused_id(MaintenanceRequest, values.get("id"))
-    home = db.session.get_one(Property, property_id)
-    repair = add_record(MaintenanceRequest(property=home, reported_by=actor.user_id, **values))
+    actor: Actor, home: Property, tenancy_ids: Sequence[UUID], values: Mapping[str, Any]
+) -> tuple[MaintenanceRequest, AuditEvent]:
+    """Create a request that `tenancy_ids` see, and its event. The caller authorizes every id."""
+    repair = defer_insert(
+        MaintenanceRequest(property=home, property_id=home.id, reported_by=actor.user_id, **values)
+    )
     add_shares(repair, tenancy_ids)
     attach_files(repair.photo_file_ids, RecordType.MAINTENANCE_REQUEST, repair.id)
 
-    record_repair_event(actor, repair, "repairReported", f"Repair reported ({repair.urgency})")
+    summary = f"Repair reported ({repair.urgency})"
+    event = record_shared_repair_event(actor, repair, tenancy_ids, "repairReported", summary)
     title = "Urgent repair" if repair.urgency == Urgency.URGENT else "Repair reported"
     content = build_content(repair, "repairReported", title, repair.description)
-    alert_all_managers(actor, repair, content)
-    notify_tenants(actor, repair, content)
-    return repair
+    audience = find_audience(repair, tenancy_ids)
+    alert_all_managers(actor, repair, audience, content)
+    notify_recipients(audience.tenants, content, actor)
+    return repair, event
 
 
 def create_repair_from_inspection(
@@ -76,20 +86,15 @@ def create_repair_from_inspection(
         "description": description,
         "photo_file_ids": list(photo_file_ids[:MAX_PHOTO_COUNT]),
     }
-    return create_repair(actor, property_id, [], values)
-
-
-def check_unused_id(
-    model: type[MaintenanceRequest | MaintenanceComment], record_id: UUID | None
-) -> None:
-    if record_id is not None and db.session.get(model, record_id) is not None:
-        raise ConflictError("repairAlreadySent", f"{model.__name__} {record_id} already exists")
+    repair, _ = create_repair(actor, db.session.get_one(Property, property_id), [], values)
+    # The inspection's item will refer to the request.
+    flush_deferred_writes()
+    return repair
 
 
 def add_shares(repair: MaintenanceRequest, tenancy_ids: Sequence[UUID]) -> None:
-    db.session.add_all(
-        MaintenanceShare(request_id=repair.id, tenancy_id=tenancy_id) for tenancy_id in tenancy_ids
-    )
+    for tenancy_id in tenancy_ids:
+        defer_insert(MaintenanceShare(request_id=repair.id, tenancy_id=tenancy_id))
 
 
 def share_repair(actor: Actor, repair: MaintenanceRequest, tenancy_ids: Sequence[UUID]) -> None:
@@ -97,9 +102,11 @@ def share_repair(actor: Actor, repair: MaintenanceRequest, tenancy_ids: Sequence
     if db.session.scalar(select(MaintenanceShare).filter_by(request_id=repair.id)):
         raise ConflictError("repairAlreadyShared", f"Request {repair.id} is already shared")
     add_shares(repair, tenancy_ids)
-    record_repair_event(actor, repair, "repairShared", "Repair shared with tenants")
+    summary = "Repair shared with tenants"
+    record_shared_repair_event(actor, repair, tenancy_ids, "repairShared", summary)
     text = "You can follow its progress and add comments."
-    notify_tenants(actor, repair, build_content(repair, "repairShared", "Repair logged", text))
+    content = build_content(repair, "repairShared", "Repair logged", text)
+    notify_recipients(find_audience(repair, tenancy_ids).tenants, content, actor)
 
 
 def transition_repair(
@@ -109,7 +116,9 @@ def transition_repair(
     transition = TRANSITIONS[action]
     allowed_targets = dict.fromkeys(transition.source_statuses, (transition.target_status,))
     check_transition(allowed_targets, repair.status, transition.target_status)
-    update_record(repair, {"status": transition.target_status})
+    repair.status = transition.target_status
+    if action == MaintenanceAction.REOPEN:
+        repair.visit_date = None
     record_repair_event(actor, repair, transition.event_type, transition.summary)
     if note:
         insert_comment(actor, repair, {"body": note, "is_internal": False})
@@ -120,12 +129,12 @@ def transition_repair(
         else "Open the repair to see the latest."
     )
     content = build_content(repair, transition.event_type, transition.summary, note or default_text)
-    notify_tenants(actor, repair, content)
+    audience = find_audience(repair)
+    notify_recipients(audience.tenants, content, actor)
     if action == MaintenanceAction.REOPEN:
-        update_record(repair, {"visit_date": None})
-        alert_all_managers(actor, repair, content)
+        alert_all_managers(actor, repair, audience, content)
     elif not actor.is_manager:
-        notify_responsible_managers(actor, repair, content)
+        notify_responsible_managers(actor, repair, audience, content)
 
 
 def update_repair(actor: Actor, repair: MaintenanceRequest, values: Mapping[str, Any]) -> None:
@@ -183,14 +192,13 @@ def announce_urgency(actor: Actor, repair: MaintenanceRequest) -> None:
     if repair.urgency == Urgency.EMERGENCY:
         text = f"{actor.name} marked this repair as an emergency."
         content = build_content(repair, "repairUrgencyChanged", summary, text)
-        alert_all_managers(actor, repair, content)
+        alert_all_managers(actor, repair, find_audience(repair), content)
 
 
 def insert_comment(
     actor: Actor, repair: MaintenanceRequest, values: Mapping[str, Any]
 ) -> MaintenanceComment:
-    check_unused_id(MaintenanceComment, values.get("id"))
-    return add_record(MaintenanceComment(request_id=repair.id, author_id=actor.user_id, **values))
+    return defer_insert(MaintenanceComment(request_id=repair.id, author_id=actor.user_id, **values))
 
 
 def create_comment(
@@ -202,7 +210,8 @@ def create_comment(
     comment = insert_comment(actor, repair, values)
     title = "Internal note on a repair" if comment.is_internal else "New comment on a repair"
     content = build_content(repair, "repairCommented", title, f"{actor.name}: {comment.body}")
-    notify_responsible_managers(actor, repair, content)
+    audience = find_audience(repair)
+    notify_responsible_managers(actor, repair, audience, content)
     if not comment.is_internal:
-        notify_tenants(actor, repair, content)
+        notify_recipients(audience.tenants, content, actor)
     return comment

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, select, union_all
@@ -9,6 +9,7 @@ from fanlight.core.audit import get_timeline
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.records import get_column_values
 from fanlight.core.search import build_search_filter, fold_text
 from fanlight.marketplace.models import (
     AWAITING_REPLY_STATUSES,
@@ -96,10 +97,16 @@ def list_visits(actor: Actor, query: Mapping[str, Any]) -> Page:
 
 
 def get_order_detail(actor: Actor, order: ServiceOrder) -> dict[str, Any]:
+    return build_order_detail(actor, order, get_timeline(order.id, actor))
+
+
+def build_order_detail(
+    actor: Actor, order: ServiceOrder, timeline: Sequence[Any]
+) -> dict[str, Any]:
     """Return `order` as `actor` sees it. A supplier has the access contact only while booked."""
     home = order.property
     detail = {
-        **{column.name: getattr(order, column.name) for column in ServiceOrder.__table__.columns},
+        **get_column_values(order),
         "address": home.address,
         "address1": home.address1,
         "postcode": home.postcode,
@@ -107,8 +114,8 @@ def get_order_detail(actor: Actor, order: ServiceOrder) -> dict[str, Any]:
         "bedrooms": home.bedrooms,
         "supplier_name": order.supplier.name,
         "registration_number": order.supplier.registration_number,
-        "customer_name": get_customer_name(order),
-        "timeline": get_timeline(order.id, actor),
+        "customer_name": get_customer_name(actor, order),
+        "timeline": timeline,
         "allowed_actions": get_allowed_actions(order, get_today(), is_manager=actor.is_manager),
     }
     if not actor.is_manager and order.status != OrderStatus.ACCEPTED:
@@ -116,10 +123,9 @@ def get_order_detail(actor: Actor, order: ServiceOrder) -> dict[str, Any]:
     return detail
 
 
-def get_customer_name(order: ServiceOrder) -> str:
-    statement = (
-        select(Agency.name).filter_by(id=order.agency_id)
-        if order.agency_id
-        else select(User.name).filter_by(id=order.ordered_by)
-    )
-    return db.session.scalars(statement).one()
+def get_customer_name(actor: Actor, order: ServiceOrder) -> str:
+    if order.agency_id:
+        return db.session.get_one(Agency, order.agency_id).name
+    if order.ordered_by == actor.user_id:
+        return actor.name
+    return db.session.get_one(User, order.ordered_by).name

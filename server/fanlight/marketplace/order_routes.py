@@ -4,6 +4,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 from marshmallow import Schema
+from sqlalchemy.orm import joinedload
 
 from fanlight.compliance import certificates
 from fanlight.compliance.models import CertificateKind
@@ -15,6 +16,7 @@ from fanlight.core.access import (
     allow_signed_in,
     get_actor,
 )
+from fanlight.core.audit import build_timeline_entry
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.pagination import Page
@@ -24,6 +26,7 @@ from fanlight.marketplace import order_queries, schemas
 from fanlight.marketplace.models import ServiceOrder
 from fanlight.marketplace.permissions import get_visible_offering, get_visible_order
 from fanlight.marketplace.services import completion, orders
+from fanlight.properties.models import Property
 from fanlight.properties.permissions import get_managed_property
 
 blueprint = Blueprint("orders", __name__)
@@ -56,9 +59,10 @@ def list_visits(query: dict[str, Any]) -> Page:
 def create_order(body: dict[str, Any]) -> dict[str, Any]:
     """Order a service at the offering's current price, which the order keeps."""
     actor = get_actor()
-    home = get_managed_property(actor, body["property_id"])
+    home = get_managed_property(actor, body["property_id"], options=[joinedload(Property.agency)])
     offering = get_visible_offering(actor, body["offering_id"], home)
-    return order_queries.get_order_detail(actor, orders.create_order(actor, home, offering, body))
+    order, event = orders.create_order(actor, home, offering, body)
+    return order_queries.build_order_detail(actor, order, [build_timeline_entry(event, actor)])
 
 
 @blueprint.get("/orders/<uuid:order_id>")

@@ -1,8 +1,9 @@
 """An order is visible to its property's managers and its supplier; an offering, once approved."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, or_, select
 from sqlalchemy.orm import joinedload
 
 from fanlight.accounts.models import Contact, Membership, Supplier, SupplierApproval, User
@@ -16,13 +17,20 @@ from fanlight.properties.models import Property
 from fanlight.properties.permissions import build_manager_filter, build_property_filter
 from fanlight.tenancies.models import Tenancy, TenancyStatus
 
-# A tenancy that occupies the order's property on the date of the visit.
-IS_OCCUPYING_TENANCY = and_(
-    Tenancy.property_id == ServiceOrder.property_id,
-    Tenancy.status.in_((TenancyStatus.AWAITING_SIGNATURE, TenancyStatus.ACTIVE)),
-    Tenancy.start_date <= ServiceOrder.requested_date,
-    or_(Tenancy.end_date.is_(None), Tenancy.end_date >= ServiceOrder.requested_date),
-)
+
+def build_occupancy_filter(
+    property_id: UUID | SQLColumnExpression[UUID], visit_date: date | SQLColumnExpression[date]
+) -> ColumnElement[bool]:
+    """Return the condition on `Tenancy` that it occupies `property_id` on `visit_date`."""
+    return and_(
+        Tenancy.property_id == property_id,
+        Tenancy.status.in_((TenancyStatus.AWAITING_SIGNATURE, TenancyStatus.ACTIVE)),
+        Tenancy.start_date <= visit_date,
+        or_(Tenancy.end_date.is_(None), Tenancy.end_date >= visit_date),
+    )
+
+
+IS_OCCUPYING_TENANCY = build_occupancy_filter(ServiceOrder.property_id, ServiceOrder.requested_date)
 
 
 def build_own_approval_filter(actor: Actor) -> ColumnElement[bool]:

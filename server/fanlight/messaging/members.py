@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, case, func, or_, select, true
+from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, case, func, or_, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
@@ -81,12 +81,17 @@ def get_parties(thread: Row[Any]) -> list[tuple[UUID, Role]]:
     return [(party_id, role) for party_id, role in parties if party_id is not None]
 
 
-def find_members(threads: Sequence[Row[Any]]) -> dict[UUID, list[Row[Any]]]:
-    """Return the memberships of each of `threads` by thread id, in one query."""
+def find_members(
+    threads: Sequence[Row[Any]], statement: Select[Any] = SELECT_MEMBERSHIPS
+) -> dict[UUID, list[Row[Any]]]:
+    """Return the memberships of each of `threads` by thread id, in one query.
+
+    `statement` is `SELECT_MEMBERSHIPS`, optionally with more columns.
+    """
     parties_by_thread = {thread.id: get_parties(thread) for thread in threads}
     party_ids = {party_id for parties in parties_by_thread.values() for party_id, _ in parties}
     memberships_by_party = defaultdict(list)
-    for membership in db.session.execute(SELECT_MEMBERSHIPS, {"party_ids": list(party_ids)}):
+    for membership in db.session.execute(statement, {"party_ids": list(party_ids)}):
         memberships_by_party[membership.party_id, membership.role].append(membership)
     return {
         thread_id: [member for party in parties for member in memberships_by_party[party]]

@@ -5,6 +5,7 @@ from flask_smorest import Blueprint
 
 from fanlight.core.access import allow_signed_in, get_actor
 from fanlight.core.pagination import Page
+from fanlight.core.records import get_column_values
 from fanlight.core.schemas import build_page_schema
 from fanlight.messaging import queries, services
 from fanlight.messaging.models import Message
@@ -77,10 +78,11 @@ def list_messages(query: dict[str, Any], thread_id: UUID) -> Page:
 @allow_signed_in
 @blueprint.arguments(MessageCreateSchema)
 @blueprint.response(201, MessageSchema)
-def send_message(body: dict[str, Any], thread_id: UUID) -> Message:
+def send_message(body: dict[str, Any], thread_id: UUID) -> dict[str, Any]:
     actor = get_actor()
-    message = services.send_message(actor, get_visible_thread(actor, thread_id, lock=True), **body)
-    return get_visible_message(actor, message.id)
+    thread = services.lock_thread_with_audience(actor, thread_id)
+    message = services.send_message(actor, thread, **body)
+    return {**get_column_values(message), "sender": actor, "attachment": message.attachment}
 
 
 @blueprint.get("/messages/<uuid:message_id>")

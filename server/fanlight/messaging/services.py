@@ -3,30 +3,31 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Row, func, select, update
 
 from fanlight.core.access import Actor, Role
-from fanlight.core.clock import get_now
 from fanlight.core.database import db
+from fanlight.core.deferred_writes import build_bulk_insert, defer_insert, defer_write
 from fanlight.core.errors import ConflictError
 from fanlight.core.realtime import emit_after_commit
-from fanlight.core.records import RecordType, add_record
+from fanlight.core.records import RecordType, get_visible_row
 from fanlight.files.attachments import attach_files, authorize_files
 from fanlight.messaging.members import (
     CURRENT_TENANT_CONTACT_IDS,
+    SELECT_MEMBERSHIPS,
     SELECT_THREAD_PARTIES,
     find_members,
 )
 from fanlight.messaging.models import Message, Thread, UnreadCounter
-from fanlight.messaging.permissions import build_audience_filter
+from fanlight.messaging.permissions import build_audience_filter, build_thread_filter
 from fanlight.messaging.rules import build_preview
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import (
     NotificationContent,
+    add_preference_columns,
     delete_notifications,
     mark_record_notifications_read,
-    notify_members,
+    notify_recipients,
 )
 
 NOTIFICATION_KIND = "messageReceived"
@@ -34,60 +35,67 @@ NOTIFICATION_KIND = "messageReceived"
 EMAIL_DELAY = timedelta(minutes=10)
 
 SELECT_AUDIENCE = SELECT_THREAD_PARTIES.add_columns(
-    CURRENT_TENANT_CONTACT_IDS.label("tenant_contact_ids")
-)
+    Thread.property_id, Thread.message_count, CURRENT_TENANT_CONTACT_IDS.label("tenant_contact_ids")
+).with_for_update(of=Thread, key_share=True)
+SELECT_RECIPIENTS = add_preference_columns(SELECT_MEMBERSHIPS, NotificationCategory.MESSAGES)
+
+
+def lock_thread_with_audience(actor: Actor, thread_id: UUID) -> Row[Any]:
+    """One statement can lock and read, since no holder of a thread's lock changes its audience."""
+    return get_visible_row(SELECT_AUDIENCE, Thread, thread_id, build_thread_filter(actor))
 
 
 def send_message(
     actor: Actor,
-    thread: Thread,
+    thread: Row[Any],
     *,
     body: str,
     attachment_file_id: UUID | None,
     client_id: UUID | None,
 ) -> Message:
-    """Append a message to `thread`, which the caller has locked."""
+    """Append a message to `thread`, a row of `lock_thread_with_audience`."""
     file_ids = [attachment_file_id] if attachment_file_id else []
-    authorize_files(actor, file_ids)
-    audience = db.session.execute(SELECT_AUDIENCE.where(Thread.id == thread.id)).one()
-    members = find_members([audience])[thread.id]
-    if actor.role == Role.TENANT and not audience.tenant_contact_ids:
+    files = authorize_files(actor, file_ids)
+    if actor.role == Role.TENANT and not thread.tenant_contact_ids:
         raise ConflictError("threadClosed", f"The tenancy of thread {thread.id} has ended")
+    members = find_members([thread], SELECT_RECIPIENTS)[thread.id]
 
-    thread.message_count += 1
-    thread.last_activity_at = get_now()
-    message = add_record(
+    message = defer_insert(
         Message(
-            created_at=thread.last_activity_at,
             thread_id=thread.id,
-            sequence_number=thread.message_count,
+            sequence_number=thread.message_count + 1,
             sender_id=actor.user_id,
             sender_role=actor.role,
             body=body,
+            attachment=files[0] if files else None,
             attachment_file_id=attachment_file_id,
-            tenant_contact_ids=audience.tenant_contact_ids or [],
-            manager_ids=get_private_manager_ids(audience),
+            tenant_contact_ids=thread.tenant_contact_ids or [],
+            manager_ids=get_private_manager_ids(thread),
             client_id=client_id,
         )
+    )
+    defer_write(
+        update(Thread)
+        .filter_by(id=thread.id)
+        .values(message_count=message.sequence_number, last_activity_at=message.created_at)
     )
     attach_files(file_ids, RecordType.MESSAGE, message.id)
     user_ids = [member.user_id for member in members]
     emit_after_commit(user_ids, "message.new", {"id": message.id, "threadId": thread.id})
 
-    recipient_ids = [member.id for member in members if member.id != actor.membership_id]
-    if recipient_ids:
-        increment_unread_counters(thread, recipient_ids)
+    if recipient_ids := [member.id for member in members if member.id != actor.membership_id]:
+        increment_unread_counters(thread.id, recipient_ids)
         content = NotificationContent(
             category=NotificationCategory.MESSAGES,
             kind=NOTIFICATION_KIND,
             ref_id=thread.id,
-            title=f"{actor.name or 'New message'} · {audience.address1}",
+            title=f"{actor.name or 'New message'} · {thread.address1}",
             body=build_preview(body),
             path=f"/threads/{thread.id}",
             property_id=thread.property_id,
         )
         delete_notifications(recipient_ids, NOTIFICATION_KIND, thread.id)
-        notify_members(recipient_ids, content, actor, email_delay=EMAIL_DELAY)
+        notify_recipients(members, content, actor, email_delay=EMAIL_DELAY)
     return message
 
 
@@ -98,15 +106,13 @@ def get_private_manager_ids(audience: Row[Any]) -> list[UUID] | None:
     return list(filter(None, [audience.agency_id, audience.landlord_user_id]))
 
 
-def increment_unread_counters(thread: Thread, membership_ids: Sequence[UUID]) -> None:
+def increment_unread_counters(thread_id: UUID, membership_ids: Sequence[UUID]) -> None:
     rows = [
-        {"membership_id": membership_id, "thread_id": thread.id, "message_count": 1}
+        {"membership_id": membership_id, "thread_id": thread_id, "message_count": 1}
         for membership_id in membership_ids
     ]
-    db.session.execute(
-        insert(UnreadCounter)
-        .values(rows)
-        .on_conflict_do_update(
+    defer_write(
+        build_bulk_insert(UnreadCounter, rows).on_conflict_do_update(
             index_elements=["membership_id", "thread_id"],
             set_={"message_count": UnreadCounter.message_count + 1},
         )

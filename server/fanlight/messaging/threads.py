@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, UOWTransaction
 
 from fanlight.core.clock import get_now
 from fanlight.core.database import db
-from fanlight.core.records import add_record
+from fanlight.core.deferred_writes import defer_insert
 from fanlight.messaging.models import Thread, ThreadContextType
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy
@@ -64,13 +64,14 @@ def create_threads_of_new_records(session: Session, _flush_context: UOWTransacti
 def create_order_thread(
     order_id: UUID, *, property_id: UUID, supplier_id: UUID, subject: str
 ) -> None:
-    add_record(
+    defer_insert(
         Thread(
             id=order_id,
             context_type=ThreadContextType.ORDER,
             property_id=property_id,
             supplier_id=supplier_id,
             subject=subject,
+            message_count=0,
             last_activity_at=get_now(),
         )
     )

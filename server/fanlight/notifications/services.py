@@ -1,10 +1,10 @@
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import asdict, dataclass
 from datetime import timedelta
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select, update
+from sqlalchemy import ColumnElement, Row, Select, SelectBase, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from fanlight.accounts.models import Membership, User
@@ -13,6 +13,7 @@ from fanlight.core.access import Actor
 from fanlight.core.clock import get_now
 from fanlight.core.config import get_config
 from fanlight.core.database import db
+from fanlight.core.deferred_writes import defer_insert, defer_write
 from fanlight.core.jobs import enqueue_job
 from fanlight.core.mail import MailContent
 from fanlight.core.realtime import emit_after_commit
@@ -22,7 +23,15 @@ from fanlight.notifications.models import (
     NotificationPreference,
 )
 
+# The ids, or a select of them, which saves a query.
+MembershipIds = Collection[UUID] | SelectBase
+
 PUSH_RETRY_PERIOD = timedelta(hours=1)
+SELECT_ENABLED_MEMBERSHIPS = (
+    select(Membership.id, Membership.user_id, Membership.role)
+    .join_from(Membership, User)
+    .where(IS_ENABLED)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -43,7 +52,7 @@ class NotificationContent:
 
 
 def notify_members(
-    membership_ids: Collection[UUID],
+    membership_ids: MembershipIds,
     content: NotificationContent,
     actor: Actor | None,
     *,
@@ -53,50 +62,62 @@ def notify_members(
 
     With `email_delay`, the email is sent only if the notification is still unread by then.
     """
-    recipient_ids = set(membership_ids) - {actor.membership_id if actor else None}
-    for recipient in db.session.execute(select_recipients(recipient_ids, content.category)).all():
-        notification = Notification(
-            id=uuid4(),
-            user_id=recipient.user_id,
-            membership_id=recipient.id,
-            actor_user_id=actor.user_id if actor else None,
-            should_push=content.is_urgent or recipient.is_push_enabled,
-            **asdict(content),
+    recipients = find_recipients(membership_ids, content.category)
+    notify_recipients(recipients, content, actor, email_delay=email_delay)
+
+
+def notify_recipients(
+    recipients: Iterable[Row[Any]],
+    content: NotificationContent,
+    actor: Actor | None,
+    *,
+    email_delay: timedelta = timedelta(0),
+) -> None:
+    """Do the same as `notify_members`, without a query, for rows of `find_recipients`."""
+    values = {**asdict(content), "actor_user_id": actor.user_id if actor else None}
+    for recipient in recipients:
+        if actor is not None and recipient.id == actor.membership_id:
+            continue
+        should_push = content.is_urgent or recipient.is_push_enabled
+        notification = defer_insert(
+            Notification(
+                user_id=recipient.user_id,
+                membership_id=recipient.id,
+                should_push=should_push,
+                **values,
+            )
         )
-        db.session.add(notification)
         emit_after_commit([recipient.user_id], "notification.new", {"id": notification.id})
-        if notification.should_push and recipient.push_token and get_config().push_endpoint_url:
+        if should_push and recipient.push_token and get_config().push_endpoint_url:
             enqueue_job("notifications.send_push", notification.id, retry_period=PUSH_RETRY_PERIOD)
         if content.is_urgent or recipient.is_email_enabled:
             arguments = {"is_skipped_if_read": bool(email_delay)}
             enqueue_job("notifications.send_email", notification.id, arguments, delay=email_delay)
-    db.session.flush()
 
 
-def select_recipients(
-    membership_ids: Collection[UUID], category: NotificationCategory
-) -> Select[Any]:
-    return (
-        select(
-            Membership.id,
-            Membership.user_id,
-            User.push_token,
-            NotificationPreference.is_push_enabled.is_not(False).label("is_push_enabled"),
-            NotificationPreference.is_email_enabled.is_not(False).label("is_email_enabled"),
-        )
-        .join_from(Membership, User)
-        .outerjoin(
-            NotificationPreference,
-            (NotificationPreference.user_id == User.id)
-            & (NotificationPreference.category == category),
-        )
-        .where(Membership.id.in_(membership_ids), IS_ENABLED)
+def find_recipients(
+    membership_ids: MembershipIds, category: NotificationCategory
+) -> Sequence[Row[Any]]:
+    """Return the enabled memberships among `membership_ids`, with their preferences."""
+    statement = add_preference_columns(SELECT_ENABLED_MEMBERSHIPS, category)
+    return db.session.execute(statement.where(Membership.id.in_(membership_ids))).all()
+
+
+def add_preference_columns(statement: Select[Any], category: NotificationCategory) -> Select[Any]:
+    """Add what `notify_recipients` reads to a select of memberships and their users."""
+    return statement.add_columns(
+        User.push_token,
+        NotificationPreference.is_push_enabled.is_not(False).label("is_push_enabled"),
+        NotificationPreference.is_email_enabled.is_not(False).label("is_email_enabled"),
+    ).outerjoin(
+        NotificationPreference,
+        (NotificationPreference.user_id == User.id) & (NotificationPreference.category == category),
     )
 
 
 def delete_notifications(membership_ids: Collection[UUID], kind: str, ref_id: UUID) -> None:
     """Delete the notifications that a new one of the same `kind` and `ref_id` supersedes."""
-    db.session.execute(
+    defer_write(
         delete(Notification)
         .filter_by(kind=kind, ref_id=ref_id)
         .where(Notification.membership_id.in_(membership_ids))

@@ -1,6 +1,5 @@
 """Closes an account at once, and hands on or winds up whatever depended on it."""
 
-from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
@@ -33,15 +32,15 @@ from fanlight.marketplace.models import OPEN_STATUSES, OrderStatus, ServiceOffer
 from fanlight.marketplace.services.events import announce_order_event, notify_tenants
 from fanlight.marketplace.services.suppliers import withdraw_all_approvals
 from fanlight.notifications.models import NotificationCategory
-from fanlight.notifications.services import NotificationContent, notify_members
+from fanlight.notifications.services import MembershipIds, NotificationContent, notify_members
 from fanlight.privacy import queries
 from fanlight.privacy.exports import delete_exports
 from fanlight.privacy.models import DataExport, Erasure
 from fanlight.properties.models import Property, PropertyStatus
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
 from fanlight.properties.services import record_property_event
 from fanlight.tenancies.models import Tenancy
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import select_tenant_membership_ids
 
 
 def close_account(user_id: UUID) -> Erasure:
@@ -80,7 +79,7 @@ def close_tenant_role(actor: Actor, erasure_date: date) -> None:
     statement = queries.select_live_tenancies(actor.user_id).options(joinedload(Tenancy.property))
     for tenancy in db.session.scalars(statement).all():
         notify_of_closure(
-            get_manager_membership_ids(tenancy.property_id),
+            select_manager_membership_ids(tenancy.property_id),
             actor,
             tenancy.property,
             title=f"{actor.name or 'A tenant'} has closed their account",
@@ -102,7 +101,7 @@ def close_landlord_role(actor: Actor, erasure_date: date) -> None:
             archive_unmanaged_property(actor, home)
             continue
         notify_of_closure(
-            get_manager_membership_ids(home.id),
+            select_manager_membership_ids(home.id),
             actor,
             home,
             title=f"{actor.name or 'An owner'} has closed their account",
@@ -162,16 +161,15 @@ def archive_unmanaged_property(actor: Actor, home: Property) -> None:
     summary = "Archived because its manager closed their account"
     record_property_event(actor, home, "archived", summary)
     tenancy_ids = select(Tenancy.id).where(Tenancy.property_id == home.id, queries.IS_LIVE_TENANCY)
-    for tenancy_id in db.session.scalars(tenancy_ids).all():
-        notify_of_closure(
-            get_tenant_membership_ids(tenancy_id),
-            None,
-            home,
-            title=f"{home.address1} is no longer managed in Fanlight",
-            body="Your tenancy continues, but nobody will see repairs or messages that you send "
-            "here, so contact your landlord directly. Save a copy of your agreement now.",
-            path="/home",
-        )
+    notify_of_closure(
+        select_tenant_membership_ids(*db.session.scalars(tenancy_ids)),
+        None,
+        home,
+        title=f"{home.address1} is no longer managed in Fanlight",
+        body="Your tenancy continues, but nobody will see repairs or messages that you send "
+        "here, so contact your landlord directly. Save a copy of your agreement now.",
+        path="/home",
+    )
 
 
 def cancel_open_orders(actor: Actor, condition: ColumnElement[bool]) -> None:
@@ -203,7 +201,7 @@ def describe_deadline(erasure_date: date) -> str:
 
 
 def notify_of_closure(
-    membership_ids: Collection[UUID],
+    membership_ids: MembershipIds,
     actor: Actor | None,
     home: Property,
     *,

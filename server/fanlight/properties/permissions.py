@@ -1,9 +1,11 @@
 """A property is managed by its landlord and by the staff of its agency."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, false, select
+from sqlalchemy.sql.base import ExecutableOption
 
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor, Role
@@ -34,8 +36,11 @@ def build_manager_filter(
     return managed_property.correlate_except(Property).exists()
 
 
-def get_managed_property(actor: Actor, property_id: UUID, *, lock: bool = False) -> Property:
-    return get_visible_record(Property, property_id, build_property_filter(actor), lock=lock)
+def get_managed_property(
+    actor: Actor, property_id: UUID, *, lock: bool = False, options: Sequence[ExecutableOption] = ()
+) -> Property:
+    property_filter = build_property_filter(actor)
+    return get_visible_record(Property, property_id, property_filter, lock=lock, options=options)
 
 
 def can_change_landlord(actor: Actor, landlord: Contact | None) -> bool:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, select, union_all
+from sqlalchemy import CompoundSelect, Select, select, union_all
 
 from fanlight.accounts.models import Contact, Membership
 from fanlight.core.access import Role
@@ -24,7 +24,13 @@ def select_property_managers() -> CompoundSelect[tuple[UUID, UUID]]:
     return union_all(staff, landlord)
 
 
+PROPERTY_MANAGERS = select_property_managers().subquery("managers")
+
+
+def select_manager_membership_ids(property_id: UUID) -> Select[tuple[UUID]]:
+    columns = PROPERTY_MANAGERS.c
+    return select(columns.membership_id).where(columns.property_id == property_id)
+
+
 def get_manager_membership_ids(property_id: UUID) -> list[UUID]:
-    managers = select_property_managers().subquery()
-    statement = select(managers.c.membership_id).where(managers.c.property_id == property_id)
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(select_manager_membership_ids(property_id)))

@@ -20,9 +20,29 @@ def get_property_tenancy(property_id: UUID, tenancy_id: UUID) -> Tenancy:
     return tenancy
 
 
+def get_active_tenancies(property_id: UUID) -> list[Tenancy]:
+    statement = select(Tenancy).filter_by(property_id=property_id, status=TenancyStatus.ACTIVE)
+    return list(db.session.scalars(statement.order_by(Tenancy.room_name)))
+
+
+def find_default_tenancy(property_id: UUID) -> Tenancy | None:
+    """Return the property's only active tenancy, or None if it has none or several."""
+    tenancies = get_active_tenancies(property_id)
+    return tenancies[0] if len(tenancies) == 1 else None
+
+
 def resolve_shared_tenancy_ids(
     property_id: UUID, tenancy_id: UUID | None, *, is_shared_with_all_tenancies: bool
 ) -> list[UUID]:
+    tenancies = resolve_shared_tenancies(
+        property_id, tenancy_id, is_shared_with_all_tenancies=is_shared_with_all_tenancies
+    )
+    return [tenancy.id for tenancy in tenancies]
+
+
+def resolve_shared_tenancies(
+    property_id: UUID, tenancy_id: UUID | None, *, is_shared_with_all_tenancies: bool
+) -> list[Tenancy]:
     """Return `tenancy_id`, or every active tenancy, or by default the only active one.
 
     Store the result: a share with the whole house must never reach a later tenancy.
@@ -36,14 +56,13 @@ def resolve_shared_tenancy_ids(
         if tenancy.status in CLOSED_STATUSES:
             message = f"Tenancy {tenancy_id} is {tenancy.status}, so nothing new is shared with it"
             raise ConflictError("sharedTenancyClosed", message, details)
-        return [tenancy_id]
+        return [tenancy]
 
-    statement = select(Tenancy.id).filter_by(property_id=property_id, status=TenancyStatus.ACTIVE)
-    active_ids = list(db.session.scalars(statement))
-    if not active_ids:
+    active_tenancies = get_active_tenancies(property_id)
+    if not active_tenancies:
         message = f"Property {property_id} has no active tenancy to share with"
         raise InvalidInputError("noTenancyToShareWith", message, details)
-    if len(active_ids) > 1 and not is_shared_with_all_tenancies:
+    if len(active_tenancies) > 1 and not is_shared_with_all_tenancies:
         message = "With several active tenancies, send `tenancyId` or `isSharedWithAllTenancies`"
         raise InvalidInputError("sharedTenancyAmbiguous", message, details)
-    return active_ids
+    return active_tenancies

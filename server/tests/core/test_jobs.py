@@ -56,6 +56,22 @@ def test_job_delivered_twice_runs_once(handler):
     assert handler.call_count == 1
 
 
+def test_jobs_of_a_transaction_share_a_message_that_a_worker_splits(app, handler, monkeypatch):
+    celery_app = app.extensions["celery"]
+    messages = []
+    monkeypatch.setattr(celery_app, "send_task", lambda *message: messages.append(message))
+    for _ in range(3):
+        enqueue_job("test", uuid4())
+    commit_transaction()
+
+    [(task_name, job_ids)] = messages
+    celery_app.tasks[task_name](*job_ids)
+    for task_name, arguments in messages[1:]:
+        celery_app.tasks[task_name](*arguments)
+
+    assert (len(messages), handler.call_count) == (4, 3)
+
+
 def test_rollback_discards_the_job(handler):
     enqueue_job("test", uuid4())
     rollback_transaction()

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from fanlight.accounts.models import Agency
+from fanlight.accounts.models import Agency, User
 from fanlight.core.database import db
 from fanlight.files.models import JPEG_MIME
 from tests.factories.accounts import create_landlord, create_tenant
@@ -34,6 +34,17 @@ def test_a_report_keeps_its_six_photos_in_order(house):
     assert response.json["status"] == "reported"
     assert response.json["photoFileIds"] == photo_ids
     assert response.json["tenancyId"] == str(house.tenancy.id)
+
+
+@pytest.mark.parametrize("reporter_name", ["admin", "tenant"])
+def test_the_reply_equals_the_stored_request(house, reporter_name):
+    reporter = getattr(house, reporter_name)
+    db.session.get_one(User, reporter.user_id).phone = "07700 900123"
+    client = sign_in(reporter)
+
+    reply = client.post(PATH, build_report(house.property, tenancyId=str(house.tenancy.id))).json
+
+    assert reply == client.get(f"{PATH}/{reply['id']}").json
 
 
 def test_a_seventh_photo_is_refused_with_the_limit(house):

@@ -1,9 +1,8 @@
 """Audit events, notifications and socket events about an agreement."""
 
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, Select, or_, select, union_all
 
 from fanlight.accounts.models import Membership
 from fanlight.agreements.models import Agreement, AgreementSigner, SignerRole
@@ -15,12 +14,13 @@ from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import RecordType
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import (
+    MembershipIds,
     NotificationContent,
     enqueue_contact_mail,
     notify_members,
 )
-from fanlight.properties.recipients import get_manager_membership_ids
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
+from fanlight.tenancies.recipients import select_party_membership_ids
 from fanlight.tenancies.services.events import format_home_name
 
 
@@ -43,33 +43,31 @@ def record_agreement_event(
 
 def emit_agreement_update(agreement: Agreement) -> None:
     """Make the app of each manager and tenant refetch the agreement, if it is showing it."""
-    user_ids = select(Membership.user_id).where(Membership.id.in_(get_member_ids(agreement)))
+    user_ids = select(Membership.user_id).where(build_member_filter(agreement))
     emit_after_commit(db.session.scalars(user_ids), "record.updated", {"id": agreement.id})
 
 
-def get_member_ids(agreement: Agreement) -> set[UUID]:
-    """Return the memberships of the tenancy's tenants and of the property's managers."""
-    return {
-        *get_tenant_membership_ids(agreement.tenancy_id),
-        *get_manager_membership_ids(agreement.property_id),
-    }
+def build_member_filter(agreement: Agreement) -> ColumnElement[bool]:
+    """Return the condition on `Membership` that it is a tenant's or a manager's."""
+    member_ids = select_party_membership_ids(agreement.property_id, agreement.tenancy_id)
+    return Membership.id.in_(member_ids)
 
 
-def get_signer_membership_ids(agreement: Agreement, signers: list[AgreementSigner]) -> set[UUID]:
-    """Return the memberships of those `signers` who have an account and still have access."""
+def select_signer_membership_ids(
+    agreement: Agreement, signers: list[AgreementSigner]
+) -> Select[tuple[UUID]]:
+    """Select the memberships of those `signers` who have an account and still have access."""
     tenant_user_ids = [item.contact.user_id for item in signers if item.role is SignerRole.TENANT]
-    statement = select(Membership.id).where(
-        or_(
-            Membership.contact_id.in_([signer.contact_id for signer in signers]),
-            Membership.user_id.in_(tenant_user_ids) & (Membership.role == Role.TENANT),
-        )
+    is_signer = or_(
+        Membership.contact_id.in_([signer.contact_id for signer in signers]),
+        Membership.user_id.in_(tenant_user_ids) & (Membership.role == Role.TENANT),
     )
-    return set(db.session.scalars(statement)) & get_member_ids(agreement)
+    return select(Membership.id).where(is_signer, build_member_filter(agreement)).correlate(None)
 
 
 def notify_about_agreement(
     agreement: Agreement,
-    membership_ids: Collection[UUID],
+    membership_ids: MembershipIds,
     actor: Actor | None,
     *,
     kind: str,
@@ -93,10 +91,10 @@ def notify_all_parties(
 ) -> None:
     """Notify the managers and the current version's signers, by email if they cannot open it."""
     signers = agreement.current_version.signers
-    membership_ids = {
-        *get_signer_membership_ids(agreement, signers),
-        *get_manager_membership_ids(agreement.property_id),
-    }
+    membership_ids = union_all(
+        select_signer_membership_ids(agreement, signers),
+        select_manager_membership_ids(agreement.property_id),
+    )
     notify_about_agreement(agreement, membership_ids, actor, kind=kind, title=title, body=body)
     mail_signers_without_access(agreement, title, body)
 

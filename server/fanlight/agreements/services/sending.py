@@ -7,9 +7,9 @@ from fanlight.agreements.models import SIGNABLE_STATUSES, Agreement, AgreementSt
 from fanlight.agreements.rules import TRANSITIONS
 from fanlight.agreements.services.drafting import get_manager_signer_role, transition_agreement
 from fanlight.agreements.services.events import (
-    get_signer_membership_ids,
     notify_about_agreement,
     record_agreement_event,
+    select_signer_membership_ids,
 )
 from fanlight.agreements.services.tenancy_changes import check_terms_are_current
 from fanlight.core.access import Actor
@@ -60,7 +60,9 @@ def remind_signers(agreement: Agreement, actor: Actor) -> None:
 
 
 def request_signatures(agreement: Agreement, actor: Actor, kind: str, title: str) -> None:
-    membership_ids = get_signer_membership_ids(agreement, agreement.current_version.pending_signers)
+    membership_ids = select_signer_membership_ids(
+        agreement, agreement.current_version.pending_signers
+    )
     body = "Read the agreement and sign it in the app."
     notify_about_agreement(agreement, membership_ids, actor, kind=kind, title=title, body=body)
 

@@ -6,10 +6,10 @@ from fanlight.agreements.models import Agreement, AgreementSigner, AgreementStat
 from fanlight.agreements.rules import build_consent_wording
 from fanlight.agreements.services.drafting import transition_agreement
 from fanlight.agreements.services.events import (
-    get_signer_membership_ids,
     notify_about_agreement,
     notify_all_parties,
     record_agreement_event,
+    select_signer_membership_ids,
 )
 from fanlight.agreements.services.sending import check_is_signable
 from fanlight.agreements.services.tenancy_changes import check_terms_are_current
@@ -89,7 +89,7 @@ def mark_partially_signed(agreement: Agreement, signer: AgreementSigner, actor: 
     signed_count = len(version.signers) - len(version.pending_signers)
     notify_about_agreement(
         agreement,
-        get_signer_membership_ids(agreement, [version.landlord_signer]),
+        select_signer_membership_ids(agreement, [version.landlord_signer]),
         actor,
         kind="agreementSignatureAdded",
         title=f"{signer.contact.name} signed the tenancy agreement",

@@ -24,17 +24,17 @@ from fanlight.inspections.models import (
 )
 from fanlight.inspections.queries import build_baseline_filter, get_items
 from fanlight.inspections.rules import describe_result, needs_action
-from fanlight.maintenance.queries import get_default_tenancy_ids
 from fanlight.properties.models import Property, PropertyStatus
-from fanlight.tenancies.sharing import get_property_tenancy
+from fanlight.tenancies.sharing import find_default_tenancy, get_property_tenancy
 
 Change = Mapping[str, Any]
 
 
 def create_inspection(actor: Actor, home: Property, body: Mapping[str, Any]) -> Inspection:
     tenancy_id = body["tenancy_id"]
-    if tenancy_id is not None:
-        get_property_tenancy(home.id, tenancy_id)
+    tenancy = (
+        get_property_tenancy(home.id, tenancy_id) if tenancy_id else find_default_tenancy(home.id)
+    )
     if home.status == PropertyStatus.DRAFT:
         raise ConflictError("inspectedPropertyIsDraft", f"Property {home.id} is a draft")
     inspection_id = body.get("id", uuid4())
@@ -46,7 +46,7 @@ def create_inspection(actor: Actor, home: Property, body: Mapping[str, Any]) -> 
     inspection = Inspection(
         id=inspection_id,
         property_id=home.id,
-        tenancy_id=tenancy_id or next(iter(get_default_tenancy_ids(home.id)), None),
+        tenancy_id=tenancy.id if tenancy else None,
         inspector_id=actor.user_id,
         previous_inspection_id=db.session.scalar(baseline.where(build_baseline_filter())),
         type=body["type"],

@@ -31,9 +31,12 @@ from fanlight.maintenance.models import Urgency
 from fanlight.maintenance.services import create_repair_from_inspection
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
 from fanlight.tenancies.permissions import build_tenancy_filter
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import (
+    select_party_membership_ids,
+    select_tenant_membership_ids,
+)
 from fanlight.tenancies.sharing import resolve_shared_tenancy_ids
 
 EVENT_SUMMARIES = {
@@ -102,7 +105,7 @@ def finalise_inspection(actor: Actor, inspection: Inspection) -> None:
     )
     body = f"{get_report_title(inspection)}. {outcome} action."
     content = build_content(inspection, "inspectionFinalised", "Inspection finished", body)
-    notify_members(get_manager_membership_ids(inspection.property_id), content, actor)
+    notify_members(select_manager_membership_ids(inspection.property_id), content, actor)
 
 
 def share_report_if_occupied(
@@ -138,10 +141,11 @@ def share_report(
     body = f"{get_report_title(inspection)}. You can read it and add a comment."
     content = build_content(inspection, "inspectionShared", "Inspection report", body)
     existing_ids = {tenancy.id for tenancy in get_shared_tenancies(inspection.id)}
-    for new_id in set(tenancy_ids) - existing_ids:
+    new_ids = set(tenancy_ids) - existing_ids
+    for new_id in new_ids:
         db.session.add(InspectionShare(inspection_id=inspection.id, tenancy_id=new_id))
         record_report_event(actor, inspection, "shared", new_id)
-        notify_members(get_tenant_membership_ids(new_id), content, actor)
+    notify_members(select_tenant_membership_ids(*new_ids), content, actor)
     update_record(inspection, {"shared_with_tenant": True})
     file_report(inspection)
 
@@ -167,9 +171,8 @@ def create_comment(actor: Actor, inspection: Inspection, body: str) -> Inspectio
     comment = InspectionComment(
         inspection_id=inspection.id, author_id=actor.user_id, body=body, tenancy_ids=tenancy_ids
     )
-    recipient_ids = get_manager_membership_ids(inspection.property_id)
+    recipient_ids = select_party_membership_ids(inspection.property_id, *tenancy_ids)
     for tenancy_id in tenancy_ids:
-        recipient_ids += get_tenant_membership_ids(tenancy_id)
         record_report_event(actor, inspection, "commented", tenancy_id)
     text = f"{actor.name} commented on the report."
     content = build_content(inspection, "inspectionCommented", "New comment", text)

@@ -5,10 +5,11 @@ from datetime import date
 from typing import Any
 
 from fanlight.core.access import Actor
+from fanlight.core.audit import AuditEvent
 from fanlight.core.clock import get_today
+from fanlight.core.deferred_writes import defer_insert
 from fanlight.core.errors import ConflictError, InvalidInputError
 from fanlight.core.formatting import format_date
-from fanlight.core.records import add_record
 from fanlight.marketplace.models import OrderStatus, ServiceOffering, ServiceOrder
 from fanlight.marketplace.rules import (
     SERVICE_LABELS,
@@ -24,13 +25,15 @@ from fanlight.properties.rules import get_postcode_area
 
 def create_order(
     actor: Actor, home: Property, offering: ServiceOffering, body: Mapping[str, Any]
-) -> ServiceOrder:
+) -> tuple[ServiceOrder, AuditEvent]:
     check_offering_is_orderable(home, offering, body["expected_price_pence"])
     check_visit_date(body["requested_date"], "requestedDate")
-    order = add_record(
+    order = defer_insert(
         ServiceOrder(
             property=home,
+            property_id=home.id,
             supplier=offering.supplier,
+            supplier_id=offering.supplier_id,
             offering_id=offering.id,
             service_type=offering.service_type,
             price_pence=offering.price_pence,
@@ -48,8 +51,7 @@ def create_order(
         order.id, property_id=home.id, supplier_id=order.supplier_id, subject=subject
     )
     summary = f"requested for {format_date(order.requested_date)}"
-    announce_order_event(actor, order, "orderRequested", summary)
-    return order
+    return order, announce_order_event(actor, order, "orderRequested", summary)
 
 
 def check_offering_is_orderable(

@@ -10,7 +10,7 @@ from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import RecordType, check_transition
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
-from fanlight.properties.recipients import get_manager_membership_ids
+from fanlight.properties.recipients import select_manager_membership_ids
 from fanlight.referencing.models import ReferenceRequest, ReferenceStatus
 from fanlight.referencing.rules import STATUS_TRANSITIONS
 
@@ -40,7 +40,7 @@ def record_reference_event(
 
 def get_viewers(reference: ReferenceRequest) -> list[Membership]:
     if reference.property_id is not None:
-        condition = Membership.id.in_(get_manager_membership_ids(reference.property_id))
+        condition = Membership.id.in_(select_manager_membership_ids(reference.property_id))
     elif reference.agency_id is not None:
         condition = Membership.id.in_(
             select(Membership.id).filter_by(agency_id=reference.agency_id)

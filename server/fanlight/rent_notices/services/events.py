@@ -13,12 +13,11 @@ from fanlight.notifications.services import (
     enqueue_contact_mail,
     notify_members,
 )
-from fanlight.properties.recipients import get_manager_membership_ids
 from fanlight.rent_notices.models import RentNotice
 from fanlight.rent_notices.rules import NewRent
 from fanlight.tenancies.formatting import format_rent
 from fanlight.tenancies.models import RentPeriod
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import select_party_membership_ids
 from fanlight.tenancies.services.events import format_home_name
 
 
@@ -57,10 +56,7 @@ def notify_parties(
     email_delay: timedelta = timedelta(0),
 ) -> None:
     """Notify the tenants and the managers other than `actor`."""
-    membership_ids = [
-        *get_tenant_membership_ids(notice.tenancy_id),
-        *get_manager_membership_ids(notice.property_id),
-    ]
+    membership_ids = select_party_membership_ids(notice.property_id, notice.tenancy_id)
     content = NotificationContent(
         category=NotificationCategory.RENT_NOTICES,
         kind=kind,

@@ -5,9 +5,8 @@ from fanlight.core.audit import record_event
 from fanlight.core.records import RecordType
 from fanlight.notifications.models import NotificationCategory
 from fanlight.notifications.services import NotificationContent, notify_members
-from fanlight.properties.recipients import get_manager_membership_ids
 from fanlight.tenancies.models import Tenancy
-from fanlight.tenancies.recipients import get_tenant_membership_ids
+from fanlight.tenancies.recipients import select_party_membership_ids
 
 
 def record_tenancy_event(
@@ -29,10 +28,7 @@ def announce_tenancy_event(
 ) -> None:
     """Record the event, and notify the tenants and the managers other than `actor`."""
     record_tenancy_event(tenancy, actor, event_type, summary)
-    membership_ids = [
-        *get_tenant_membership_ids(tenancy.id),
-        *get_manager_membership_ids(tenancy.property_id),
-    ]
+    membership_ids = select_party_membership_ids(tenancy.property_id, tenancy.id)
     content = NotificationContent(
         category=NotificationCategory.TENANCIES,
         kind=event_type,
