@@ -36,4 +36,5 @@ export const tenanciesErrorMessages = {
   tenantEmailMissing: 'Enter an email address, so that this tenant can sign.',
   tenantNoticeTooShort: ({ validEndDate }) =>
     `The earliest date you can choose is ${formatDate(validEndDate)}.`,
+  tooManyTenants: ({ limit }) => `A tenancy can have up to ${limit} tenants, counting those who are staying.`,
 };

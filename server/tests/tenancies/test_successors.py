@@ -148,6 +148,15 @@ def test_invalid_successor_is_refused(post_successor, values, expected_code):
     assert get_error(post_successor(**values)) == (422, expected_code)
 
 
+@pytest.mark.parametrize(("new_tenant_count", "expected_status"), [(11, 201), (12, 422)])
+def test_staying_tenant_counts_towards_the_limit(post_successor, new_tenant_count, expected_status):
+    new_tenants = [
+        {**NEW_TENANT, "email": f"noor{index}@example.test"} for index in range(new_tenant_count)
+    ]
+
+    assert post_successor(newTenants=new_tenants).status_code == expected_status
+
+
 def test_one_sharer_must_stay(post_successor, predecessor):
     response = post_successor(leavingTenantIds=[str(contact.id) for contact in predecessor.tenants])
 

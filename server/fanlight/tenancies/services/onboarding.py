@@ -14,6 +14,7 @@ from fanlight.core.formatting import format_date, format_pence
 from fanlight.core.records import add_record, update_record
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.tenancies.models import Tenancy, TenancyStatus
+from fanlight.tenancies.schemas import MAX_TENANT_COUNT
 from fanlight.tenancies.services.events import record_tenancy_event
 from fanlight.tenancies.services.tenants import create_tenant_contact, replace_tenants, set_tenants
 from fanlight.tenancies.services.validation import check_availability, check_terms, require_status
@@ -55,6 +56,10 @@ def create_successor(
     if not leaving_tenants and not new_tenants:
         message = "leavingTenantIds and newTenants are both empty"
         raise InvalidInputError("noSharerChanged", message, {"field": "leavingTenantIds"})
+    tenant_count = len(staying_tenants) + len(new_tenants)
+    if tenant_count > MAX_TENANT_COUNT:
+        message = f"newTenants makes {tenant_count} tenants, above the limit of {MAX_TENANT_COUNT}"
+        raise InvalidInputError("tooManyTenants", message, {"limit": MAX_TENANT_COUNT})
     terms = {
         "predecessor_id": predecessor.id,
         "room_name": predecessor.room_name,
