@@ -6,7 +6,8 @@ import { ListRow, RowGroup } from '../ui';
 
 export default function AgencyProfileSection({ agency, isEditable }) {
   const navigation = useNavigation();
-  const createOpener = (routeName) => (isEditable ? () => navigation.navigate(routeName) : undefined);
+  const createNavigationHandler = (routeName) =>
+    isEditable ? () => navigation.navigate(routeName) : undefined;
 
   return (
     <RowGroup>
@@ -15,7 +16,7 @@ export default function AgencyProfileSection({ agency, isEditable }) {
         title="Agency details"
         subtitle={agency.address ? formatAddress(agency.address) : 'No office address yet'}
         caption={agency.outOfHoursPhone && `Out of hours: ${agency.outOfHoursPhone}`}
-        onPress={createOpener('AgencyDetails')}
+        onPress={createNavigationHandler('AgencyDetails')}
       />
       <ListRow
         icon="color-palette-outline"
@@ -25,7 +26,7 @@ export default function AgencyProfileSection({ agency, isEditable }) {
           agency.logoFileId ? 'Logo added' : 'No logo',
           agency.reportFooter ? 'Footer added' : 'No footer',
         )}
-        onPress={createOpener('AgencyBranding')}
+        onPress={createNavigationHandler('AgencyBranding')}
       />
     </RowGroup>
   );

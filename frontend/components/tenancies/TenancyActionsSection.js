@@ -35,7 +35,7 @@ export default function TenancyActionsSection({ tenancy }) {
   const withdrawEnd = useConfirmedAction(tenancy, 'withdraw-end', WITHDRAW_DIALOG, 'The tenancy continues.');
   if (isClosed(tenancy)) return null;
 
-  const createOpener = (screenName, params) => () =>
+  const createNavigationHandler = (screenName, params) => () =>
     navigation.push(screenName, { tenancyId: tenancy.id, ...params });
   const isActive = tenancy.status === 'active';
   const isEnding = Boolean(tenancy.endDate ?? tenancy.noticeEndDate);
@@ -44,7 +44,7 @@ export default function TenancyActionsSection({ tenancy }) {
       icon: 'create-outline',
       tone: 'info',
       title: 'Edit tenants and terms',
-      onPress: createOpener('TenancyWizard', { stepKey: 'tenants' }),
+      onPress: createNavigationHandler('TenancyWizard', { stepKey: 'tenants' }),
     },
     isActive &&
       !tenancy.successorId && {
@@ -52,14 +52,14 @@ export default function TenancyActionsSection({ tenancy }) {
         tone: 'info',
         title: 'Change sharers',
         subtitle: 'Someone is moving in or out',
-        onPress: createOpener('SharerChange'),
+        onPress: createNavigationHandler('SharerChange'),
       },
     isActive && {
       icon: 'create-outline',
       tone: 'info',
       title: 'Correct a mistake',
       subtitle: 'A mistyped rent or deposit',
-      onPress: createOpener('TenancyCorrection'),
+      onPress: createNavigationHandler('TenancyCorrection'),
     },
     isEnding &&
       !tenancy.successorId && {
@@ -71,7 +71,7 @@ export default function TenancyActionsSection({ tenancy }) {
       icon: 'exit-outline',
       tone: 'warning',
       title: tenancy.endDate ? 'Change the end date' : 'End tenancy',
-      onPress: createOpener('TenancyEnd'),
+      onPress: createNavigationHandler('TenancyEnd'),
     },
     !isActive && {
       icon: 'close-circle-outline',

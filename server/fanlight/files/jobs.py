@@ -5,7 +5,7 @@ from fanlight.core.jobs import register_job
 from fanlight.files.images import convert_image
 from fanlight.files.models import File, ImageSize
 from fanlight.files.services import write_file_content
-from fanlight.files.storage import get_storage_path, remove_stored_content, write_atomically
+from fanlight.files.storage import get_storage_path, remove_stored_content, write_file_atomically
 
 
 @register_job("files.normalize_image")
@@ -17,7 +17,7 @@ def normalize_image(file_id: UUID) -> None:
         return
     content = get_storage_path(file_id).read_bytes()
     for size in (ImageSize.THUMBNAIL, ImageSize.PREVIEW):
-        write_atomically(get_storage_path(file_id, size), convert_image(content, size))
+        write_file_atomically(get_storage_path(file_id, size), convert_image(content, size))
     write_file_content(file, convert_image(content, ImageSize.FULL))
     file.is_normalized = True
 

@@ -16,13 +16,13 @@ from fanlight.files.images import open_image
 from fanlight.files.isolated_conversion import convert_in_isolation
 from fanlight.files.models import PDF_MIME, File, FileAttachment, ImageSize
 from fanlight.files.rules import normalize_file_name, remove_directories, validate_upload
-from fanlight.files.storage import convert_storage_errors, get_storage_path, write_atomically
+from fanlight.files.storage import convert_storage_errors, get_storage_path, write_file_atomically
 from fanlight.files.thread_pool import run_cpu_bound
 
 
 def write_file_content(file: File, content: bytes) -> None:
     """Make `content` the stored bytes of `file`. The bytes are durable before the row commits."""
-    write_atomically(get_storage_path(file.id), content)
+    write_file_atomically(get_storage_path(file.id), content)
     file.size_bytes = len(content)
     file.sha256 = sha256(content).hexdigest()
 

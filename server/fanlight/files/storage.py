@@ -37,7 +37,7 @@ def sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def write_atomically(path: Path, content: bytes) -> None:
+def write_file_atomically(path: Path, content: bytes) -> None:
     """Replace `path` with `content`. After a crash it holds all of the old or the new bytes."""
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     with convert_storage_errors():

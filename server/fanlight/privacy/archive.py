@@ -14,7 +14,7 @@ from fanlight.core.config import get_config
 from fanlight.core.database import db
 from fanlight.files.models import File
 from fanlight.files.services import read_file_content, write_file_content
-from fanlight.files.storage import write_atomically
+from fanlight.files.storage import write_file_atomically
 from fanlight.privacy.models import ArchivedFile
 from fanlight.properties.models import Property, PropertyStatus
 from fanlight.tenancies.models import Tenancy
@@ -31,7 +31,7 @@ def archive_original(file_id: UUID, tenancy_id: UUID, *, is_still_served: bool =
     """Copy the file's bytes to the archive. A retry or a later erasure keeps the first copy."""
     path = get_archive_path(file_id)
     if not path.exists():
-        write_atomically(path, read_file_content(file_id))
+        write_file_atomically(path, read_file_content(file_id))
     entry = db.session.get(ArchivedFile, file_id)
     if entry is None:
         db.session.add(

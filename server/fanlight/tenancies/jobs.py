@@ -4,7 +4,11 @@ from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.periodic import register_periodic_task
 from fanlight.tenancies.models import Tenancy, TenancyStatus
-from fanlight.tenancies.services.lifecycle import end_if_due, lock_tenancy, start_if_due
+from fanlight.tenancies.services.lifecycle import (
+    end_tenancy_if_due,
+    lock_tenancy,
+    start_tenancy_if_due,
+)
 
 
 @register_periodic_task()
@@ -20,6 +24,6 @@ def end_and_start_due_tenancies() -> None:
         Tenancy.start_date <= today,
     )
     for tenancy_id in db.session.scalars(ending_ids).all():
-        end_if_due(lock_tenancy(tenancy_id))
+        end_tenancy_if_due(lock_tenancy(tenancy_id))
     for tenancy_id in db.session.scalars(starting_ids).all():
-        start_if_due(lock_tenancy(tenancy_id))
+        start_tenancy_if_due(lock_tenancy(tenancy_id))

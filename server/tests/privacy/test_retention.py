@@ -8,7 +8,7 @@ from fanlight.accounts.models import AuthSession, Invite, SignInCode
 from fanlight.core.access import Role
 from fanlight.core.database import db
 from fanlight.files.models import File
-from fanlight.files.storage import get_storage_path, write_atomically
+from fanlight.files.storage import get_storage_path, write_file_atomically
 from tests.factories.accounts import create_landlord
 from tests.factories.documents import create_document
 from tests.factories.files import create_file
@@ -59,7 +59,7 @@ def test_only_old_bytes_without_a_row_are_purged(clock):
     stored_path = get_storage_path(create_file(create_landlord()).id)
     old_path, recent_path = get_storage_path(uuid4()), get_storage_path(uuid4())
     for path in (old_path, recent_path):
-        write_atomically(path, b"orphan")
+        write_file_atomically(path, b"orphan")
     for path in (old_path, stored_path):
         os.utime(path, (0, 0))
     clock.advance(days=5)

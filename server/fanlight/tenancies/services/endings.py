@@ -14,7 +14,7 @@ from fanlight.tenancies.rules import (
     is_assured_tenancy,
 )
 from fanlight.tenancies.services.events import announce_tenancy_event
-from fanlight.tenancies.services.lifecycle import mark_ended
+from fanlight.tenancies.services.lifecycle import mark_tenancy_ended
 from fanlight.tenancies.services.validation import check_availability, require_status
 
 
@@ -58,7 +58,7 @@ def record_end(tenancy: Tenancy, actor: Actor, end_date: date, reason: EndReason
     tenancy.end_reason = reason or tenancy.end_reason or EndReason.OTHER
     check_availability(tenancy)
     if end_date <= get_today():
-        mark_ended(tenancy, actor)
+        mark_tenancy_ended(tenancy, actor)
     else:
         summary = f"Tenancy set to end on {format_date(end_date)}"
         announce_tenancy_event(tenancy, actor, "tenancyEndRecorded", "End date recorded", summary)

@@ -60,10 +60,10 @@ def mark_signed(tenancy: Tenancy, actor: Actor, *, allows_email_service: bool) -
     if tenancy.predecessor_id is not None:
         _end_predecessor(lock_tenancy(tenancy.predecessor_id), tenancy, actor)
     update_record(tenancy, {"signed_at": get_now(), "allows_email_service": allows_email_service})
-    start_if_due(tenancy)
+    start_tenancy_if_due(tenancy)
 
 
-def start_if_due(tenancy: Tenancy) -> None:
+def start_tenancy_if_due(tenancy: Tenancy) -> None:
     is_waiting = tenancy.status is TenancyStatus.AWAITING_SIGNATURE
     if is_waiting and tenancy.signed_at is not None and tenancy.start_date <= get_today():
         transition_tenancy(tenancy, TenancyStatus.ACTIVE)
@@ -71,13 +71,13 @@ def start_if_due(tenancy: Tenancy) -> None:
         announce_tenancy_event(tenancy, None, "tenancyStarted", "Tenancy started", summary)
 
 
-def end_if_due(tenancy: Tenancy) -> None:
+def end_tenancy_if_due(tenancy: Tenancy) -> None:
     is_active = tenancy.status is TenancyStatus.ACTIVE
     if is_active and tenancy.end_date is not None and tenancy.end_date < get_today():
-        mark_ended(tenancy, None)
+        mark_tenancy_ended(tenancy, None)
 
 
-def mark_ended(tenancy: Tenancy, actor: Actor | None) -> None:
+def mark_tenancy_ended(tenancy: Tenancy, actor: Actor | None) -> None:
     assert tenancy.end_date is not None
     transition_tenancy(tenancy, TenancyStatus.ENDED)
     summary = f"Tenancy ended on {format_date(tenancy.end_date)}"
@@ -102,7 +102,7 @@ def _end_predecessor(predecessor: Tenancy, successor: Tenancy, actor: Actor) -> 
     successor.predecessor_end_reason = predecessor.end_reason
     if predecessor.end_date is None or predecessor.end_date > end_date:
         update_record(predecessor, {"end_date": end_date, "end_reason": EndReason.SHARER_REPLACED})
-        end_if_due(predecessor)
+        end_tenancy_if_due(predecessor)
 
 
 def _resume_predecessor(predecessor: Tenancy, successor: Tenancy, actor: Actor) -> None:
