@@ -25,7 +25,11 @@ def build_broker_settings(config: Config) -> dict[str, Any]:
     TRANSPORT_ALIASES["fanlight"] = "fanlight.core.postgres_broker:PostgresTransport"
     return {
         "broker_url": build_database_url(config.database_url, "fanlight+postgresql+psycopg"),
-        "broker_transport_options": {"max_retries": 0, "pool_pre_ping": True},
+        "broker_transport_options": {
+            "max_retries": 0,
+            "pool_pre_ping": True,
+            "connect_args": {"connect_timeout": 5},
+        },
     }
 
 
