@@ -13,6 +13,7 @@ from fanlight.app import Adapters, create_app
 from fanlight.core.config import Config
 from fanlight.core.database import db
 from fanlight.core.mail import mail
+from fanlight.core.realtime import socketio
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.referencing_provider import FakeReferencingProvider
 from tests.support.clock import ManualClock
@@ -56,7 +57,10 @@ def migrated_app(config):
     app.extensions["celery"].conf.update(broker_url="memory://", broker_transport="memory")
     with app.app_context():
         upgrade()
-    return app
+    yield app
+    # python-socketio logs even an intended end of its listener as an error.
+    socketio.server.logger.disabled = True
+    socketio.server.manager.stop_listener()
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@
 
 import json
 import logging
-import time
+import threading
 from collections.abc import Iterator, Sequence
 from typing import Any
 
@@ -20,6 +20,7 @@ CONNECT_TIMEOUT_SECONDS = 3
 KEEPALIVE_IDLE_SECONDS = 30
 INITIAL_RETRY_DELAY_SECONDS = 0.1
 MAX_RETRY_DELAY_SECONDS = 5.0
+POLL_TIMEOUT_SECONDS = 1
 NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
@@ -35,6 +36,8 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
     def __init__(self, database_url: str, write_only: bool = False) -> None:
         super().__init__(channel=CHANNEL, write_only=write_only)
         self._database_url = database_url
+        self._stop_event = threading.Event()
+        self.thread: threading.Thread | None = None
         self._publisher = create_engine(
             "postgresql+psycopg://",
             creator=self._open_connection,
@@ -72,21 +75,28 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
         except OperationalError:
             logger.exception("Could not publish %d messages on channel=%s", len(payloads), CHANNEL)
 
+    def stop_listener(self) -> None:
+        """End the listening thread, which the first socket starts, and close its connection."""
+        self._stop_event.set()
+        if self.thread is not None:
+            self.thread.join()
+
     def _listen(self) -> Iterator[str]:
         """Yield each payload on the channel, and reconnect with exponential backoff."""
         retry_delay_seconds = INITIAL_RETRY_DELAY_SECONDS
-        while True:
+        while not self._stop_event.is_set():
             try:
                 with self._open_connection() as connection:
                     connection.execute(f"LISTEN {CHANNEL}")
                     retry_delay_seconds = INITIAL_RETRY_DELAY_SECONDS
                     # PostgreSQL does not store what was published before LISTEN took effect.
                     self.emit(RESYNC_EVENT, {}, namespace="/", ignore_queue=True)
-                    for notification in connection.notifies():
-                        yield notification.payload
+                    while not self._stop_event.is_set():
+                        for notification in connection.notifies(timeout=POLL_TIMEOUT_SECONDS):
+                            yield notification.payload
             except psycopg.OperationalError as error:
                 logger.warning(
                     "Listener disconnected; retry_delay_seconds=%s: %s", retry_delay_seconds, error
                 )
-                time.sleep(retry_delay_seconds)
+                self._stop_event.wait(retry_delay_seconds)
                 retry_delay_seconds = min(retry_delay_seconds * 2, MAX_RETRY_DELAY_SECONDS)
