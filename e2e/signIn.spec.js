@@ -38,3 +38,19 @@ test('signing out revokes the session', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(async () => (await landlord.send('GET', '/me')).status).toBe(401);
 });
+
+test('one tap on a demo account signs in', async ({ page }) => {
+  // This suite has no demo data, so a new account stands in for the seeded ones.
+  const { email } = await registerLandlord();
+  await page.route('**/dev/demo-accounts', (route) =>
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { items: [{ email, role: 'landlord' }] },
+    }),
+  );
+  await openApp(page, null);
+
+  await pressButton(page, 'Demo landlord');
+
+  await expect(page.getByRole('heading', { name: 'Hello, Lena' })).toBeVisible();
+});

@@ -7,7 +7,8 @@ import { capture } from '../support/screenshots';
 
 const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondeley of Upper Slaughter';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-const SMALL_TALL_VIEWPORT = { width: 320, height: 1400 };
+// The tallest window in which bars scroll at 200% text size, as they do on the small phone.
+const SMALL_TALL_VIEWPORT = { width: 320, height: 900 };
 
 // Each row is [screenshot name, path, path of the list whose first record is opened].
 const BUSIEST_SCREENS = {
@@ -19,6 +20,9 @@ const BUSIEST_SCREENS = {
     ['services', '/services'],
     ['repair', '/maintenance-requests/:id'],
     ['agency', '/agency'],
+    ['property-wizard', '/properties/wizard/:id', '/properties?status=draft'],
+    ['signing', '/agreements/:id/sign'],
+    ['inspection', '/inspections/:id'],
   ],
   tenant: [
     ['home', '/home'],

@@ -1,44 +1,67 @@
-import { openApp, test } from '../support/app';
-import { signInAsDemo } from '../support/factories';
+import { expect, openApp, pressButton, test } from '../support/app';
+import { registerLandlord, signInAsDemo } from '../support/factories';
+import { DATA_SCREENS } from '../support/screenCatalogue';
 import { resolvePath, waitForContent } from '../support/screens';
-import { capture, captureOffline, interceptRequests } from '../support/screenshots';
+import { capture, captureOffline, interceptRequests, isApiUrl } from '../support/screenshots';
 
-// `apiPath` defaults to `path`. Only a record, whose path has an id, has a no-access state.
-const SCREENS = [
-  { name: 'tasks', path: '/tasks' },
-  { name: 'agreements', path: '/agreements' },
-  { name: 'certificates', path: '/certificates' },
-  { name: 'suppliers', path: '/suppliers' },
-  { name: 'property', path: '/properties/:id', listPath: '/properties?search=albion' },
-  { name: 'repair', path: '/maintenance-requests/:id' },
-  { name: 'order', path: '/orders/:id' },
-  { name: 'reference', path: '/references/:id' },
-  { name: 'inspection', path: '/inspections/:id' },
-  { name: 'chat', path: '/threads/:id' },
-  { name: 'tenant-home', role: 'tenant', path: '/home', apiPath: '/tenancies' },
-  { name: 'supplier-orders', role: 'supplier', path: '/orders' },
-  { name: 'supplier-prices', role: 'supplier', path: '/offerings' },
-];
+test.describe.configure({ mode: 'parallel' });
 
-for (const { name, role = 'agentAdmin', path, listPath, apiPath } of SCREENS) {
-  test(`states of ${name}`, async ({ page }) => {
+const isDataUrl = ({ origin, pathname }) =>
+  origin === process.env.E2E_API_URL && !/^\/(me$|socket\.io\/)/.test(pathname);
+
+/** Press Retry until no part of the screen offers it. */
+async function retryFailedQueries(page) {
+  const retryButtons = page.getByRole('button', { name: 'Retry' });
+  await expect(async () => {
+    if (await retryButtons.count()) await retryButtons.first().click({ timeout: 2000 });
+    await waitForContent(page);
+    expect(await retryButtons.count()).toBe(0);
+  }).toPass({ timeout: 30_000 });
+}
+
+for (const { route, role = 'agentAdmin', path, listPath } of DATA_SCREENS) {
+  test(`states of ${route} for ${role}`, async ({ page }) => {
+    const prefix = `state-${route}-${role}`;
     const session = await signInAsDemo(role);
     const screenPath = await resolvePath(session, path, listPath);
-    const interception = await interceptRequests(page, apiPath ?? screenPath);
-    const retryButton = page.getByRole('button', { name: 'Retry' }).first();
+    const interception = await interceptRequests(page, isDataUrl);
 
     await openApp(page, session, screenPath);
-    await capture(page, `state-${name}-loading`, page.getByRole('progressbar', { name: 'Loading' }));
+    await capture(page, `${prefix}-loading`, page.getByRole('progressbar', { name: 'Loading' }));
     interception.respondWith(500);
-    await capture(page, `state-${name}-error`, retryButton);
+    await capture(page, `${prefix}-error`, 'Retry');
     await interception.remove();
-    await retryButton.click();
-    await waitForContent(page);
-    await captureOffline(page, `state-${name}-offline`);
+    await retryFailedQueries(page);
+    await page.context().setOffline(true);
+    await capture(page, `${prefix}-offline`, 'You’re offline');
+    // Only a record, whose path has an id, has a no-access state.
     if (screenPath === path) return;
 
-    (await interceptRequests(page, screenPath)).respondWith(403);
-    await openApp(page, session, screenPath);
-    await capture(page, `state-${name}-no-access`, 'No access');
+    // Reconnecting refetches the record.
+    (await interceptRequests(page, isDataUrl)).respondWith(403);
+    await page.context().setOffline(false);
+    await capture(page, `${prefix}-no-access`, 'No access');
   });
 }
+
+test('states of a form', async ({ page }) => {
+  await openApp(page, await registerLandlord(), '/account/profile');
+  await page.getByRole('textbox').first().fill('Lena Marsh-Hill');
+  await captureOffline(page, 'state-form-offline');
+  const interception = await interceptRequests(page, (url) => isApiUrl(url, '/me'));
+  await pressButton(page, /^Save/);
+  await capture(page, 'state-form-busy', page.locator('[aria-busy="true"]'));
+  interception.respondWith(500);
+  await capture(page, 'state-form-failed', 'Something went wrong');
+  await interception.remove();
+  await pressButton(page, /^Save/);
+  await capture(page, 'state-form-success', 'Profile saved.');
+});
+
+test('a screen that was never loaded, without a connection', async ({ page }) => {
+  await openApp(page, await signInAsDemo('agentAdmin'), '/account');
+  await waitForContent(page);
+  await page.context().setOffline(true);
+  await pressButton(page, /Notification settings/);
+  await capture(page, 'state-not-saved-offline', 'No connection');
+});

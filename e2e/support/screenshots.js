@@ -20,11 +20,10 @@ export async function capture(page, name, expected) {
   expect.soft(await findAccessibilityViolations(page), `axe violations in ${name}`).toEqual([]);
 }
 
-const isApiUrl = (url, apiPath) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
+export const isApiUrl = (url, apiPath) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
 
-/** Hold the requests to `apiPath` until `respondWith(status)` fails them, and all later ones, with `status`. */
-export async function interceptRequests(page, apiPath) {
-  const isTarget = (url) => isApiUrl(url, apiPath);
+/** Hold the requests whose URL passes `isTarget` until `respondWith(status)` fails them and all later ones. */
+export async function interceptRequests(page, isTarget) {
   let respondWith;
   const pendingStatus = new Promise((resolve) => {
     respondWith = resolve;
@@ -41,13 +40,20 @@ export async function interceptRequests(page, apiPath) {
   return { respondWith, remove: () => page.unroute(isTarget) };
 }
 
+/** Locate the Retry button or the heading of a refusal. */
+export const getFailureLocator = (page) =>
+  page
+    .getByText(/^(Retry|Try again|No access|Not found)$/)
+    .filter({ visible: true })
+    .first();
+
 async function captureIntercepted(page, name, { session, screenPath, apiPath }, status) {
-  const interception = await interceptRequests(page, apiPath);
+  const interception = await interceptRequests(page, (url) => isApiUrl(url, apiPath));
   if (status) interception.respondWith(status);
   const request = page.waitForRequest((candidate) => isApiUrl(new URL(candidate.url()), apiPath));
   await openApp(page, session, screenPath);
   await request;
-  await page.waitForTimeout(2 * RENDER_DELAY_MS);
+  if (status) await expect(getFailureLocator(page)).toBeVisible();
   await capture(page, name);
   await interception.remove();
 }
