@@ -19,7 +19,10 @@ const TEXTS_BY_KIND = {
  * succeeds the value is the LocalFile, which a string schema rejects, so a form is never sent without it.
  */
 export default function FileField({ control, name, label, hint, isOptional, kind = 'any' }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const upload = useFileUpload();
   const texts = TEXTS_BY_KIND[kind];
   const picker = useFilePicker({ kind, title: texts.action, onPick: ([file]) => startUpload(file) });
@@ -38,6 +41,7 @@ export default function FileField({ control, name, label, hint, isOptional, kind
 
   return (
     <FieldFrame
+      ref={ref}
       label={label}
       isOptional={isOptional}
       hint={hint ?? texts.hint}

@@ -4,11 +4,15 @@ import PhotosInput from './PhotosInput';
 
 /** `PhotosInput` as a form field. Its default value is `[]`. */
 export default function PhotosField({ control, name, ...inputProps }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <PhotosInput
       {...inputProps}
+      ref={ref}
       photos={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

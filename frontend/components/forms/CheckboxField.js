@@ -6,11 +6,14 @@ import { AppText, Icon, Stack, Touchable } from '../ui';
 import FieldFrame from './FieldFrame';
 
 export default function CheckboxField({ control, name, label, description }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const uncheckedColor = fieldState.invalid ? 'dangerText' : 'textMuted';
 
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <Touchable
         role="checkbox"
         aria-checked={Boolean(field.value)}

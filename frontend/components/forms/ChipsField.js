@@ -6,7 +6,10 @@ import FieldFrame from './FieldFrame';
 
 /** Wrapping chips. The value is one option's value, or an array of them with `isMultiple`. */
 export default function ChipsField({ control, name, label, hint, isOptional, options, isMultiple }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const selectedValues = isMultiple ? field.value : [field.value];
 
   function selectValue(value) {
@@ -16,7 +19,7 @@ export default function ChipsField({ control, name, label, hint, isOptional, opt
   }
 
   return (
-    <FieldFrame label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
       <Row wrap role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <Chip

@@ -9,7 +9,10 @@ import PickerBox from './PickerBox';
 /** The value, `minimumDate` and `maximumDate` are "YYYY-MM-DD"; an unset value is null. */
 export default function DateField({ control, name, label, hint, isOptional, minimumDate, maximumDate }) {
   const { DatePicker } = useAdapters();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const picker = useDisclosure();
 
   function selectDate(isoDate) {
@@ -18,7 +21,7 @@ export default function DateField({ control, name, label, hint, isOptional, mini
   }
 
   return (
-    <FieldFrame label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         text={field.value && formatDate(field.value)}

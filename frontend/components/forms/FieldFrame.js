@@ -1,11 +1,29 @@
-import { AppText, Icon, Row, Stack, useAnnouncement } from '../ui';
+import { useContext, useImperativeHandle, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-/** The label above a control, and its `error` message or `hint` below. */
-export default function FieldFrame({ label, isOptional, hint, error, children }) {
+import { ScrollContext } from '../../contexts/ScrollContext';
+import { spacing } from '../../styles/theme';
+import { AppText, Icon, Row, useAnnouncement } from '../ui';
+
+/**
+ * The label above a control, and its `error` message or `hint` below. A control without a text input
+ * passes its `field.ref` as `ref`: react-hook-form's focus on the first error then scrolls it into view.
+ */
+export default function FieldFrame({ ref, label, isOptional, hint, error, children }) {
+  const scrollRefs = useContext(ScrollContext);
+  const frameRef = useRef(null);
   useAnnouncement(error);
 
+  function scrollIntoView() {
+    Keyboard.dismiss();
+    frameRef.current?.measureLayout(scrollRefs.contentRef.current, (_left, top) =>
+      scrollRefs.scrollViewRef.current?.scrollTo({ y: Math.max(top - spacing.lg, 0), animated: false }),
+    );
+  }
+  useImperativeHandle(ref, () => (scrollRefs ? { focus: scrollIntoView } : {}));
+
   return (
-    <Stack gap="sm">
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       {Boolean(label) && (
         <Row wrap justify="space-between">
           <AppText variant="label">{label}</AppText>
@@ -26,6 +44,10 @@ export default function FieldFrame({ label, isOptional, hint, error, children })
         </Row>
       )}
       {!error && Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.sm },
+});

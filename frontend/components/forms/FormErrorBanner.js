@@ -6,7 +6,7 @@ import { Callout } from '../ui';
 export default function FormErrorBanner({ control }) {
   const { errors, submitCount } = useFormState({ control });
   const fieldErrors = Object.values(errors);
-  // A lone text field takes the focus, which scrolls its own error into view.
+  // A lone field takes the focus, which scrolls its own error into view.
   const needsPrompt = fieldErrors.length > 1 || fieldErrors.some((error) => !error.ref?.focus);
 
   if (errors.root?.server) return <Callout tone="danger" message={errors.root.server.message} />;

@@ -4,10 +4,13 @@ import { OptionCard, Stack } from '../ui';
 import FieldFrame from './FieldFrame';
 
 export default function OptionCardsField({ control, name, label, hint, options }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Stack role="radiogroup" aria-label={label}>
         {options.map(({ value, label: title, price, ...cardProps }) => (
           <OptionCard

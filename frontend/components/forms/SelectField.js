@@ -16,7 +16,10 @@ export default function SelectField({
   options,
   onSelect,
 }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const sheet = useDisclosure();
   const selectedOption = options.find((option) => option.value === field.value);
 
@@ -27,7 +30,7 @@ export default function SelectField({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         text={selectedOption?.label}

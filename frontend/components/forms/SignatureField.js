@@ -6,12 +6,15 @@ import SignaturePad from './SignaturePad';
 
 /** A drawn signature. The value is the API's `strokes`, initially `[]`; see `signatureShape`. */
 export default function SignatureField({ control, name = 'strokes', label = 'Signature' }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const clearAction = { title: 'Clear', onPress: () => field.onChange([]) };
 
   return (
     <Section title={label} action={field.value.length > 0 && clearAction}>
-      <FieldFrame hint="Sign with your finger." error={fieldState.error?.message}>
+      <FieldFrame ref={ref} hint="Sign with your finger." error={fieldState.error?.message}>
         <SignaturePad
           strokes={field.value}
           onAddStroke={(stroke) => field.onChange([...field.value, stroke])}

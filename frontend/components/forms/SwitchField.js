@@ -5,10 +5,13 @@ import FieldFrame from './FieldFrame';
 import SwitchRow from './SwitchRow';
 
 export default function SwitchField({ control, name, ...rowProps }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <RowGroup>
         <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />
       </RowGroup>

@@ -134,6 +134,11 @@ const styles = StyleSheet.create({
   },
   header: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.inputBorder },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.xs },
+  footer: {
+    padding: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

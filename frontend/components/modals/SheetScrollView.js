@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Platform, ScrollView, TextInput } from 'react-native';
 
+import { ScrollContext } from '../../contexts/ScrollContext';
 import { spacing } from '../../styles/theme';
 
 /** Keeps the focused input in view when the keyboard shrinks the sheet, which only Android does itself. */
@@ -26,14 +27,16 @@ export default function SheetScrollView(scrollViewProps) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      innerViewRef={contentRef}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
-      onScroll={Platform.OS === 'ios' ? storeOffset : undefined}
-      {...scrollViewProps}
-    />
+    <ScrollContext value={{ scrollViewRef, contentRef }}>
+      <ScrollView
+        ref={scrollViewRef}
+        innerViewRef={contentRef}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
+        onScroll={Platform.OS === 'ios' ? storeOffset : undefined}
+        {...scrollViewProps}
+      />
+    </ScrollContext>
   );
 }

@@ -25,10 +25,13 @@ export default function PropertyDetailsFields({ form: { control } }) {
 }
 
 function PropertyTypeField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'type' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'type' });
 
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <Row wrap role="radiogroup" aria-label="Type" align="stretch">
         {Object.entries(PROPERTY_TYPE_LABELS).map(([type, label]) => (
           <Card

@@ -9,7 +9,10 @@ import PropertyPickerSheet from './PropertyPickerSheet';
 
 /** The value is the id of an active property, or null. */
 export default function PropertyField({ control, name = 'propertyId', label = 'Property', hint }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const sheet = useDisclosure();
   // The picked row supplies the address even offline; only a preset id needs a request.
   const [pickedProperty, setPickedProperty] = useState(null);
@@ -23,7 +26,7 @@ export default function PropertyField({ control, name = 'propertyId', label = 'P
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         text={property && formatAddress(property)}

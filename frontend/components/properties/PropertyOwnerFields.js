@@ -11,7 +11,10 @@ const PAGE_SIZE = 8;
 
 /** The value of `landlord` is a contact, so that the choice stays visible whatever the search. */
 export default function PropertyOwnerFields({ form: { control } }) {
-  const { field, fieldState } = useController({ control, name: 'landlord' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'landlord' });
   const { search, searchBoxProps } = useSearchText();
   const contactsQuery = useContacts({ search, limit: PAGE_SIZE });
   const newOwnerSheet = useDisclosure();
@@ -22,7 +25,7 @@ export default function PropertyOwnerFields({ form: { control } }) {
 
   return (
     <>
-      <FieldFrame error={fieldState.error?.message}>
+      <FieldFrame ref={ref} error={fieldState.error?.message}>
         <Button
           title="Add a new owner"
           icon="person-add-outline"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useNetwork } from '../../contexts/NetworkContext';
@@ -14,10 +15,20 @@ const NO_MATCHES_STATE = {
   title: 'No matching properties',
   message: 'Try part of the address, a postcode or a name.',
 };
-const NO_PROPERTIES_STATE = { title: 'No properties yet', message: 'Add one on the Properties tab first.' };
+const NO_PROPERTIES_STATE = {
+  title: 'No properties yet',
+  message: 'Add your first one, then choose it here.',
+};
 
 /** A searchable list of active properties. Choosing one closes the sheet and calls `onSelect(property)`. */
 export default function PropertyPickerSheet({ title = 'Choose a property', onSelect, ...sheetProps }) {
+  const navigation = useNavigation();
+
+  function addProperty() {
+    sheetProps.onClose();
+    navigation.navigate('PropertyWizard');
+  }
+
   function selectProperty(property) {
     sheetProps.onClose();
     onSelect(property);
@@ -25,12 +36,12 @@ export default function PropertyPickerSheet({ title = 'Choose a property', onSel
 
   return (
     <BottomSheet {...sheetProps} title={title} isScrollable={false}>
-      <PropertyChoices onSelect={selectProperty} />
+      <PropertyChoices onSelect={selectProperty} onAdd={addProperty} />
     </BottomSheet>
   );
 }
 
-function PropertyChoices({ onSelect }) {
+function PropertyChoices({ onSelect, onAdd }) {
   const { search, searchBoxProps } = useSearchText();
   const propertiesQuery = useProperties({ status: 'active', search });
   const { isOnline } = useNetwork();
@@ -46,7 +57,11 @@ function PropertyChoices({ onSelect }) {
       <PagedList
         query={propertiesQuery}
         items={isOnline && !propertiesQuery.isError ? undefined : cachedProperties.filter(isMatch)}
-        emptyState={search ? NO_MATCHES_STATE : NO_PROPERTIES_STATE}
+        emptyState={
+          search
+            ? NO_MATCHES_STATE
+            : { ...NO_PROPERTIES_STATE, action: { title: 'Add property', icon: 'add', onPress: onAdd } }
+        }
         renderItem={({ item }) => (
           <ListCard
             leading={<PropertyThumbnail property={item} size={48} />}

@@ -5,6 +5,7 @@ import { colors, radius, sizes, spacing, tones } from '../../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import useIsLargeText from './useIsLargeText';
 
 const VARIANTS = {
   primary: { color: 'onPrimary', fill: colors.primary },
@@ -26,6 +27,7 @@ export default function Button({
   style,
   ...touchableProps
 }) {
+  const isLargeText = useIsLargeText();
   const [isPending, setIsPending] = useState(false);
   // State lags by a render, so a ref rejects a second press in the same frame.
   const isPendingRef = useRef(false);
@@ -59,7 +61,7 @@ export default function Button({
       {...touchableProps}
     >
       {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!showsSpinner && Boolean(icon) && <Icon name={icon} size={18} color={color} />}
+      {!showsSpinner && !isLargeText && Boolean(icon) && <Icon name={icon} size={18} color={color} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'cardTitle'} color={color} align="center">
         {title}
       </AppText>

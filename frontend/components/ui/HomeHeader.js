@@ -22,7 +22,7 @@ export default function HomeHeader({ name, title, subtitle }) {
         <Avatar name={name} size={42} hasRing />
       </Touchable>
       <Stack gap="none" flex={1}>
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText variant="title" role="heading" numberOfLines={2}>
           {title ?? (firstName ? `Hello, ${firstName}` : 'Hello')}
         </AppText>
         {Boolean(subtitle) && <AppText numberOfLines={1}>{subtitle}</AppText>}

@@ -9,7 +9,7 @@ import Row from './Row';
 import Touchable from './Touchable';
 import useIsLargeText from './useIsLargeText';
 
-/** `action` is a control at the end of the row, outside its pressable area. Large text takes the icon's width. */
+/** `action` is a control at the end of the row, outside its pressable area. Large text takes the width of `icon` or `leading`. */
 export default function ListRow({
   icon,
   tone,
@@ -28,7 +28,7 @@ export default function ListRow({
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
-  const iconBox = !isLargeText && <IconBox icon={icon} tone={isDestructive ? 'danger' : tone} />;
+  const leadingView = icon ? <IconBox icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading;
   const lineCount = isLargeText ? undefined : 3;
   const Container = onPress ? Touchable : View;
   const showsChevron = Boolean(onPress) && trailing === undefined && !action;
@@ -36,7 +36,7 @@ export default function ListRow({
   return (
     <Row style={style}>
       <Container onPress={onPress} style={styles.row} {...touchableProps}>
-        {icon ? iconBox : leading}
+        {!isLargeText && leadingView}
         <View style={styles.text}>
           <AppText variant="row" tone={isDestructive ? 'danger' : undefined} numberOfLines={lineCount}>
             {title}

@@ -46,7 +46,7 @@ export default function PagedList({ query, items, emptyState, header, ...listPro
       keyExtractor={getItemId}
       CellRendererComponent={PagedListCell}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={fetchNextPage}
       refreshControl={refreshControl}
@@ -56,6 +56,16 @@ export default function PagedList({ query, items, emptyState, header, ...listPro
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset + spacing.xl }}
       {...listProps}
     />
+  );
+}
+
+/** The empty view makes a gap below `children` only if they render something. */
+function ListHeader({ children }) {
+  return (
+    <View style={styles.header}>
+      {children}
+      <View />
+    </View>
   );
 }
 
@@ -83,7 +93,7 @@ function ListFooter({ query }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
   separator: { height: spacing.md },
   footer: { paddingTop: spacing.lg },
 });

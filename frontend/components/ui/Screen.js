@@ -44,6 +44,7 @@ export default function Screen({
     </View>
   );
 
+  const shortWindowLayout = isScrollable ? 'stacked' : 'compact';
   const headerView = (
     <>
       {header ?? (
@@ -52,7 +53,7 @@ export default function Screen({
           subtitle={subtitle}
           onBack={onBack}
           actions={actions}
-          isCompact={isShortWindow && !isScrollable}
+          layout={isShortWindow ? shortWindowLayout : 'regular'}
         />
       )}
       {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}

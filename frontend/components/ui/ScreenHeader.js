@@ -7,33 +7,51 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 import { useIsTabScreen } from './useBottomInset';
-import useIsLargeText from './useIsLargeText';
 
-/** With `isCompact` it has one line of title and no subtitle. */
-export default function ScreenHeader({ title, subtitle, onBack, actions, isCompact }) {
+/**
+ * `layout` is `regular`; `compact`, with one line of title and no subtitle; or `stacked`, with the
+ * whole title and subtitle below the buttons.
+ */
+export default function ScreenHeader({ title, subtitle, onBack, actions, layout }) {
   const navigation = useContext(NavigationContext);
   const isTabScreen = useIsTabScreen();
-  const isLargeText = useIsLargeText();
   const canGoBack = Boolean(onBack) || (!isTabScreen && Boolean(navigation?.canGoBack()));
   if (!canGoBack && !title && !actions) return null;
 
-  // The actions of a tab have labels, which would break a large title in the middle of a word.
-  const wrapsActions = isLargeText && !canGoBack;
+  const isCompact = layout === 'compact';
+  const isStacked = layout === 'stacked';
+  const titleLineCount = isCompact ? 1 : 2;
+  const textView = (
+    <View style={isStacked ? styles.stackedText : styles.text}>
+      {Boolean(title) && (
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={isStacked ? undefined : titleLineCount}
+          adjustsFontSizeToFit={isCompact}
+        >
+          {title}
+        </AppText>
+      )}
+      {Boolean(subtitle) && !isCompact && (
+        <AppText numberOfLines={isStacked ? undefined : 1}>{subtitle}</AppText>
+      )}
+    </View>
+  );
 
   return (
-    <Row gap="md" wrap={wrapsActions} style={[styles.header, isCompact && styles.compact]}>
+    <Row
+      gap="md"
+      wrap={isStacked}
+      justify="space-between"
+      style={[styles.header, isCompact && styles.compact]}
+    >
       {canGoBack && (
         <IconButton icon="chevron-back" label="Back" onPress={() => (onBack ?? navigation.goBack)()} />
       )}
-      <View style={wrapsActions ? styles.wrappingText : styles.text}>
-        {Boolean(title) && (
-          <AppText variant="title" role="heading" numberOfLines={isCompact ? 1 : 2}>
-            {title}
-          </AppText>
-        )}
-        {Boolean(subtitle) && !isCompact && <AppText numberOfLines={1}>{subtitle}</AppText>}
-      </View>
+      {!isStacked && textView}
       {actions && <Row>{actions}</Row>}
+      {isStacked && textView}
     </Row>
   );
 }
@@ -42,5 +60,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 68, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   compact: { minHeight: 0, paddingVertical: spacing.xs },
   text: { flex: 1 },
-  wrappingText: { flexGrow: 1, flexShrink: 1 },
+  stackedText: { width: '100%' },
 });

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { ScrollContext } from '../../contexts/ScrollContext';
 import { spacing } from '../../styles/theme';
 import { useBottomInset } from './useBottomInset';
 import useRefreshControl from './useRefreshControl';
@@ -19,19 +21,26 @@ export default function ScrollContent({
 }) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
   const paddingBottom = spacing.xl + (footerHeight || footer ? 0 : bottomInset);
 
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={footerHeight + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={styles.scrollView}
       contentContainerStyle={styles.container}
     >
-      {header}
-      <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>
-      {footer}
+      <View ref={contentRef} collapsable={false} style={styles.container}>
+        {header}
+        <View style={[styles.content, { paddingBottom }, contentStyle]}>
+          <ScrollContext value={{ scrollViewRef, contentRef }}>{children}</ScrollContext>
+        </View>
+        {footer}
+      </View>
     </KeyboardAwareScrollView>
   );
 }

@@ -5,9 +5,12 @@ import AppText from './AppText';
 import Row from './Row';
 import Stack from './Stack';
 import Touchable from './Touchable';
+import useIsLargeText from './useIsLargeText';
 
 /** A section label in tracked capitals, an optional `action` link, and `children` below. */
 export default function Section({ title, action, children }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Stack style={styles.section}>
       <Row wrap justify="space-between">
@@ -15,7 +18,7 @@ export default function Section({ title, action, children }) {
           {title}
         </AppText>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable onPress={action.onPress} style={[styles.action, isLargeText && styles.largeAction]}>
             <AppText variant="bodyStrong" color="primary">
               {action.title}
             </AppText>
@@ -36,4 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  largeAction: { marginBottom: 0 },
 });

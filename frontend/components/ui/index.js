@@ -10,6 +10,7 @@ export { default as ChipRow } from './ChipRow';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
+export { default as HeaderButton } from './HeaderButton';
 export { default as Heading } from './Heading';
 export { default as Icon } from './Icon';
 export { default as IconBox } from './IconBox';

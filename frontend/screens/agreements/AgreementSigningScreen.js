@@ -83,12 +83,18 @@ function Signing({ agreement, navigation }) {
         <OfflineNotice action="sign" />
         {hasChanged && <Callout tone="warning" message={getErrorMessage({ code: 'stalePdfSha256' })} />}
         <Row wrap>
-          <Button title="Decline" variant="secondary" isDisabled={!isOnline} onPress={declineSheet.open} />
+          <Button
+            title="Decline"
+            variant="secondary"
+            isDisabled={!isOnline}
+            onPress={declineSheet.open}
+            style={{ flexGrow: 1 }}
+          />
           <Button
             title="Continue to sign"
             isDisabled={!isOnline || !agreement.pdfFileId || loadedFileId !== agreement.pdfFileId}
             onPress={openSigningSheet}
-            style={{ flexGrow: 1, flexShrink: 1 }}
+            style={{ flexGrow: 3, flexShrink: 1 }}
           />
         </Row>
       </>

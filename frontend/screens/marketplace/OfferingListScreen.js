@@ -1,4 +1,4 @@
-import { Button, ListCard, ListRow, PagedList, RowGroup, Screen, Section } from '../../components/ui';
+import { HeaderButton, ListCard, ListRow, PagedList, RowGroup, Screen, Section } from '../../components/ui';
 import { SERVICE_TYPES } from '../../data/serviceTypes';
 import { useOfferings, useSupplier } from '../../hooks/useMarketplace';
 import { searchOfferings } from '../../utils/marketplace';
@@ -39,7 +39,7 @@ export default function OfferingListScreen({ navigation }) {
     <Screen
       title="Prices"
       isScrollable={false}
-      actions={<Button title="Add" aria-label="Add a service" icon="add" isCompact onPress={addOffering} />}
+      actions={<HeaderButton title="Add" label="Add a service" icon="add" onPress={addOffering} />}
     >
       <PagedList
         query={offeringsQuery}

@@ -1,7 +1,7 @@
 import MarketplaceTab from '../../components/marketplace/MarketplaceTab';
 import OrderBrowser from '../../components/marketplace/OrderBrowser';
 import ReferenceListTab from '../../components/referencing/ReferenceListTab';
-import { Button, Screen, SegmentedTabs } from '../../components/ui';
+import { HeaderButton, Screen, SegmentedTabs } from '../../components/ui';
 
 const SEGMENTS = [
   { value: 'marketplace', label: 'Marketplace' },
@@ -18,11 +18,10 @@ export default function ServicesScreen({ navigation, route }) {
       title="Services"
       isScrollable={false}
       actions={
-        <Button
+        <HeaderButton
           title="Suppliers"
           icon="people-outline"
           variant="secondary"
-          isCompact
           onPress={() => navigation.navigate('SupplierList')}
         />
       }

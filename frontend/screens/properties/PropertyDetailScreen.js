@@ -12,7 +12,14 @@ import PropertyOverviewTab from '../../components/properties/PropertyOverviewTab
 import PropertyRedirect from '../../components/properties/PropertyRedirect';
 import useCoverUpload from '../../components/properties/useCoverUpload';
 import PropertyTenanciesTab from '../../components/tenancies/PropertyTenanciesTab';
-import { Callout, QueryScreen, Screen, SegmentedTabs } from '../../components/ui';
+import {
+  Callout,
+  IconButton,
+  QueryScreen,
+  Screen,
+  SegmentedTabs,
+  useIsShortWindow,
+} from '../../components/ui';
 import { useProperty } from '../../hooks/useProperties';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
@@ -49,11 +56,17 @@ function PropertyDetail({ property, tab, onRefresh }) {
   const menu = useDisclosure();
   const { picker, uploadCardProps } = useCoverUpload(property.id);
   const selectTab = (value) => navigation.setParams({ tab: value });
+  const headerProps = useIsShortWindow()
+    ? {
+        title: property.address1,
+        actions: <IconButton icon="ellipsis-horizontal" label="Property options" onPress={menu.open} />,
+      }
+    : { header: <PropertyCover property={property} onOpenMenu={menu.open} /> };
 
   return (
     <Screen
       isScrollable={false}
-      header={<PropertyCover property={property} onOpenMenu={menu.open} />}
+      {...headerProps}
       toolbar={
         <>
           {uploadCardProps && <UploadCard {...uploadCardProps} />}

@@ -1,6 +1,6 @@
 import SpreadsheetMenu from '../../components/imports/SpreadsheetMenu';
 import PropertyCard from '../../components/properties/PropertyCard';
-import { Button, ChipRow, PagedList, Screen, SearchBox } from '../../components/ui';
+import { ChipRow, HeaderButton, PagedList, Screen, SearchBox } from '../../components/ui';
 import { useProperties } from '../../hooks/useProperties';
 import useSearchText from '../../hooks/useSearchText';
 
@@ -82,7 +82,7 @@ export default function PropertyListScreen({ navigation, route }) {
       actions={
         <>
           <SpreadsheetMenu />
-          <Button {...addAction} title="Add" isCompact />
+          <HeaderButton {...addAction} title="Add" />
         </>
       }
       toolbar={

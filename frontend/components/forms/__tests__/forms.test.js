@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import { renderScreen, renderWithProviders } from '../../../../tests/support/render';
@@ -47,12 +48,13 @@ describe('FormScreen', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('£1,024.10');
   });
 
-  test('points out an invalid field that cannot take the focus', async () => {
+  test('scrolls to an invalid field that has no text input', async () => {
     await enterRent(jest.fn(), null);
+    View.prototype.measureLayout.mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 600));
 
     await pressButton('Save');
 
-    expect(screen.getByText('Check what’s marked in red.')).toBeOnTheScreen();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 584, animated: false });
   });
 
   test.each([

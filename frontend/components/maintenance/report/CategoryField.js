@@ -9,12 +9,15 @@ import { AppText, IconBox, Row, Touchable } from '../../ui';
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 export default function CategoryField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'category' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'category' });
   const { fontScale } = useWindowDimensions();
   const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
 
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame ref={ref} error={fieldState.error?.message}>
       <Row wrap align="stretch" role="radiogroup" aria-label="Type of problem">
         {CATEGORY_OPTIONS.map(({ value, label, icon }) => (
           <Touchable

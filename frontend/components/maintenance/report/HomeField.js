@@ -6,7 +6,10 @@ import PropertyPickerSheet from '../../properties/PropertyPickerSheet';
 
 /** A manager's choice of property. The value includes the address, which a draft must show offline. */
 export default function HomeField({ control, onSelect }) {
-  const { field, fieldState } = useController({ control, name: 'home' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'home' });
   const sheet = useDisclosure();
 
   function selectProperty({ id, address1 }) {
@@ -15,7 +18,7 @@ export default function HomeField({ control, onSelect }) {
   }
 
   return (
-    <FieldFrame label="Property" error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label="Property" error={fieldState.error?.message}>
       <PickerBox
         label="Property"
         text={field.value?.address1}
