@@ -144,14 +144,14 @@ def build_signature_row(signature: SignatureEvidence) -> list[Cell]:
     image = signature.image and pdf.build_image(signature.image, max_width=108, max_height=54)
     evidence = {
         "Signed": format_instant(signature.signed_at),
+        "Email": signature.email,
         "Typed name": signature.typed_name,
         "Consent": signature.consent_wording,
         "IP address": signature.ip_address,
         "Device": signature.user_agent,
     }
-    details = [CAPACITY_LABELS[signature.role], signature.email]
     return [
-        [pdf.Bold(signature.name), *(f"\n{detail}" for detail in details if detail)],
+        [pdf.Bold(signature.name), f"\n{CAPACITY_LABELS[signature.role]}"],
         image or "",
         "\n".join(f"{label}: {value}" for label, value in evidence.items() if value),
     ]
