@@ -110,3 +110,15 @@ test('a cover photo that fails to upload is saved on Retry', async ({ page }) =>
   await expect(page.getByText('Cover photo saved')).toBeVisible();
   expect((await landlord.get(`/properties/${id}`)).coverFileId).not.toBeNull();
 });
+
+test('a failed step scrolls to an invalid field that has no text input', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, await registerLandlord(), '/properties/wizard');
+  await page.getByRole('textbox', { name: 'Address line 1' }).fill('1 Bridge Street');
+  await page.getByRole('textbox', { name: 'Town or city' }).fill('Hay-on-Wye');
+  await page.getByRole('textbox', { name: 'Postcode' }).fill('HR3 5DF');
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('radio', { name: 'England' })).toBeInViewport();
+});

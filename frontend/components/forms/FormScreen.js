@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 
 import { useDialog } from '../../contexts/DialogContext';
-import { Button, Screen } from '../ui';
+import { useNetwork } from '../../contexts/NetworkContext';
+import { Button, OfflineNotice, Screen } from '../ui';
 import FormErrorBanner from './FormErrorBanner';
 import useUnsavedChangesGuard from './useUnsavedChangesGuard';
 
@@ -10,20 +11,22 @@ import useUnsavedChangesGuard from './useUnsavedChangesGuard';
  * A Screen for `form` (from `useZodForm`) with a pinned submit button, the error banner and the
  * unsaved-changes guard. Once `onSubmit(values)` resolves it calls `onSuccess(result)`, or goes back.
  * If `getConfirmation(values)` returns a dialog's options, the user must confirm it first.
+ * Offline, the button is disabled and `offlineAction` completes the notice above it.
  */
 export default function FormScreen({
   form,
   submitLabel,
   isSubmitDisabled,
+  offlineAction = 'save this',
   getConfirmation,
   onSubmit,
   onSuccess,
   onDiscard,
-  notice,
   ...screenProps
 }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
+  const { isOnline } = useNetwork();
   const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useUnsavedChangesGuard(isDirty, onDiscard);
 
@@ -41,9 +44,9 @@ export default function FormScreen({
       {...screenProps}
       footer={
         <>
-          {notice}
+          <OfflineNotice action={offlineAction} />
           <FormErrorBanner control={form.control} />
-          <Button title={submitLabel} isDisabled={isSubmitDisabled} onPress={submitForm} />
+          <Button title={submitLabel} isDisabled={isSubmitDisabled || !isOnline} onPress={submitForm} />
         </>
       }
     />

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { useNetwork } from '../../contexts/NetworkContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useRecordRentChange } from '../../hooks/useRentNotices';
 import { createChoiceSchema, moneySchema } from '../../utils/fieldSchemas';
 import { formatHomeName } from '../../utils/tenancies';
 import { DateField, FormScreen, useZodForm } from '../forms';
-import { Callout, Heading, OfflineNotice } from '../ui';
+import { Callout, Heading } from '../ui';
 import NewRentField from './NewRentField';
 
 const REASONS = {
@@ -24,7 +23,6 @@ const changeSchema = z.object({
 });
 
 export default function LocalRentChangeForm({ tenancy }) {
-  const { isOnline } = useNetwork();
   const { showToast } = useToast();
   const changeMutation = useRecordRentChange(tenancy.id);
   const form = useZodForm(changeSchema, { rentPence: '', startDate: null });
@@ -40,8 +38,7 @@ export default function LocalRentChangeForm({ tenancy }) {
       title="Change of rent"
       subtitle={formatHomeName(tenancy)}
       submitLabel="Record the change"
-      isSubmitDisabled={!isOnline}
-      notice={<OfflineNotice action="record this change" />}
+      offlineAction="record this change"
       onSubmit={recordChange}
     >
       <Callout title="Form 4A doesn’t apply here" message={REASONS[tenancy.nation]} />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { DateField, FormScreen, SelectField, TextField, useZodForm } from '../../components/forms';
-import { OfflineNotice, QueryScreen } from '../../components/ui';
-import { useNetwork } from '../../contexts/NetworkContext';
+import { QueryScreen } from '../../components/ui';
 import { useToast } from '../../contexts/ToastContext';
 import { useAssignees, useRepair, useUpdateRepair } from '../../hooks/useMaintenance';
 import { getToday } from '../../utils/dates';
@@ -28,7 +27,6 @@ export default function MaintenanceEditScreen({ route }) {
 }
 
 function ArrangementsForm({ repair, assignees }) {
-  const { isOnline } = useNetwork();
   const { showToast } = useToast();
   const mutation = useUpdateRepair(repair.id);
   const [initialRepair] = useState(repair);
@@ -55,8 +53,7 @@ function ArrangementsForm({ repair, assignees }) {
       title={TITLE}
       subtitle={repair.address1}
       submitLabel="Save"
-      isSubmitDisabled={!isOnline}
-      notice={<OfflineNotice action="save changes" />}
+      offlineAction="save changes"
       onSubmit={saveChanges}
     >
       <DateField

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { DateField, FormScreen, TextField, useZodForm } from '../../components/forms';
 import OfferingCard from '../../components/marketplace/OfferingCard';
 import PropertyField from '../../components/properties/PropertyField';
-import { AppText, OfflineNotice, Section } from '../../components/ui';
+import { AppText, Section } from '../../components/ui';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useNetwork } from '../../contexts/NetworkContext';
 import { useCreateOrder } from '../../hooks/useMarketplace';
 import { getToday } from '../../utils/dates';
 import {
@@ -27,7 +26,6 @@ const orderSchema = z.object({
 export default function OrderFormScreen({ navigation, route }) {
   const { offering, propertyId = null } = route.params;
   const { haptics } = useAdapters();
-  const { isOnline } = useNetwork();
   const createOrder = useCreateOrder();
   const form = useZodForm(orderSchema, {
     propertyId,
@@ -58,8 +56,7 @@ export default function OrderFormScreen({ navigation, route }) {
       form={form}
       title="New order"
       submitLabel={`Order for ${formatPence(offering.pricePence)}`}
-      isSubmitDisabled={!isOnline}
-      notice={<OfflineNotice action="send this order" />}
+      offlineAction="send this order"
       onSubmit={submitOrder}
       onSuccess={openOrder}
     >

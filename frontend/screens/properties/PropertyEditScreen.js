@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { FormScreen, useZodForm } from '../../components/forms';
 import { PROPERTY_SECTIONS } from '../../components/properties/propertySections';
-import { Callout, OfflineNotice, QueryScreen } from '../../components/ui';
-import { useNetwork } from '../../contexts/NetworkContext';
+import { Callout, QueryScreen } from '../../components/ui';
 import { useToast } from '../../contexts/ToastContext';
 import { useProperty, useUpdateProperty } from '../../hooks/useProperties';
 import { formatStreet } from '../../utils/addresses';
@@ -29,7 +28,6 @@ function getChanges(values, initialProperty) {
 }
 
 function SectionForm({ property, section }) {
-  const { isOnline } = useNetwork();
   const { showToast } = useToast();
   const updateProperty = useUpdateProperty();
   const [initialProperty] = useState(property);
@@ -46,8 +44,7 @@ function SectionForm({ property, section }) {
       title={section.name}
       subtitle={formatStreet(property)}
       submitLabel="Save changes"
-      isSubmitDisabled={!isOnline}
-      notice={<OfflineNotice action="save your changes" />}
+      offlineAction="save your changes"
       onSubmit={saveChanges}
     >
       {section === PROPERTY_SECTIONS.owner && (

@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DateField, FormScreen, MoneyField, OptionCardsField, useZodForm } from '../../components/forms';
-import { Callout, OfflineNotice, QueryScreen } from '../../components/ui';
-import { useNetwork } from '../../contexts/NetworkContext';
+import { Callout, QueryScreen } from '../../components/ui';
 import { useToast } from '../../contexts/ToastContext';
 import { useRentNotice, useRentNoticeAction } from '../../hooks/useRentNotices';
 import { formatDate, getToday } from '../../utils/dates';
@@ -71,7 +70,6 @@ export default function RentNoticeOutcomeScreen({ route }) {
 }
 
 function OutcomeForm({ notice }) {
-  const { isOnline } = useNetwork();
   const { showToast } = useToast();
   const outcomeMutation = useRentNoticeAction(notice.id, 'record-outcome');
   const withdrawMutation = useRentNoticeAction(notice.id, 'withdraw');
@@ -101,8 +99,7 @@ function OutcomeForm({ notice }) {
       title={TITLE}
       subtitle={notice.homeName}
       submitLabel="Record outcome"
-      isSubmitDisabled={!isOnline}
-      notice={<OfflineNotice action="record the outcome" />}
+      offlineAction="record the outcome"
       getConfirmation={(values) => (values.outcome === 'withdrawn' ? WITHDRAW_DIALOG : CONFIRMATION)}
       onSubmit={recordOutcome}
     >

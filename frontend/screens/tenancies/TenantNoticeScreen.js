@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { DateField, FormScreen, useZodForm } from '../../components/forms';
 import TenancyQueryScreen from '../../components/tenancies/TenancyQueryScreen';
-import { AppText, Callout, Card, OfflineNotice, Stack } from '../../components/ui';
+import { AppText, Callout, Card, Stack } from '../../components/ui';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useNetwork } from '../../contexts/NetworkContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useTenancyAction } from '../../hooks/useTenancies';
 import { formatDate } from '../../utils/dates';
@@ -22,7 +21,6 @@ export default function TenantNoticeScreen() {
 
 function NoticeForm({ tenancy }) {
   const { haptics } = useAdapters();
-  const { isOnline } = useNetwork();
   const { showToast } = useToast();
   const { earliestEndDate, isAssured } = tenancy;
   const form = useZodForm(noticeSchema, { endDate: isAssured ? earliestEndDate : null });
@@ -40,8 +38,7 @@ function NoticeForm({ tenancy }) {
       title={TITLE}
       subtitle={formatHomeName(tenancy)}
       submitLabel="Give notice"
-      notice={<OfflineNotice action="give notice" />}
-      isSubmitDisabled={!isOnline}
+      offlineAction="give notice"
       getConfirmation={({ endDate }) => ({
         title: `End your tenancy on ${formatDate(endDate)}?`,
         message: 'You can take this back only if your landlord agrees.',

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { renderScreen, renderWithProviders } from '../../../../tests/support/render';
 import { ApiError } from '../../../services/ApiError';
 import { createChoiceSchema, moneySchema } from '../../../utils/fieldSchemas';
@@ -26,8 +27,6 @@ async function enterRent(onSubmit, period = 'monthly') {
   return result;
 }
 
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
 describe('FormScreen', () => {
   test('submits parsed values and leaves without asking', async () => {
     const onSubmit = jest.fn();
@@ -37,6 +36,13 @@ describe('FormScreen', () => {
 
     expect(onSubmit).toHaveBeenCalledWith({ rentPence: 102_410, period: 'monthly' });
     await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Previous'));
+  });
+
+  test('cannot be submitted offline, and says why', async () => {
+    await renderScreen(() => <RentScreen period="monthly" onSubmit={jest.fn()} />, { isOnline: false });
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.getByText('Connect to the internet to save this.')).toBeOnTheScreen();
   });
 
   test('keeps what was typed when the save fails', async () => {
