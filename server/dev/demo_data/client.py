@@ -11,6 +11,9 @@ from fanlight.accounts.sessions import create_session
 from fanlight.core.database import commit_transaction, db
 from fanlight.core.jobs import run_due_jobs
 
+# Printed as the device in a signing record.
+USER_AGENT = "Fanlight demo data"
+
 
 class DemoClient:
     """One signed-in user. Each method runs the jobs it causes and returns the reply's JSON."""
@@ -36,7 +39,7 @@ class DemoClient:
         return str(file["id"])
 
     def send_request(self, method: str, path: str, **options: Any) -> Any:
-        headers = {"Authorization": f"Bearer {self.token}"}
+        headers = {"Authorization": f"Bearer {self.token}", "User-Agent": USER_AGENT}
         response = self.app.test_client().open(path, method=method, headers=headers, **options)
         if response.status_code >= 400:
             raise RuntimeError(f"{method} {path} returned {response.status_code}: {response.text}")

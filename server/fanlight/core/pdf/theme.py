@@ -35,7 +35,7 @@ _BASE = ParagraphStyle(
 )
 BODY = ParagraphStyle("body", _BASE, fontSize=9.5, leading=14.5, spaceAfter=6, bulletFontSize=9.5)
 NOTE = ParagraphStyle("note", BODY, fontSize=8.5, leading=12.5, textColor=MUTED_COLOR)
-CLAUSE = ParagraphStyle("clause", BODY, leftIndent=32, bulletColor=MUTED_COLOR)
+CLAUSE = ParagraphStyle("clause", BODY, leftIndent=32, bulletColor=MUTED_COLOR, allowWidows=0)
 BULLET = ParagraphStyle("bullet", BODY, leftIndent=14, spaceAfter=3, bulletColor=ACCENT_COLOR)
 CLAUSE_BULLET = ParagraphStyle("clauseBullet", BULLET, leftIndent=46, bulletIndent=32)
 TITLE = ParagraphStyle("title", _BASE, fontName=BOLD_FONT, fontSize=22, leading=27, spaceAfter=4)
