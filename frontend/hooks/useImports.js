@@ -7,6 +7,7 @@ import { XLSX_MIME } from '../data/fileLimits';
 import { downloadResource } from '../services/filesService';
 import {
   chooseColumn,
+  chooseDefaultLandlord,
   confirmImport,
   fetchImport,
   fetchImports,
@@ -53,6 +54,10 @@ export function useImport(importId) {
 
 export function useChooseColumn() {
   return useApiMutation({ mutationFn: chooseColumn, collection: 'imports' });
+}
+
+export function useChooseDefaultLandlord() {
+  return useApiMutation({ mutationFn: chooseDefaultLandlord, collection: 'imports' });
 }
 
 export function useConfirmImport() {

@@ -11,6 +11,10 @@ export const fetchImport = (importId) => api.get(`/imports/${importId}`);
 export const chooseColumn = ({ importId, ...choice }) => api.patch(`/imports/${importId}`, choice);
 
 /** @returns {Promise<PortfolioImport>} */
+export const chooseDefaultLandlord = ({ importId, landlordId }) =>
+  api.post(`/imports/${importId}/default-landlord`, { landlordId });
+
+/** @returns {Promise<PortfolioImport>} */
 export const confirmImport = (importId) => api.post(`/imports/${importId}/confirm`);
 
 /**

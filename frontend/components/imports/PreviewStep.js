@@ -5,6 +5,7 @@ import { useConfirmImport } from '../../hooks/useImports';
 import { useRunAction } from '../../hooks/useRunAction';
 import { formatCount, formatList, joinDetails } from '../../utils/text';
 import { Button, Heading, ListCard, OfflineNotice } from '../ui';
+import DefaultOwnerCard from './DefaultOwnerCard';
 import ImportCounts from './ImportCounts';
 import ImportStepScreen from './ImportStepScreen';
 import ProblemsSection from './ProblemsSection';
@@ -63,6 +64,7 @@ export default function PreviewStep({ record, onRefresh, chooseFileAction }) {
     >
       <Heading title={title} message={message} />
       {!hasColumnErrors && <ImportCounts record={record} />}
+      <DefaultOwnerCard record={record} />
       <ListCard
         icon="grid-outline"
         tone={unusedHeadings.length ? 'warning' : 'success'}

@@ -19,7 +19,7 @@ export default function SpreadsheetMenu() {
   return (
     <>
       <IconButton
-        icon="swap-vertical-outline"
+        icon="ellipsis-horizontal"
         label="Import or export"
         isDisabled={isPending}
         onPress={sheet.open}

@@ -26,9 +26,11 @@ blueprint = Blueprint("contacts", __name__)
 @blueprint.arguments(ContactQuerySchema, location="query")
 @blueprint.response(200, build_page_schema(ContactSchema))
 def list_contacts(query: dict[str, Any]) -> Page:
-    """List the owners of properties, by name."""
+    """List the owners of properties, by name, except the erased ones."""
     statement = select(Contact).where(
-        build_contact_filter(get_actor()), Contact.kind == ContactKind.LANDLORD
+        build_contact_filter(get_actor()),
+        Contact.kind == ContactKind.LANDLORD,
+        Contact.erased_at.is_(None),
     )
     if query.get("search"):
         statement = statement.where(Contact.name.icontains(query["search"], autoescape=True))

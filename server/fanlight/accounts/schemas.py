@@ -131,3 +131,4 @@ class ContactSchema(ApiSchema):
     phone = fields.String(required=True, allow_none=True)
     address = fields.Nested(AddressSchema, required=True, allow_none=True)
     user_id = fields.UUID(required=True, allow_none=True)
+    erased_at = fields.DateTime(required=True, allow_none=True)

@@ -106,9 +106,8 @@ def plan_import(record: PortfolioImport, actor: Actor) -> Plan:
     chosen_indexes = None
     if record.chosen_indexes is not None:
         chosen_indexes = {Column(name): index for name, index in record.chosen_indexes.items()}
-    return build_plan(
-        read_table(record.content), chosen_indexes, load_portfolio(actor), get_today()
-    )
+    portfolio = load_portfolio(actor, record.default_landlord_id)
+    return build_plan(read_table(record.content), chosen_indexes, portfolio, get_today())
 
 
 def save_changes(record: PortfolioImport, changes: JsonObject) -> None:

@@ -30,6 +30,8 @@ class PortfolioImport(Record):
     content: Mapped[bytes | None] = mapped_column(deferred=True)
     # Each column's index, once the user has corrected the match.
     chosen_indexes: Mapped[JsonObject | None]
+    # The contact who owns every home for which the sheet names no landlord.
+    default_landlord_id: Mapped[UUID | None]
     # `{code, details}`, when `status` is failed.
     failure: Mapped[JsonObject | None]
     progress: Mapped[float] = mapped_column(default=0)

@@ -58,7 +58,7 @@ def build_plan(
 
     for key, home_rows in group_by_home(valid_rows).items():
         existing_home = portfolio.homes.get(key)
-        home = _plan_home(home_rows, existing_home, landlords)
+        home = _plan_home(home_rows, existing_home, landlords, portfolio.default_landlord)
         if reject_row_group(home_rows, Column.ADDRESS1):
             continue
         home.tenancies, existing_count = plan_tenancies(
@@ -76,7 +76,10 @@ def build_plan(
 
 
 def _plan_home(
-    rows: Sequence[ParsedRow], existing_home: ExistingHome | None, landlords: LandlordIndex
+    rows: Sequence[ParsedRow],
+    existing_home: ExistingHome | None,
+    landlords: LandlordIndex,
+    default_landlord: Landlord | None,
 ) -> PlannedHome:
     values: Values = {column: rows[0].values.get(column) for column in STREET_COLUMNS}
     values |= merge_values(rows, HOME_COLUMNS, "home")
@@ -85,8 +88,9 @@ def _plan_home(
         values[Column.NATION] = resolve_nation(values[Column.POSTCODE], chosen_nation)
     except InvalidInputError as error:
         rows[0].reject(Column.POSTCODE, error.code)
-    needs_landlord = existing_home is None or not existing_home.has_landlord
-    landlord = _resolve_landlord(rows[0], values, landlords) if needs_landlord else None
+    landlord = None
+    if existing_home is None or not existing_home.has_landlord:
+        landlord = _resolve_landlord(rows[0], values, landlords) or default_landlord
     return PlannedHome(
         id=existing_home.id if existing_home else uuid4(),
         values=values,

@@ -1,6 +1,7 @@
 """Reads a manager's whole portfolio, to compare it with a sheet or to export it."""
 
 from collections.abc import Iterator, Sequence
+from uuid import UUID
 
 from sqlalchemy import RowMapping, and_, func, or_, select
 from sqlalchemy.orm import aliased
@@ -30,15 +31,17 @@ from fanlight.tenancies.rules import Occupancy
 EXPORT_BATCH_SIZE = 200
 
 
-def load_portfolio(actor: Actor) -> Portfolio:
-    landlords = select(Contact.name, Contact.email, Contact.id).where(
+def load_portfolio(actor: Actor, default_landlord_id: UUID | None) -> Portfolio:
+    statement = select(Contact.name, Contact.email, Contact.id).where(
         build_contact_filter(actor), Contact.kind == ContactKind.LANDLORD
     )
-    rows = db.session.execute(landlords.order_by(Contact.created_at))
+    rows = db.session.execute(statement.order_by(Contact.created_at))
+    landlords = [Landlord(row.name, row.email, row.id, is_new=False) for row in rows]
     return Portfolio(
         homes=_load_homes(actor),
-        landlords=[Landlord(row.name, row.email, row.id, is_new=False) for row in rows],
+        landlords=landlords,
         is_agency=actor.is_agent,
+        default_landlord=next((item for item in landlords if item.id == default_landlord_id), None),
     )
 
 

@@ -81,6 +81,8 @@ class Portfolio:
     landlords: list[Landlord]
     # A landlord owns whatever they import; an agent's rows name the owners.
     is_agency: bool
+    # The owner of each home for which the sheet names none.
+    default_landlord: Landlord | None = None
 
 
 @dataclass(slots=True)

@@ -6,7 +6,16 @@ from flask import Response, request, send_file
 from flask_smorest import Blueprint
 from sqlalchemy import select
 
-from fanlight.core.access import MANAGER_ROLES, Role, allow_roles, allow_signed_in, get_actor
+from fanlight.accounts.models import ContactKind
+from fanlight.accounts.permissions import get_owned_contact
+from fanlight.core.access import (
+    AGENT_ROLES,
+    MANAGER_ROLES,
+    Role,
+    allow_roles,
+    allow_signed_in,
+    get_actor,
+)
 from fanlight.core.errors import ConflictError
 from fanlight.core.pagination import Page, fetch_page
 from fanlight.core.schemas import PageQuerySchema, build_page_schema
@@ -20,7 +29,12 @@ from fanlight.imports.models import PortfolioImport
 from fanlight.imports.permissions import build_import_filter, get_visible_import
 from fanlight.imports.queries import stream_export_batches
 from fanlight.imports.reading import MAX_SHEET_BYTES
-from fanlight.imports.schemas import ColumnChoiceSchema, ImportSchema, ImportSummarySchema
+from fanlight.imports.schemas import (
+    ColumnChoiceSchema,
+    DefaultLandlordSchema,
+    ImportSchema,
+    ImportSummarySchema,
+)
 from fanlight.imports.workbooks import XLSX_MIME, build_export, build_template
 
 blueprint = Blueprint("imports", __name__)
@@ -84,6 +98,20 @@ def choose_import_column(body: dict[str, Any], import_id: UUID) -> PortfolioImpo
     actor = get_actor()
     record = get_visible_import(actor, import_id, lock=True)
     services.choose_column(actor, record, **body)
+    return record
+
+
+@blueprint.post("/imports/<uuid:import_id>/default-landlord")
+@allow_roles(*AGENT_ROLES)
+@blueprint.arguments(DefaultLandlordSchema)
+@blueprint.response(200, ImportSchema)
+def choose_default_landlord(body: dict[str, Any], import_id: UUID) -> PortfolioImport:
+    """Give the homes for which the sheet names no landlord to `landlordId`. Null undoes it."""
+    actor = get_actor()
+    record = get_visible_import(actor, import_id, lock=True)
+    if body["landlord_id"] is not None:
+        get_owned_contact(actor, body["landlord_id"], ContactKind.LANDLORD)
+    services.choose_default_landlord(record, body["landlord_id"])
     return record
 
 

@@ -11,6 +11,10 @@ class ColumnChoiceSchema(ApiSchema):
     field = Choice(Column, required=True, allow_none=True)
 
 
+class DefaultLandlordSchema(ApiSchema):
+    landlord_id = fields.UUID(required=True, allow_none=True)
+
+
 class ImportColumnSchema(ApiSchema):
     index = fields.Integer(required=True)
     heading = fields.String(required=True)
@@ -48,6 +52,7 @@ class ImportSchema(ImportSummarySchema):
 
     failure = fields.Nested(ImportFailureSchema, required=True, allow_none=True)
     progress = fields.Float(required=True)
+    default_landlord_id = fields.UUID(required=True, allow_none=True)
     sheet_name = fields.String(required=True, allow_none=True)
     columns = fields.Nested(ImportColumnSchema, many=True, required=True)
     field_options = fields.Nested(

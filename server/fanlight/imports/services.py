@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func
 
@@ -49,7 +50,16 @@ def choose_column(
     }
     if field is not None:
         chosen_indexes[field] = column_index
-    update_record(record, {"status": ImportStatus.PARSING, "chosen_indexes": chosen_indexes})
+    restart_preview(record, chosen_indexes=chosen_indexes)
+
+
+def choose_default_landlord(record: PortfolioImport, landlord_id: UUID | None) -> None:
+    check_transition(TRANSITIONS, record.status, ImportStatus.PARSING)
+    restart_preview(record, default_landlord_id=landlord_id)
+
+
+def restart_preview(record: PortfolioImport, **changes: object) -> None:
+    update_record(record, {"status": ImportStatus.PARSING, **changes})
     enqueue_job("imports.preview", record.id, retry_period=RETRY_PERIOD)
 
 

@@ -149,6 +149,7 @@ def _describe_tenant(
     return {
         "id": contact.id,
         "name": contact.name,
+        "erased_at": contact.erased_at,
         "has_account": contact.user_id is not None,
         "email": contact.email if is_disclosed else None,
         "phone": contact.phone if is_disclosed else None,

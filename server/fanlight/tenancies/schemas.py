@@ -133,6 +133,7 @@ class TenantSchema(ApiSchema):
     email = fields.String(required=True, allow_none=True)
     phone = fields.String(required=True, allow_none=True)
     invite_status = Choice(InviteStatus, required=True, allow_none=True)
+    erased_at = fields.DateTime(required=True, allow_none=True)
 
 
 class TenancySchema(TenancyBaseSchema):

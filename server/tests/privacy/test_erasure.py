@@ -216,6 +216,16 @@ def test_manager_erases_a_contact_without_ending_the_tenancy():
     assert sign_in(landlord).get(f"/tenancies/{tenancy.id}").json["status"] == "active"
 
 
+def test_erased_owner_is_not_offered_for_another_property():
+    client = sign_in(create_agent())
+    owner = client.post("/contacts", json={"name": NAME}).json
+
+    client.post(f"/contacts/{owner['id']}/erasure")
+    run_jobs()
+
+    assert client.get("/contacts").json["items"] == []
+
+
 def test_manager_cannot_erase_a_contact_who_has_an_account():
     landlord = create_landlord()
     (contact,) = create_tenancy(create_property(landlord), create_tenant()).tenants

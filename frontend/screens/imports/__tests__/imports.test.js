@@ -77,3 +77,12 @@ test('a failed import names its cause', async () => {
 
   expect(await screen.findByText(/The sheets North and South/)).toBeOnTheScreen();
 });
+
+test('a tenancy without a landlord offers to choose an owner', async () => {
+  const errors = [{ ...PROBLEM, code: 'landlordMissing' }];
+  const { navigations } = await renderImport({ errors, errorCount: 1, rejectedRowCount: 1 });
+
+  fireEvent.press(await screen.findByRole('button', { name: /Choose an owner/ }));
+
+  expect(navigations).toMatchObject([{ name: 'ImportOwner', params: { importId: 'import-1' } }]);
+});

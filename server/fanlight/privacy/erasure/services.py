@@ -7,6 +7,7 @@ from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError
 from fanlight.core.jobs import enqueue_job
+from fanlight.core.postgres_pubsub import RESYNC_EVENT
 from fanlight.core.realtime import emit_after_commit
 from fanlight.core.records import add_record
 from fanlight.privacy.erasure import identity, uploads
@@ -75,5 +76,5 @@ def erase_subject(subject: Subject) -> None:
         build_id_filter(DataExport.user_id, subject.related_user_ids)
         & DataExport.file_id.is_not(None)
     )
-    for record_id in subject.tenancy_ids | subject.home_ids | subject.reference_ids:
-        emit_after_commit(subject.related_user_ids, "record.updated", {"id": record_id})
+    # Any cached list or record may hold the name.
+    emit_after_commit(subject.related_user_ids, RESYNC_EVENT, {})

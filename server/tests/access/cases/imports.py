@@ -44,6 +44,12 @@ def build_column_choice(scenario):
     return build_preview_case(scenario, json={"columnIndex": 4, "field": None})
 
 
+@register_case("POST /imports/{import_id}/default-landlord")
+def build_default_landlord_choice(scenario):
+    body = {"landlordId": str(scenario.property.landlord_id)}
+    return build_preview_case(scenario, "/default-landlord", json=body)
+
+
 @register_case("POST /imports/{import_id}/confirm")
 def build_confirmation(scenario):
     return build_preview_case(scenario, "/confirm")
