@@ -109,6 +109,8 @@ def build_flask_settings(config: Config) -> dict[str, object]:
         "SQLALCHEMY_DATABASE_URI": build_database_url(config.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            # Prepared statements belong to a connection, so reuse the most recent one.
+            "pool_use_lifo": True,
             # Parameters hold personal data, which must stay out of logged exceptions.
             "hide_parameters": True,
             "connect_args": {"options": CONNECTION_OPTIONS, "connect_timeout": 5},

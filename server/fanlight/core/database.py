@@ -8,6 +8,7 @@ from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import ClientCursor
 from sqlalchemy import (
     DateTime,
     Engine,
@@ -67,16 +68,19 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 @event.listens_for(Engine, "do_execute")
-def execute_unprepared_statement(
-    cursor: Any, statement: str, parameters: Any, context: Any
-) -> bool:
-    """Plan a statement that has the execution option `is_unprepared` for its own parameters.
+def execute_with_custom_plan(cursor: Any, statement: str, parameters: Any, context: Any) -> bool:
+    """Avoid a prepared statement's generic plan, which suits a portfolio of average size only.
 
-    A prepared statement may get a generic plan, which suits a portfolio of average size only.
+    The execution option `is_unprepared` plans every execution for its parameters. `is_inlined` has
+    psycopg quote them into the text, so that a plan is reused for the same parameters only.
     """
-    if context is None or not context.execution_options.get("is_unprepared"):
+    options = {} if context is None else context.execution_options
+    if options.get("is_inlined"):
+        cursor.execute(ClientCursor(cursor.connection).mogrify(statement, parameters))
+    elif options.get("is_unprepared"):
+        cursor.execute(statement, parameters, prepare=False)
+    else:
         return False
-    cursor.execute(statement, parameters, prepare=False)
     return True
 
 

@@ -55,7 +55,7 @@ def select_figures(role: Role | None, today: date) -> Select[Any]:
     }
     counts = [count_rows(statement).label(name) for name, statement in counted_statements.items()]
     tenancy_figures = select_tenancy_figures(actor).subquery()
-    return select(tenancy_figures, *counts).execution_options(is_unprepared=True)
+    return select(tenancy_figures, *counts).execution_options(is_inlined=True)
 
 
 def select_tenancy_figures(actor: Actor) -> Select[Any]:

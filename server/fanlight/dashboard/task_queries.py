@@ -62,6 +62,8 @@ def build_page_statement(
     tasks = merge_statements(statements, SORT_COLUMN_NAMES, has_cursor=has_cursor)
     property_address = select(Property.address1).where(Property.id == tasks.c.property_id)
     statement = select(tasks, property_address.scalar_subquery().label("property_address"))
+    # A portfolio's first page is requested all day, and planning it costs more than executing it.
+    statement = statement.execution_options(is_inlined=not (has_cursor or has_property))
     sort_key = [tasks.c[name] for name in SORT_COLUMN_NAMES]
     return PageStatement(statement, sort_key, has_cursor=has_cursor, is_descending=False)
 

@@ -22,7 +22,7 @@ from fanlight.imports.queries import load_portfolio
 from fanlight.imports.reading import read_table
 from fanlight.imports.services import delete_imports
 from fanlight.imports.summary import summarize_plan
-from fanlight.imports.writing import PortfolioWriter
+from fanlight.imports.writing import PortfolioWriter, analyze_imported_tables
 
 BATCH_HOME_COUNT = 500
 PURGE_INTERVAL = timedelta(minutes=30)
@@ -64,6 +64,8 @@ def run_import(import_id: UUID) -> None:
     for index in range(0, len(plan.homes), BATCH_HOME_COUNT):
         report_progress(import_id, actor, index / len(plan.homes))
         writer.write_homes(plan.homes[index : index + BATCH_HOME_COUNT])
+    if len(plan.homes) >= BATCH_HOME_COUNT:
+        analyze_imported_tables()
 
     tenancy_ids = [tenancy.id for home in plan.homes for tenancy in home.tenancies]
     landlord_ids = list({home.landlord.id for home in plan.homes if home.landlord})

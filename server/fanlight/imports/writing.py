@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
+from sqlalchemy import insert, text
 
 from fanlight.accounts.models import Contact, ContactKind
+from fanlight.compliance.move_in_queries import RECENT_START_PERIOD
 from fanlight.core.access import Actor
 from fanlight.core.audit import AuditEvent
 from fanlight.core.clock import get_now, get_today
@@ -24,6 +25,7 @@ from fanlight.imports.records import (
     PlannedTenancy,
     get_attributes,
 )
+from fanlight.messaging.models import Thread
 from fanlight.messaging.threads import create_missing_threads
 from fanlight.properties.models import WIZARD_STEP_COUNT, Property, PropertyStatus
 from fanlight.properties.services import activate_property
@@ -31,6 +33,12 @@ from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 
 # In the order of their foreign keys.
 MODELS = (Contact, Property, Tenancy, TenancyTenant, AuditEvent)
+
+
+def analyze_imported_tables() -> None:
+    """Update the planner's statistics, which would otherwise suit the portfolio's earlier size."""
+    table_names = ", ".join(model.__tablename__ for model in (*MODELS, Thread))
+    db.session.execute(text(f"ANALYZE {table_names}"))
 
 
 class PortfolioWriter:
@@ -106,6 +114,7 @@ class PortfolioWriter:
             status=self._get_status(tenancy),
             is_already_signed=True,
             signed_at=get_now(),
+            is_move_in_open=values["start_date"] >= self.today - RECENT_START_PERIOD,
             period_start_date=values["period_start_date"] or values["start_date"],
             last_rent_increase_date=(
                 values["last_rent_increase_date"] or values["first_rent_increase_date"]

@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from fanlight.accounts.models import Contact
 from fanlight.core.clock import get_now
@@ -194,3 +194,18 @@ def test_file_over_ten_megabytes_is_refused(agent):
     response = upload_sheet(agent, b"a" * (10 * 1024 * 1024 + 1))
 
     assert get_error(response) == (413, "fileTooLarge")
+
+
+@pytest.mark.parametrize(("start_date", "is_open"), [("11/12/2026", True), ("10/12/2026", False)])
+def test_only_a_recent_tenancy_is_imported_with_an_open_move_in(agent, start_date, is_open):
+    import_sheet(agent, build_csv({"Tenancy start": start_date}))
+
+    assert db.session.scalar(select(Tenancy.is_move_in_open)) is is_open
+
+
+def test_large_import_updates_the_planner_statistics(agent, monkeypatch):
+    monkeypatch.setattr(jobs, "BATCH_HOME_COUNT", 2)
+    import_sheet(agent)
+
+    statement = text("SELECT reltuples FROM pg_class WHERE relname = 'properties'")
+    assert db.session.scalar(statement) == 4
