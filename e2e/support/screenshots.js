@@ -41,7 +41,7 @@ export async function interceptRequests(page, isTarget) {
 }
 
 /** Locate the Retry button or the heading of a refusal. */
-export const getFailureLocator = (page) =>
+const getFailureLocator = (page) =>
   page
     .getByText(/^(Retry|Try again|No access|Not found)$/)
     .filter({ visible: true })
