@@ -14,7 +14,7 @@ const DISCARD_DIALOG = {
   isDestructive: true,
 };
 
-/** The badge of `entry` and, if it has failed, the cause with Retry and Discard. */
+/** The badge of `entry` and, if it has failed, the cause with the actions that can resolve it. */
 export default function QueueEntryStatus({ entry, onDiscarded }) {
   const { retryEntry, skipUnusableFile, discardEntry } = useOfflineQueue();
   const { confirm } = useDialog();
@@ -33,7 +33,7 @@ export default function QueueEntryStatus({ entry, onDiscarded }) {
         {getErrorMessage(entry.error)}
       </AppText>
       <Row wrap>
-        {!entry.isUnreadable && (
+        {!entry.isUnreadable && !hasUnusableFile(entry) && (
           <Button
             title="Retry"
             icon="refresh"

@@ -40,3 +40,10 @@ export function listUploads(value) {
 export function findNextUpload(body) {
   return listUploads(body).find(({ fileId }) => !fileId);
 }
+
+/** Return the number of distinct files that `entries` have yet to upload. */
+export function countPendingUploads(entries) {
+  const uploads = listUploads(entries.map(({ body }) => body));
+  const uploadedIds = new Set(uploads.filter(({ fileId }) => fileId).map(({ id }) => id));
+  return new Set(uploads.map(({ id }) => id).filter((id) => !uploadedIds.has(id))).size;
+}
