@@ -1,6 +1,5 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useAuth } from '../contexts/AuthContext';
@@ -11,6 +10,7 @@ import { useIsAppActive } from './useIsAppActive';
 import { useOpenNotification } from './useNotifications';
 import { useOpenPath } from './useOpenPath';
 import { useSocket } from './useSocket';
+import { useIsRecordOnScreen } from './useViewedNotifications';
 
 // A notification that cannot be fetched has been superseded, or is still in the list.
 const findNotification = (notificationId) => fetchNotification(notificationId).catch(() => null);
@@ -23,16 +23,16 @@ export function useIncomingNotifications() {
   const { push } = useAdapters();
   const { refreshUser } = useAuth();
   const queryClient = useQueryClient();
-  const navigation = use(NavigationContainerRefContext);
+  const isRecordOnScreen = useIsRecordOnScreen();
   const isAppActive = useIsAppActive();
   const openNotification = useOpenNotification();
   const openPath = useOpenPath();
   const receivedIdsRef = useRef(new Set());
   const [bannerNotification, setBannerNotification] = useState(null);
 
-  function isRecordOnScreen({ path }) {
-    const params = navigation.getCurrentRoute()?.params ?? {};
-    return Object.values(params).includes(path.split('/')[2] ?? path);
+  // Opening the record by another route makes its banner redundant.
+  if (bannerNotification && !bannerNotification.isUrgent && isRecordOnScreen(bannerNotification)) {
+    setBannerNotification(null);
   }
 
   async function receiveNotification(notificationId, { isDisplayed }) {

@@ -35,6 +35,14 @@ export function useMarkAllNotificationsRead() {
   return useApiMutation({ mutationFn: markAllNotificationsRead, invalidates: ['notifications'], onError });
 }
 
+export function useMarkNotificationRead() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markNotificationRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
+  });
+}
+
 /** Return `openNotification(notification)`, which marks it read and opens its record in its own role. */
 export function useOpenNotification() {
   const { user } = useAuth();
@@ -42,10 +50,7 @@ export function useOpenNotification() {
   const onError = useErrorToast();
   const openPath = useOpenPath();
   const { mutate: switchMembership } = useSwitchMembership();
-  const { mutate: markRead } = useApiMutation({
-    mutationFn: markNotificationRead,
-    invalidates: ['notifications'],
-  });
+  const { mutate: markRead } = useMarkNotificationRead();
 
   return ({ id, readAt, membershipId, path }) => {
     if (!readAt) markRead(id);

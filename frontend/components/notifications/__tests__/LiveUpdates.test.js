@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getLastSocket } from '../../../../tests/support/fakeSocketClient';
-import { failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
+import { createPage, failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import { useAuth } from '../../../contexts/AuthContext';
 import LiveUpdates from '../LiveUpdates';
@@ -18,12 +18,20 @@ const NOTIFICATION = {
   readAt: null,
 };
 
+const READ_ROUTE = 'POST /notifications/notification-1/read';
+
 function SignedInLiveUpdates() {
   return useAuth().user && <LiveUpdates />;
 }
 
 function renderLiveUpdates(values, params) {
-  const api = { 'GET /notifications/notification-1': { ...NOTIFICATION, ...values }, 'PATCH /me': {} };
+  const notification = { ...NOTIFICATION, ...values };
+  const api = {
+    'GET /notifications': createPage([notification]),
+    'GET /notifications/notification-1': notification,
+    [READ_ROUTE]: notification,
+    'PATCH /me': {},
+  };
   return renderScreen(SignedInLiveUpdates, { api, params });
 }
 
@@ -85,4 +93,31 @@ test('a revoked session clears the notifications on the phone', async () => {
   await act(async () => socket.receiveDisconnection());
 
   await waitFor(() => expect(adapters.push.displayedNotifications).toEqual([]));
+});
+
+describe('opening a record', () => {
+  const openRecord = (navigationRef) => act(async () => navigationRef.setParams({ requestId: 'request-1' }));
+
+  test.each([
+    ['marks its notification as read', {}, 1],
+    ['leaves the notification of its thread unread', { category: 'messages' }, 0],
+    ['leaves the notification of another role unread', { membershipId: 'membership-tenant' }, 0],
+    ['leaves the notification of another record unread', { path: '/orders/order-1' }, 0],
+  ])('%s', async (_, values, expectedRequestCount) => {
+    const { navigationRef } = await renderLiveUpdates(values);
+
+    await openRecord(navigationRef);
+
+    expect(getRequests(READ_ROUTE)).toHaveLength(expectedRequestCount);
+  });
+
+  test('dismisses its banner', async () => {
+    const { navigationRef } = await renderLiveUpdates();
+    await receiveNotification();
+    await screen.findByText('New repair');
+
+    await openRecord(navigationRef);
+
+    expect(screen.queryByText('New repair')).toBeNull();
+  });
 });
