@@ -15,7 +15,7 @@ export const MANAGERS_ONLY = 'managersOnly';
 const MAX_TEXT_LENGTH = 4000;
 
 /** `audience` is a tenancy id, `WHOLE_HOUSE` or `MANAGERS_ONLY`. A tenant's is their own tenancy. */
-export const audienceSchema = z.object({ audience: createChoiceSchema('Choose who can see this repair.') });
+export const audienceSchema = z.object({ audience: createChoiceSchema('Choose who can see this.') });
 
 export const reportSchema = audienceSchema.extend({
   home: z.object({ id: z.string(), address1: z.string() }, 'Choose a property.'),

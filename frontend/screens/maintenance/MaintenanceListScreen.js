@@ -76,15 +76,19 @@ export default function MaintenanceListScreen({ navigation }) {
   const filters = isManager(user) ? MANAGER_FILTERS : TENANT_FILTERS;
   const filter = filters.find(({ value }) => value === filterValue);
 
+  const openForm = () => navigation.navigate('MaintenanceForm');
   const reportButton = homes?.length !== 0 && (
     <Button
       title={isManager(user) ? 'Log' : 'Report'}
       aria-label={isManager(user) ? 'Log a repair' : 'Report a repair'}
       icon="add"
       isCompact
-      onPress={() => navigation.navigate('MaintenanceForm')}
+      onPress={openForm}
     />
   );
+  const reportAction = { title: 'Report a problem', icon: 'construct-outline', onPress: openForm };
+  const canReport = !isManager(user) && filter.value === 'open' && homes?.length > 0;
+  const emptyState = { ...filter.emptyState, action: canReport ? reportAction : undefined };
   const toolbar = (
     <>
       {isManager(user) && (
@@ -99,7 +103,7 @@ export default function MaintenanceListScreen({ navigation }) {
       <RepairList
         params={{ ...filter.params, search }}
         showsAddress={isManager(user) || homes?.length > 1}
-        emptyState={search ? NO_MATCHES_STATE : filter.emptyState}
+        emptyState={search ? NO_MATCHES_STATE : emptyState}
       />
     </Screen>
   );

@@ -31,6 +31,7 @@ from fanlight.maintenance.models import (
     MaintenanceComment,
     MaintenanceRequest,
     MaintenanceShare,
+    MaintenanceStatus,
     Urgency,
 )
 from fanlight.maintenance.rules import TRANSITIONS, MaintenanceAction
@@ -144,6 +145,8 @@ def update_repair(actor: Actor, repair: MaintenanceRequest, values: Mapping[str,
     changes = {name: value for name, value in values.items() if getattr(repair, name) != value}
     check_assignee(repair, changes.get("assignee_id"))
     check_visit_date(changes.get("visit_date"))
+    if changes.get("visit_date") and repair.status == MaintenanceStatus.REPORTED:
+        changes["status"] = MaintenanceStatus.ACKNOWLEDGED
     update_record(repair, changes)
 
     if "assignee_id" in changes:

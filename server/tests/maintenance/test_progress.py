@@ -32,6 +32,17 @@ def test_the_timeline_follows_each_status(house, path):
     ]
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_status"), [("reported", "acknowledged"), ("inProgress", "inProgress")]
+)
+def test_booking_a_visit_acknowledges_a_new_repair(house, repair, path, status, expected_status):
+    repair.status = MaintenanceStatus(status)
+
+    detail = sign_in(house.staff).patch(path, {"visitDate": "2027-01-20"}).json
+
+    assert detail["status"] == expected_status
+
+
 def test_a_tenant_reopens_with_a_note(house, repair, path):
     repair.status = MaintenanceStatus.RESOLVED
 

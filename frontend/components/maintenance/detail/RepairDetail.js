@@ -69,8 +69,8 @@ export default function RepairDetail({ repair, onRefresh }) {
       {!isManager(user) && repair.canComment && <TenantCallout repair={repair} />}
       <RepairSummaryCard repair={repair} statusBadge={<Badge {...STATUS_BADGES[repair.status]} />} />
       <ArrangementsSection repair={repair} />
-      <ProgressSection repair={repair} />
       <CommentsSection repair={repair} />
+      <ProgressSection repair={repair} />
       <ReasonSheet {...noteSheetProps} />
     </Screen>
   );
