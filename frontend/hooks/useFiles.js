@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useAuth } from '../contexts/AuthContext';
+import { useNetwork } from '../contexts/NetworkContext';
 import { downloadFile, fetchFileMetadata, uploadFile } from '../services/filesService';
 
 // These queries read the phone's files, so they run offline and their results are never persisted.
@@ -16,30 +17,55 @@ export function useFileMetadata(fileId) {
   });
 }
 
-function useDownload({ fileId, size, sizeBytes, version, name, mime }) {
+/** Return `getDownloadOptions(download)`, which gives the query options that download one version of a file. */
+function useDownloadOptions() {
   const { localFiles } = useAdapters();
   const { scopeKey } = useAuth();
-  const target = { area: 'cache', id: [scopeKey.replace('/', '_'), fileId, version].join('_'), name, mime };
 
-  return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['fileDownloads', fileId, version],
-    async queryFn() {
-      await downloadFile(localFiles, { fileId, size, sizeBytes, target });
-      return { file: target, uri: await localFiles.getUri(target) };
-    },
-    refetchOnReconnect: true,
-  });
+  return ({ fileId, size, sizeBytes, version = size, name = 'Photo', mime = '' }) => {
+    const target = { area: 'cache', id: [scopeKey.replace('/', '_'), fileId, version].join('_'), name, mime };
+    return {
+      ...LOCAL_QUERY_OPTIONS,
+      queryKey: ['fileDownloads', fileId, version],
+      async queryFn() {
+        await downloadFile(localFiles, { fileId, size, sizeBytes, target });
+        return { file: target, uri: await localFiles.getUri(target) };
+      },
+      refetchOnReconnect: true,
+    };
+  };
 }
 
 /** Download the file that `metadata` describes, once per user. The data is `{file, uri}`. */
 export function useDownloadedFile({ id, sha256, sizeBytes, name, mime }) {
-  return useDownload({ fileId: id, version: sha256, sizeBytes, name, mime });
+  const getDownloadOptions = useDownloadOptions();
+  return useQuery(getDownloadOptions({ fileId: id, version: sha256, sizeBytes, name, mime }));
 }
 
 /** Download one `size` of an image, once per user. The data is `{file, uri}`. */
 export function useDownloadedImage(fileId, size) {
-  return useDownload({ fileId, size, version: size, name: 'Photo', mime: '' });
+  const getDownloadOptions = useDownloadOptions();
+  return useQuery(getDownloadOptions({ fileId, size }));
+}
+
+/** Download the thumbnails of `fileIds` for offline use, one at a time so that other requests are not delayed. */
+export function usePrefetchedThumbnails(fileIds) {
+  const queryClient = useQueryClient();
+  const { isOnline } = useNetwork();
+  const getDownloadOptions = useDownloadOptions();
+
+  const prefetchThumbnails = useEffectEvent(async (signal) => {
+    for (const fileId of fileIds) {
+      if (signal.aborted) return;
+      await queryClient.prefetchQuery(getDownloadOptions({ fileId, size: 'thumbnail' }));
+    }
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (isOnline) prefetchThumbnails(controller.signal);
+    return () => controller.abort();
+  }, [isOnline, fileIds.length]);
 }
 
 /** Resolve the LocalFile `file`. The data is `{uri}`. */

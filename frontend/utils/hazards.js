@@ -7,10 +7,25 @@ export const LIKELIHOOD_DENOMINATORS = [
 ];
 export const OUTCOME_SCALE = [0, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 30, 50];
 export const OUTCOMES = [
-  { value: 'extreme', label: 'Extreme', weight: 10_000 },
-  { value: 'severe', label: 'Severe', weight: 1000 },
-  { value: 'serious', label: 'Serious', weight: 300 },
-  { value: 'moderate', label: 'Moderate', weight: 10 },
+  { value: 'extreme', label: 'Extreme', weight: 10_000, examples: 'death or permanent paralysis' },
+  {
+    value: 'severe',
+    label: 'Severe',
+    weight: 1000,
+    examples: 'asthma, a serious fracture or a serious burn',
+  },
+  {
+    value: 'serious',
+    label: 'Serious',
+    weight: 300,
+    examples: 'a broken skull, severe concussion or losing a finger',
+  },
+  {
+    value: 'moderate',
+    label: 'Moderate',
+    weight: 10,
+    examples: 'a broken finger, bad bruising or regular colds',
+  },
 ];
 
 const BANDS = {
@@ -36,7 +51,11 @@ export const hazardSchema = z
   .superRefine(({ likeliestOutcome, percentages }, context) => {
     for (const { value } of OUTCOMES) {
       if (value !== likeliestOutcome && percentages[value] === null) {
-        context.addIssue({ code: 'custom', path: ['percentages', value], message: 'Choose a share.' });
+        context.addIssue({
+          code: 'custom',
+          path: ['percentages', value],
+          message: 'Choose a percentage, even if it is 0%.',
+        });
       }
     }
   })
@@ -48,7 +67,7 @@ export const hazardSchema = z
     },
     {
       path: ['likeliestOutcome'],
-      message: 'Another outcome has a higher share. Lower it, or choose it here.',
+      message: 'Another outcome has a higher percentage. Lower it, or choose it here.',
     },
   )
   .transform(({ likelihoodDenominator, action, ...values }) => ({

@@ -7,12 +7,13 @@ export const INSPECTION_TYPES = {
   hmo: {
     label: 'HMO',
     icon: 'people-outline',
-    description: 'Management duties, occupiers, bedroom sizes and every room.',
+    description: 'For a shared house: management duties, occupiers, bedroom sizes and every room.',
   },
   hhsrs: {
     label: 'HHSRS',
     icon: 'shield-checkmark-outline',
-    description: 'The 21 housing hazards, with a score for each one you find.',
+    description:
+      'The Housing Health and Safety Rating System: 21 hazards, with a score for each one you find.',
   },
 };
 

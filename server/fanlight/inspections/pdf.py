@@ -8,7 +8,7 @@ from itertools import count
 from uuid import UUID
 
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.platypus import Flowable
+from reportlab.platypus import CondPageBreak, Flowable
 
 from fanlight.core import pdf
 from fanlight.core.formatting import format_date
@@ -26,6 +26,8 @@ from fanlight.inspections.models import InspectionItem, InspectionType, ItemKind
 
 Items = Sequence[InspectionItem]
 
+# More than the cover leaves on its first page, so the summary follows only a cover that overflows.
+MIN_HEIGHT_FOR_SUMMARY = 450
 # A longer finding is set across the page, below its table.
 MAX_CELL_LENGTH = 600
 MAX_CELL_LINE_COUNT = 12
@@ -77,7 +79,7 @@ def render_report(report: Report, branding: pdf.Branding) -> bytes:
         branding=branding,
         blocks=[
             build_cover(report, rooms),
-            pdf.build_page_break(),
+            CondPageBreak(MIN_HEIGHT_FOR_SUMMARY),
             build_summary([item for items in rooms.values() for item in items]),
             build_changes(report),
             build_rooms(rooms, report.photos),
@@ -133,6 +135,12 @@ def format_inspected_count(items: Items) -> str:
     return f"{sum(rules.describe_result(item) is not None for item in items)} of {len(items)}"
 
 
+def format_action_count(items: Items) -> str:
+    if all(rules.describe_result(item) is None for item in items):
+        return rules.NOT_INSPECTED
+    return str(sum(map(rules.needs_action, items)) or "None")
+
+
 def build_cover(report: Report, rooms: Mapping[str, Items]) -> pdf.Block:
     action_count = sum(map(rules.needs_action, report.items))
     headlines_by_action_count = {0: "Nothing inspected needs action", 1: "1 item needs action"}
@@ -142,7 +150,7 @@ def build_cover(report: Report, rooms: Mapping[str, Items]) -> pdf.Block:
         ("Last inspection", format_date(report.previous_date) if report.previous_date else "None"),
     ]
     room_rows = [
-        [room, format_inspected_count(items), str(sum(map(rules.needs_action, items)) or "None")]
+        [room, format_inspected_count(items), format_action_count(items)]
         for room, items in rooms.items()
     ]
     scale = ", ".join(f"{rating} {label.lower()}" for rating, label in rules.RATING_LABELS.items())

@@ -55,6 +55,20 @@ def test_an_unrated_item_is_reported_as_not_inspected(agent, path):
     assert "Sink and taps Not inspected" in read_pages(agent, report)[1]
 
 
+def test_the_cover_marks_a_room_without_results_as_not_inspected(agent, path):
+    report = finalise_inspection(agent, path, build_item(rating=None))
+
+    assert "Kitchen 0 of 1 Not inspected" in read_pages(agent, report)[0]
+
+
+def test_the_summary_follows_a_cover_that_overflows(agent, path):
+    agent.patch(path, {"items": [build_item(room=f"Room {index}") for index in range(20)]})
+
+    report = finalise_inspection(agent, path, build_item())
+
+    assert "Kitchen 1 of 1 None Summary: what needs action" in read_pages(agent, report)[1]
+
+
 def test_the_report_lists_what_changed(house, agent):
     InspectionItemFactory(inspection_id=create_report(house.property, house.admin).id, rating=5)
     body = {"propertyId": str(house.property.id), "type": "midTerm"}

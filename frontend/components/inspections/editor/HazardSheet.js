@@ -43,15 +43,16 @@ export default function HazardSheet({ item, onSave, onClosed }) {
         control={control}
         name="likeliestOutcome"
         label="Likeliest harm"
-        hint={`It takes the share that the other three leave: ${Math.max(remainder, 0)}%.`}
+        hint={`If someone were harmed, how badly? Give the chance of the other three below. This one gets the rest: ${Math.max(remainder, 0)}%.`}
         options={OUTCOMES}
       />
-      {OUTCOMES.filter(({ value }) => value !== likeliestOutcome).map(({ value, label }) => (
+      {OUTCOMES.filter(({ value }) => value !== likeliestOutcome).map(({ value, label, examples }) => (
         <ChipsField
           key={value}
           control={control}
           name={`percentages.${value}`}
           label={`${label} harm`}
+          hint={`Such as ${examples}.`}
           options={PERCENTAGE_OPTIONS}
         />
       ))}

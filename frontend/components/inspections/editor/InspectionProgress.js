@@ -1,25 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getRoomItems } from '../../../data/inspectionTemplates';
-import { useDownloadedImage } from '../../../hooks/useFiles';
+import { usePrefetchedThumbnails } from '../../../hooks/useFiles';
 import { createItems, getIdentity, useSaveChanges } from '../../../hooks/useInspectionQueue';
 import { useDiscardInspection } from '../../../hooks/useInspections';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { formatDate } from '../../../utils/dates';
 import { MAX_ITEM_COUNT, getInspectionTitle, groupByRoom, isInspected } from '../../../utils/inspections';
-import {
-  AppText,
-  Button,
-  Card,
-  ListCard,
-  ProgressBar,
-  ProgressRing,
-  Row,
-  Screen,
-  Section,
-  Stack,
-} from '../../ui';
+import { AppText, Button, Card, ListCard, ProgressRing, Row, Screen, Section, Stack } from '../../ui';
 import SyncStatus from '../SyncStatus';
 import NameSheet from './NameSheet';
 
@@ -34,25 +24,20 @@ const DISCARD_OPTIONS = {
   successMessage: 'Inspection discarded.',
 };
 
-/** Downloads a thumbnail while there is a connection, for a room that may have none. */
-function ThumbnailPrefetcher({ fileId }) {
-  useDownloadedImage(fileId, 'thumbnail');
-  return null;
+function getRoomMarker({ inspectedCount, items }) {
+  if (inspectedCount === items.length) return { icon: 'checkmark', tone: 'success' };
+  if (inspectedCount > 0) return { icon: 'contrast-outline', tone: 'warning' };
+  return { icon: 'ellipse-outline', tone: 'neutral' };
 }
 
 function RoomCard({ room, onPress }) {
-  const isDone = room.inspectedCount === room.items.length;
-
   return (
     <ListCard
-      icon={isDone ? 'checkmark' : 'ellipse-outline'}
-      tone={isDone ? 'success' : 'neutral'}
+      {...getRoomMarker(room)}
       title={room.name}
       subtitle={`${room.inspectedCount} of ${room.items.length} done`}
       onPress={onPress}
-    >
-      <ProgressBar label={`${room.name} progress`} progress={room.inspectedCount / room.items.length} />
-    </ListCard>
+    />
   );
 }
 
@@ -67,6 +52,10 @@ export default function InspectionProgress({ inspection, entries, onRefresh }) {
   const rooms = groupByRoom(items);
   const inspectedCount = items.filter(isInspected).length;
   const isHhsrs = inspection.type === 'hhsrs';
+  const nextRoom = rooms.find((room) => room.inspectedCount < room.items.length);
+  usePrefetchedThumbnails(items.map((item) => item.previousPhotoFileId).filter(Boolean));
+
+  const openRoom = (room) => navigation.navigate('InspectionRoom', { inspectionId, room: room.name });
 
   function addRoom(room) {
     const roomItems = getRoomItems(room).slice(0, MAX_ITEM_COUNT - items.length);
@@ -83,10 +72,22 @@ export default function InspectionProgress({ inspection, entries, onRefresh }) {
       subtitle={inspection.address1}
       onRefresh={onRefresh}
       footer={
-        <Button
-          title="Review and finalise"
-          onPress={() => navigation.navigate('InspectionFinalise', { inspectionId })}
-        />
+        <Row align="stretch">
+          <Button
+            title="Review and finalise"
+            variant={nextRoom ? 'tinted' : 'primary'}
+            isCompact={Boolean(nextRoom)}
+            style={styles.finaliseButton}
+            onPress={() => navigation.navigate('InspectionFinalise', { inspectionId })}
+          />
+          {nextRoom && (
+            <Button
+              title={inspectedCount === 0 ? 'Start' : 'Continue'}
+              style={styles.continueButton}
+              onPress={() => openRoom(nextRoom)}
+            />
+          )}
+        </Row>
       }
     >
       <Card isMain>
@@ -105,11 +106,7 @@ export default function InspectionProgress({ inspection, entries, onRefresh }) {
       </Card>
       <Section title={isHhsrs ? 'Hazards' : 'Rooms'}>
         {rooms.map((room) => (
-          <RoomCard
-            key={room.name}
-            room={room}
-            onPress={() => navigation.navigate('InspectionRoom', { inspectionId, room: room.name })}
-          />
+          <RoomCard key={room.name} room={room} onPress={() => openRoom(room)} />
         ))}
         {!isHhsrs && items.length < MAX_ITEM_COUNT && (
           <Button title="Add a room" icon="add" variant="tinted" onPress={() => setIsAddingRoom(true)} />
@@ -127,11 +124,11 @@ export default function InspectionProgress({ inspection, entries, onRefresh }) {
           onClosed={() => setIsAddingRoom(false)}
         />
       )}
-      {items
-        .filter((item) => item.previousPhotoFileId)
-        .map((item) => (
-          <ThumbnailPrefetcher key={item.id} fileId={item.previousPhotoFileId} />
-        ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  finaliseButton: { flex: 3 },
+  continueButton: { flex: 2 },
+});

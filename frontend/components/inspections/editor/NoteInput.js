@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { FieldFrame, TextBox } from '../../forms';
 import { Chip, Row, Stack } from '../../ui';
 import useAutosavedText from './useAutosavedText';
@@ -37,7 +39,7 @@ export default function NoteInput({ item, saveItem }) {
           maxLength={MAX_NOTE_LENGTH}
         />
       </FieldFrame>
-      <Row wrap gap="xs">
+      <Row wrap style={styles.phrases}>
         {PHRASES_BY_KIND[item.kind]?.map((phrase) => (
           <Chip key={phrase} role="button" label={phrase} onPress={() => appendPhrase(phrase)} />
         ))}
@@ -45,3 +47,7 @@ export default function NoteInput({ item, saveItem }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  phrases: { rowGap: 0 },
+});

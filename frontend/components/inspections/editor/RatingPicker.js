@@ -1,12 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radius, sizes, tones } from '../../../styles/theme';
 import { getRatingOption, getRatingOptions } from '../../../utils/inspections';
 import { AppText, Row, Touchable } from '../../ui';
 
+// In a narrower window the longest label needs more than a fifth of the row.
+const MIN_WIDTH_FOR_EQUAL_OPTIONS = 360;
+
 /** Pressing the selected rating clears it, so `onChange` may get null. */
 export default function RatingPicker({ item, onChange }) {
   const selectedOption = getRatingOption(item.kind, item.rating);
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidths = width / fontScale >= MIN_WIDTH_FOR_EQUAL_OPTIONS;
 
   return (
     <Row gap="xs" align="stretch" wrap role="radiogroup" aria-label={item.item}>
@@ -20,7 +25,11 @@ export default function RatingPicker({ item, onChange }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : option.value)}
-            style={[styles.option, isSelected && { borderColor: color, backgroundColor: tint }]}
+            style={[
+              styles.option,
+              hasEqualWidths && styles.equalOption,
+              isSelected && { borderColor: color, backgroundColor: tint },
+            ]}
           >
             {item.kind !== 'alarm' && (
               <AppText variant="cardTitle" tone={isSelected ? option.tone : undefined}>
@@ -53,4 +62,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceInset,
   },
+  equalOption: { flexBasis: 0 },
 });

@@ -1,18 +1,26 @@
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 const SAVE_DELAY_MS = 400;
 // The server refuses these, which would fail every edit that is merged with this one.
 const UNPRINTABLE_CHARACTERS = /[^\P{Cc}\n\t]|\p{Cs}/gu;
 
 /**
- * Return TextBox props that call `saveText(text)` when typing pauses, on blur and on unmount.
- * `saveText` resolves to whether the text was stored; until it is, the box keeps what was typed.
+ * Return TextBox props that call `saveText(text)` when typing pauses, on blur, on unmount and when the app
+ * leaves the foreground. `saveText` resolves to whether the text was stored; until it is, the box keeps what was typed.
  */
 export default function useAutosavedText(savedText, saveText) {
   const [draft, setDraft] = useState(null);
   const pendingSaveRef = useRef(null);
 
-  useEffect(() => () => void pendingSaveRef.current?.runSave(), []);
+  useEffect(() => {
+    const runPendingSave = () => void pendingSaveRef.current?.runSave();
+    const subscription = AppState.addEventListener('change', runPendingSave);
+    return () => {
+      subscription.remove();
+      runPendingSave();
+    };
+  }, []);
 
   function onChangeText(typedText) {
     const text = typedText.replace(UNPRINTABLE_CHARACTERS, '');
@@ -20,10 +28,13 @@ export default function useAutosavedText(savedText, saveText) {
     clearTimeout(pendingSaveRef.current?.timer);
     const timer = setTimeout(runSave, SAVE_DELAY_MS);
     let result;
-    function runSave() {
+    async function runSave() {
       clearTimeout(timer);
       result = result ?? saveText(text);
-      return result;
+      const isSaved = await result;
+      // The next call repeats a failed save.
+      if (!isSaved) result = undefined;
+      return isSaved;
     }
     pendingSaveRef.current = { timer, runSave };
   }

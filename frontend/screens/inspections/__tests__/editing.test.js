@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createPage, getRequests } from '../../../../tests/support/mockApi';
-import { renderScreen } from '../../../../tests/support/render';
+import { createUser, renderScreen, renderWithProviders } from '../../../../tests/support/render';
 import RatingPicker from '../../../components/inspections/editor/RatingPicker';
+import ActionItemsSection from '../../../components/inspections/report/ActionItemsSection';
+import InspectionDetailScreen from '../InspectionDetailScreen';
 import InspectionFinaliseScreen from '../InspectionFinaliseScreen';
 import InspectionRoomScreen from '../InspectionRoomScreen';
 
@@ -21,7 +24,7 @@ function createItem(index, values) {
   return { id: `item-${index}`, kind: 'condition', rating: null, photoFileIds: [], ...names, ...values };
 }
 
-async function renderInspection(Screen, items) {
+async function renderInspection(Screen, items, options) {
   let inspection = {
     id: 'inspection-1',
     propertyId: 'property-1',
@@ -43,6 +46,7 @@ async function renderInspection(Screen, items) {
       'GET /tenancies': createPage([]),
       [PATCH_ROUTE]: patchInspection,
     },
+    ...options,
   });
   await screen.findByText('12 Albion Street');
   return result;
@@ -102,4 +106,45 @@ test('unrated items are listed before finalising', async () => {
 
   expect(screen.getByText('2 items not inspected')).toBeOnTheScreen();
   expect(await screen.findByText('Item 1, Item 2')).toBeOnTheScreen();
+});
+
+test('a note that could not be stored is saved again on blur', async () => {
+  await renderInspection(InspectionRoomScreen, [createItem(0)]);
+  fireEvent.press(screen.getByRole('button', { name: 'Note and photos for Item 0' }));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  fireEvent.changeText(screen.getByLabelText('Note on Item 0'), 'Chipped');
+  await act(async () => fireEvent(screen.getByLabelText('Note on Item 0'), 'blur'));
+  expect(getSentItems()).toEqual([]);
+
+  await act(async () => fireEvent(screen.getByLabelText('Note on Item 0'), 'blur'));
+
+  expect(getSentItems()).toEqual([[{ id: 'item-0', note: 'Chipped' }]]);
+});
+
+test('Continue opens the first unfinished room', async () => {
+  const items = [createItem(0, { rating: 4 }), createItem(6)];
+  const { navigations } = await renderInspection(InspectionDetailScreen, items);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(navigations).toMatchObject([{ name: 'InspectionRoom', params: { room: 'Room 1' } }]);
+});
+
+test('the photos of the last inspection are downloaded one at a time', async () => {
+  const items = [0, 1].map((index) => createItem(index, { previousPhotoFileId: `photo-${index}` }));
+  const localFiles = { hasFile: jest.fn(() => new Promise(() => {})) };
+
+  await renderInspection(InspectionDetailScreen, items, { adapters: { localFiles } });
+
+  expect(localFiles.hasFile).toHaveBeenCalledTimes(1);
+});
+
+test('a report lists ten items that need action at a time', async () => {
+  const items = Array.from({ length: 12 }, (_, index) => createItem(index, { rating: 1, needsAction: true }));
+  await renderWithProviders(<ActionItemsSection inspection={{ items }} />, { user: createUser('tenant') });
+  expect(screen.queryByText('Item 11')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show more (2 left)' }));
+
+  expect(screen.getByText('Item 11')).toBeOnTheScreen();
 });
