@@ -60,6 +60,11 @@ export function formatDate(value) {
   return format(toLocalDate(value), 'd MMMM yyyy');
 }
 
+/** "Wednesday 10 March 2027" */
+export function formatDateWithWeekday(value) {
+  return format(toLocalDate(value), 'EEEE d MMMM yyyy');
+}
+
 /** "10 Mar 2027" */
 export function formatShortDate(value) {
   return format(toLocalDate(value), 'd MMM yyyy');

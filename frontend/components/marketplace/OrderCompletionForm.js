@@ -16,7 +16,7 @@ const MAX_EXTRA_FILE_COUNT = 9;
 const CERTIFICATE_HINT = 'Every page in one PDF or photo. This is the only file that tenants get.';
 const RESULT_OPTIONS = [
   { value: false, label: 'Passed', description: 'Renews the certificate. Tenants get a copy.' },
-  { value: true, label: 'Failed', description: 'Leaves the date alone, and alerts the customer.' },
+  { value: true, label: 'Failed', description: 'Doesn’t renew it. We alert the customer.' },
 ];
 
 const hasResult = (serviceType) => ['gasSafety', 'eicr'].includes(serviceType);
@@ -49,7 +49,7 @@ export default function OrderCompletionForm({ order }) {
     note: '',
   });
   const { control } = form;
-  const hasFailed = useWatch({ control, name: 'hasFailed' });
+  const [hasFailed, mainFileId] = useWatch({ control, name: ['hasFailed', 'fileId'] });
   const { fields: extraFields, append: appendExtraField } = useFieldArray({ control, name: 'extraFiles' });
 
   async function completeOrder({ fileId, extraFiles, ...values }) {
@@ -84,7 +84,7 @@ export default function OrderCompletionForm({ order }) {
           isOptional
         />
       ))}
-      {extraFields.length < MAX_EXTRA_FILE_COUNT && (
+      {Boolean(mainFileId) && extraFields.length < MAX_EXTRA_FILE_COUNT && (
         <Button
           title="Add another file"
           icon="add"

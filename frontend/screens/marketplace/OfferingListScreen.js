@@ -24,12 +24,6 @@ export default function OfferingListScreen({ navigation }) {
           badge={areas === '' ? NO_AREAS_BADGE : undefined}
           onPress={() => navigation.navigate('SupplierProfile')}
         />
-        <ListRow
-          icon="person-outline"
-          tone="info"
-          title="Your account"
-          onPress={() => navigation.navigate('Account')}
-        />
       </RowGroup>
       <Section title="Your services" />
     </>

@@ -49,7 +49,7 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
     agent, engineer = portfolio.clients["priya"], portfolio.clients["dev"]
     suppliers = {key: create_supplier_client(portfolio, key) for key in OTHER_SUPPLIERS}
     suppliers["dev"] = engineer
-    engineer.patch("/supplier", registrationNumber="Gas Safe 000123")
+    engineer.patch("/supplier", registrationNumber="Gas Safe 000123, NICEIC 000456")
     offering_ids = {
         (key, service_type): suppliers[key].post(
             "/offerings", serviceType=service_type, pricePence=price_pence, description=description
@@ -84,6 +84,9 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
         accessContactPhone="07700 900318",
     )
     engineer.post(f"{path}/accept")
+    messages_path = path.replace("/orders/", "/threads/") + "/messages"
+    engineer.post(messages_path, body="Is there a loft ladder, or should I bring my own?")
+    agent.post(messages_path, body="Please bring one. You can park on the street without a permit.")
 
     path = create_order("queen", ("dev", "eicr"), 5)
     engineer.post(

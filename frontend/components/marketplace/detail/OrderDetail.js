@@ -41,7 +41,6 @@ export default function OrderDetail({ order, onRefresh }) {
       )}
       <OrderVisitSection order={order} isSupplier={isSupplier} />
       <OpenThreadButton contextType="order" contextId={order.id} />
-      <OrderProgressSection order={order} />
       {otherActions.length > 0 && (
         <RowGroup>
           {otherActions.map(({ title, icon, isDestructive, onPress }) => (
@@ -49,6 +48,7 @@ export default function OrderDetail({ order, onRefresh }) {
           ))}
         </RowGroup>
       )}
+      <OrderProgressSection order={order} />
       <NewDateSheet {...dateSheetProps} />
       <ReasonSheet {...reasonSheetProps} />
     </Screen>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SERVICE_TYPES } from '../../../data/serviceTypes';
-import { formatDate, getToday } from '../../../utils/dates';
+import { formatDate, formatDateWithWeekday, getToday } from '../../../utils/dates';
 import { AWAITING_REPLY_STATUSES } from '../../../utils/marketplace';
 import { AppText, Callout } from '../../ui';
 
 function describeProposal({ proposedDate, requestedDate, supplierName, customerName }, isSupplier) {
-  const title = `${formatDate(proposedDate)} proposed`;
+  const title = `${formatDateWithWeekday(proposedDate)} proposed`;
   if (proposedDate < getToday()) return { title, message: 'That date has passed. Choose a new one.' };
   const message = isSupplier
     ? `We’ll tell you when ${customerName} answers.`
@@ -17,7 +17,7 @@ function describeProposal({ proposedDate, requestedDate, supplierName, customerN
 function describeRequest({ requestedDate, supplierName }, isSupplier) {
   if (requestedDate < getToday()) return { message: 'The requested date has passed. Choose a new one.' };
   return isSupplier
-    ? { message: `Can you do ${formatDate(requestedDate)}? Any access contact appears once you accept.` }
+    ? { message: `Can you do ${formatDateWithWeekday(requestedDate)}?` }
     : { message: `We’ve asked ${supplierName}, and will tell you when they answer.` };
 }
 
@@ -45,7 +45,7 @@ function describeCompletion({ hasFailed, expiryDate, supplierName, customerName 
   if (hasFailed) {
     const message = isSupplier
       ? `We’ve alerted ${customerName}.`
-      : 'The property’s date has not changed. Read the report, put the faults right, then book a new check.';
+      : 'The certificate has not been renewed. Read the report, put the faults right, then book a new check.';
     return { tone: 'danger', title: 'The check failed', message };
   }
   return {

@@ -7,6 +7,7 @@ import { AppText, Badge, Card, IconBox, Row, Stack } from '../../ui';
 export default function OrderSummaryCard({ order }) {
   const { user } = useAuth();
   const badge = getOrderBadge(order, user);
+  const isInvoiced = !['declined', 'cancelled'].includes(order.status);
 
   return (
     <Card isMain>
@@ -18,7 +19,9 @@ export default function OrderSummaryCard({ order }) {
         <IconBox icon={SERVICE_TYPES[order.serviceType].icon} tone={badge.tone} size={52} />
       </Row>
       {Boolean(order.description) && <AppText color="textPrimary">{order.description}</AppText>}
-      <AppText variant="caption">{`Fixed price. ${order.supplierName} invoices ${order.customerName}.`}</AppText>
+      {isInvoiced && (
+        <AppText variant="caption">{`Fixed price. ${order.supplierName} invoices ${order.customerName}.`}</AppText>
+      )}
     </Card>
   );
 }

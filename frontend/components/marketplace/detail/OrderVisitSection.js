@@ -1,13 +1,14 @@
 import { formatAddress } from '../../../utils/addresses';
-import { formatDate } from '../../../utils/dates';
+import { formatDateWithWeekday } from '../../../utils/dates';
 import { formatPropertyKind } from '../../../utils/properties';
 import CallButton from '../../maintenance/CallButton';
 import { AppText, Card, KeyValueRow, RowGroup, Section } from '../../ui';
+import DirectionsButton from './DirectionsButton';
 
 export default function OrderVisitSection({ order, isSupplier }) {
   const isAgreed = ['accepted', 'completed'].includes(order.status);
   const rows = [
-    [isAgreed ? 'Date' : 'Requested date', formatDate(order.requestedDate)],
+    [isAgreed ? 'Date' : 'Requested', formatDateWithWeekday(order.requestedDate)],
     ['Address', formatAddress(order.address)],
     ['Home', isSupplier && formatPropertyKind({ type: order.propertyType, bedrooms: order.bedrooms })],
     isSupplier ? ['Customer', order.customerName] : ['Supplier', order.supplierName],
@@ -22,6 +23,7 @@ export default function OrderVisitSection({ order, isSupplier }) {
           <KeyValueRow key={label} label={label} value={value} />
         ))}
       </RowGroup>
+      {isSupplier && order.status === 'accepted' && <DirectionsButton address={order.address} />}
       {Boolean(order.accessContactPhone) && <CallButton phone={order.accessContactPhone} />}
       {Boolean(order.notes) && (
         <Card title="Notes">

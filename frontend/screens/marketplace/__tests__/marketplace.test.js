@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 
 import { pressButton } from '../../../../tests/support/actions';
 import { createPage, failWith, getRequests } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
+import TenantVisitsSection from '../../../components/marketplace/TenantVisitsSection';
 import OrderCompletionScreen from '../OrderCompletionScreen';
 import OrderDetailScreen from '../OrderDetailScreen';
 import ServicesScreen from '../ServicesScreen';
@@ -88,4 +90,28 @@ test('a safety check needs a result and a certificate', async () => {
 
   expect(await screen.findByText('Choose the result.')).toBeOnTheScreen();
   expect(screen.getByText('Add the certificate.')).toBeOnTheScreen();
+});
+
+test('a supplier gets directions to a booked visit', async () => {
+  const order = { ...ORDER, status: 'accepted', propertyType: 'house', bedrooms: 3, allowedActions: [] };
+  await renderOrder(OrderDetailScreen, 'supplier', { 'GET /orders/order-1': order });
+
+  await pressButton('Directions');
+
+  expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toMatch(/=14 Albion Terrace, Leeds, LS6 2AB$/);
+});
+
+test('a visit opens the tenant’s thread for that home', async () => {
+  const threads = [
+    { id: 'thread-1', address1: '2 Ash Grove' },
+    { id: 'thread-2', address1: ORDER.address1 },
+  ];
+  const { navigations } = await renderScreen(TenantVisitsSection, {
+    user: createUser('tenant'),
+    api: { 'GET /visits': createPage([ORDER]), 'GET /threads': createPage(threads) },
+  });
+
+  fireEvent.press(await screen.findByText(/Doesn’t suit/));
+
+  expect(navigations).toEqual([{ name: 'Chat', params: { threadId: 'thread-2' } }]);
 });
