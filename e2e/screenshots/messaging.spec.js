@@ -23,7 +23,7 @@ test('messages of an agent', async ({ page }) => {
   await getButton(page, 'Conversation details').click();
   await capture(page, 'messages-members', 'Who’s in this conversation');
   await openApp(page, session, '/threads/new');
-  await capture(page, 'messages-new', 'No messages yet');
+  await capture(page, 'messages-new', 'Start the conversation');
   await page.getByLabel('Search recipients').fill('nobody');
   await capture(page, 'messages-no-match', 'Nothing found');
 

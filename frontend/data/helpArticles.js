@@ -44,8 +44,22 @@ export const HELP_TOPICS = [
         'You see approved suppliers who cover the property’s postcode area. A landlord or agency admin can invite their own supplier from Services.',
       'Who pays for a service or a reference?':
         'You do, never the tenant. The supplier invoices you for an order. A reference is paid by card in the app, and refunded if it can’t be submitted.',
+      'Which type of inspection do I need?':
+        'Mid-term is the routine visit to any home. HMO adds the management duties and bedroom sizes of a house in multiple occupation. HHSRS, the Housing Health and Safety Rating System, scores the 21 hazards that a council looks for.',
       'Who can see an inspection report?':
         'The landlord and the agency. Tenants see it only if you share it with their tenancy, when you finalise it or later.',
+    },
+  },
+  {
+    title: 'Repairs and documents',
+    roles: MANAGER_ROLES,
+    articles: {
+      'How do I deal with a repair?':
+        'Open it from Repairs and choose Book a visit to record the date and contractor. The tenants are told. Choose Mark as fixed when it’s done, and they are asked to confirm. Fanlight doesn’t contact the contractor for you.',
+      'Can I keep a note from the tenants?':
+        'Yes. Switch on Internal note before you add a comment to a repair. Only the landlord and the agency see it.',
+      'How do I share a document?':
+        'Open the property, then Documents. Choose who can see a document as you add it, or later from its menu. Tenants find it on their Documents tab.',
     },
   },
   {
@@ -70,6 +84,10 @@ export const HELP_TOPICS = [
         'Accept it or challenge it before its start date. If you do nothing, the new rent starts on that date. Challenging in the app only tells your landlord: to have the rent decided, the tribunal must receive form MR1 before the start date.',
       'How do I give notice to move out?':
         'Open your tenancy from Home and choose Give notice. Fanlight shows the earliest date. One joint tenant’s notice ends the tenancy for everyone.',
+      'Someone is coming at a time that doesn’t suit me.':
+        'For a repair, open it and add a comment. For a safety check or another service, tap the visit on Home and send a message.',
+      'What if I disagree with an inspection report?':
+        'Open the report from Home and add a comment. It is dated and kept with the report.',
       'Where is my deposit protected?':
         'Your tenancy card on Home shows the scheme and reference, once your landlord or agent has recorded them. If it doesn’t, send them a message.',
       'Can my housemates see my details?':
@@ -84,6 +102,8 @@ export const HELP_TOPICS = [
         'On the Prices tab, check that you have at least one price and the postcode areas that you cover. An area is the first letters of a postcode, such as LS.',
       'What if I can’t make the date, or can’t get in?':
         'Open the order and propose another date. If nobody let you in, record no access, so that the attempt is dated.',
+      'How do I finish an order?':
+        'Open it and upload the certificate or report, as a PDF or a photo. The customer gets it at once.',
       'How do I get paid?':
         'Invoice the customer directly, at the price on the order. Fanlight takes no payment for orders.',
     },

@@ -12,14 +12,16 @@ import { formatList, joinDetails } from './text';
 /** Return the `title` and `subtitle` of `thread`, which name the other party from `user`'s side. */
 export function getThreadLabels(thread, user) {
   const subtitle = joinDetails(thread.subject, thread.roomName, thread.address1);
-  if (thread.contextType === 'property') return { title: thread.address1, subtitle: 'Managers only' };
+  if (thread.contextType === 'property')
+    return { title: thread.address1, subtitle: 'Landlord and agency only' };
   if (!isManager(user)) return { title: thread.managerName, subtitle };
   return { title: thread.supplierName ?? formatList(thread.tenantNames), subtitle };
 }
 
-/** "You: See you then", "Tom: Sent an attachment". */
-export function formatMessagePreview({ body, senderId, senderName }, user) {
-  const sender = senderId === user.id ? 'You' : senderName.split(' ')[0];
+/** "You: See you then", "Tom: Sent an attachment". A sender who is the thread's supplier keeps their whole name. */
+export function formatMessagePreview({ lastMessage: { body, senderId, senderName }, supplierName }, user) {
+  const shortName = senderName === supplierName ? senderName : senderName.split(' ')[0];
+  const sender = senderId === user.id ? 'You' : shortName;
   const text = body.replace(/\s+/g, ' ') || 'Sent an attachment';
   return sender ? `${sender}: ${text}` : text;
 }

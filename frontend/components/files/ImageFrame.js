@@ -9,7 +9,7 @@ export default function ImageFrame({ query, label, contentFit = 'cover', content
   const uri = query.data?.uri;
 
   return (
-    <View style={[styles.frame, !uri && styles.placeholder, style]}>
+    <View style={[styles.frame, (!uri || contentFit === 'cover') && styles.placeholder, style]}>
       {Boolean(uri) && (
         <Image
           source={{ uri }}

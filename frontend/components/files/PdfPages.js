@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { colors, radius, spacing, surfaceStyle } from '../../styles/theme';
-import { AppText, ErrorState, IconButton, Row } from '../ui';
+import { AppText, ErrorState, Icon, IconButton, Row } from '../ui';
 import PageSkeleton from './PageSkeleton';
 
 const ZOOM_FACTOR = 1.5;
@@ -40,15 +40,17 @@ export default function PdfPages({ file, onLoad }) {
       {!isLoaded && <PageSkeleton />}
       {isLoaded && position && (
         <Row gap="xs" style={styles.controls}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+            {`Page ${position.pageNumber} of ${position.pageCount}`}
+          </AppText>
+          <View style={styles.divider} />
+          <Icon name="search-outline" size={16} color="textMuted" />
           <IconButton
             icon="remove"
             label="Zoom out"
             variant="plain"
             onPress={() => viewRef.current.zoomBy(1 / ZOOM_FACTOR)}
           />
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
-            {`Page ${position.pageNumber} of ${position.pageCount}`}
-          </AppText>
           <IconButton
             icon="add"
             label="Zoom in"
@@ -63,12 +65,14 @@ export default function PdfPages({ file, onLoad }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  divider: { width: 1, height: 20, marginHorizontal: spacing.sm, backgroundColor: colors.inputBorder },
   controls: {
     ...surfaceStyle,
     position: 'absolute',
     bottom: spacing.md,
     alignSelf: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
     borderRadius: radius.tabBar,
     backgroundColor: colors.surfaceRaised,
   },

@@ -5,6 +5,7 @@ import { AppText } from '../ui';
 import { textInputProps } from '../ui/textInputProps';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
+const PLACEHOLDER = 'Write a message';
 
 /** A multiline input that grows with `value`. A hidden copy of the text gives it its height. */
 export default function ComposerInput({ value, onChangeText, isInvalid }) {
@@ -12,13 +13,13 @@ export default function ComposerInput({ value, onChangeText, isInvalid }) {
     <View style={[styles.box, isInvalid && styles.invalidBox]}>
       <View>
         <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINE_COUNT} style={[styles.text, styles.hiddenText]}>
-          {`${value}\u200B`}
+          {`${value || PLACEHOLDER}\u200B`}
         </AppText>
         <TextInput
           {...textInputProps}
           multiline
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder={PLACEHOLDER}
           textAlignVertical="top"
           value={value}
           onChangeText={onChangeText}

@@ -25,7 +25,7 @@ export default function OpenThreadButton({ contextType, contextId }) {
     <ListCard
       icon="chatbubbles-outline"
       title="Messages"
-      subtitle={thread?.lastMessage ? formatMessagePreview(thread.lastMessage, user) : description}
+      subtitle={thread?.lastMessage ? formatMessagePreview(thread, user) : description}
       badge={
         unreadCount > 0 ? { label: `${formatBadgeCount(unreadCount)} unread`, tone: 'success' } : undefined
       }

@@ -7,7 +7,7 @@ import { colors, spacing, surfaceStyle } from '../../styles/theme';
 import { formatBadgeCount, joinDetails } from '../../utils/text';
 import { formatActivityTime, formatMessagePreview, getThreadLabels } from '../../utils/threads';
 import QueueBadge from '../offline/QueueBadge';
-import { AppText, Avatar, IconBox, Row, Touchable } from '../ui';
+import { AppText, Avatar, IconBox, Row, Touchable, useIsLargeText } from '../ui';
 
 const AVATAR_SIZE = 44;
 
@@ -28,13 +28,15 @@ export default function ThreadCard({ thread }) {
   const { title, subtitle } = getThreadLabels(thread, user);
   const { lastMessage, unreadCount } = thread;
   const isUnread = unreadCount > 0;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
 
   return (
     <Touchable onPress={() => navigation.navigate('Chat', { threadId: thread.id })} style={styles.card}>
-      <ThreadAvatar thread={thread} title={title} />
+      {!isLargeText && <ThreadAvatar thread={thread} title={title} />}
       <View style={styles.text}>
-        <Row justify="space-between">
-          <AppText variant="row" numberOfLines={1}>
+        <Row justify="space-between" wrap={isLargeText}>
+          <AppText variant="row" numberOfLines={lineCount}>
             {title}
           </AppText>
           {lastMessage && (
@@ -43,12 +45,12 @@ export default function ThreadCard({ thread }) {
             </AppText>
           )}
         </Row>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText variant="caption" color="textMuted" numberOfLines={lineCount}>
           {joinDetails(thread.isClosed && 'Ended', subtitle)}
         </AppText>
         <Row justify="space-between">
-          <AppText color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={1}>
-            {lastMessage ? formatMessagePreview(lastMessage, user) : 'No messages yet'}
+          <AppText color={isUnread ? 'textPrimary' : 'textSecondary'} numberOfLines={lineCount}>
+            {lastMessage ? formatMessagePreview(thread, user) : 'Start the conversation'}
           </AppText>
           {queuedEntry && <QueueBadge entry={queuedEntry} />}
           {isUnread && (

@@ -38,7 +38,9 @@ function ActiveThreadsScreen({ navigation, isSupplier }) {
     message: isSupplier
       ? 'Messages about your orders appear here.'
       : 'Messages with tenants, landlords and suppliers appear here.',
-    action: { title: 'Write a message', icon: 'create-outline', onPress: openNewMessage },
+    action: isSupplier
+      ? { title: 'See your orders', onPress: () => navigation.navigate('Orders') }
+      : { title: 'Write a message', icon: 'create-outline', onPress: openNewMessage },
   };
 
   return (

@@ -1,4 +1,4 @@
-import { buildChatRows } from '../threads';
+import { buildChatRows, formatMessagePreview } from '../threads';
 
 const USER = { id: 'user-1' };
 
@@ -21,4 +21,13 @@ test('a queued message is hidden once the server has returned it', () => {
   const rows = buildChatRows([{ id: 'message-a', clientId: 'a', sentAt }], entries, USER);
 
   expect(rows.map((row) => row.id)).toEqual(['entry-b', 'message-a']);
+});
+
+test.each([
+  ['Sam Okafor', 'Sam: On my way'],
+  ['Aire Gas', 'Aire Gas: On my way'],
+])('the preview of a message from %s is "%s"', (senderName, expectedPreview) => {
+  const thread = { supplierName: 'Aire Gas', lastMessage: { senderName, body: 'On my way' } };
+
+  expect(formatMessagePreview(thread, USER)).toBe(expectedPreview);
 });
