@@ -117,6 +117,13 @@ class Choice(fields.Enum[Any]):
         super().__init__(enum_class, by_value=fields.String, **kwargs)
 
 
+class PrebuiltNested(fields.Nested):
+    """A value that a query has already built in the nested schema's JSON shape."""
+
+    def _serialize(self, nested_obj: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return nested_obj
+
+
 class AddressSchema(ApiSchema):
     address1 = Text(MAX_NAME_LENGTH, required=True)
     address2 = Text(MAX_NAME_LENGTH, min_length=0, allow_none=True)

@@ -4,13 +4,13 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, any_, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, and_, func, select, tuple_
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import User
 from fanlight.core.access import Actor
 from fanlight.core.database import db
-from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
+from fanlight.core.pagination import Page, fetch_page, get_schema_columns
 from fanlight.core.search import build_search_filter
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.inspections.hazards import calculate_hazard_score, get_hazard_band
@@ -23,6 +23,7 @@ from fanlight.inspections.models import (
 )
 from fanlight.inspections.permissions import build_inspection_filter
 from fanlight.inspections.rules import needs_action
+from fanlight.inspections.schemas import InspectionBaselineItemSchema, InspectionBaselineSchema
 from fanlight.properties.models import Property
 from fanlight.properties.permissions import build_manager_filter
 from fanlight.tenancies.models import Tenancy
@@ -34,15 +35,23 @@ ITEM_FIELD_NAMES = tuple(InspectionItem.__table__.columns.keys())
 SELECT_ITEMS = (
     select(InspectionItem).where(~InspectionItem.is_removed).order_by(InspectionItem.position)
 )
-SELECT_BASELINE_ITEMS = SELECT_ITEMS.with_only_columns(
-    InspectionItem.inspection_id.label("parent_id"),
-    InspectionItem.id,
-    InspectionItem.kind,
-    InspectionItem.room,
-    InspectionItem.item,
-    InspectionItem.rating,
-    InspectionItem.photo_file_ids,
-).where(InspectionItem.inspection_id == any_(PARENT_IDS))
+# A page has hundreds of items, which PostgreSQL serializes several times faster than Python.
+BASELINE_ITEM = (
+    SELECT_ITEMS.with_only_columns(
+        *(
+            getattr(InspectionItem, name).label(field.data_key)
+            for name, field in InspectionBaselineItemSchema().fields.items()
+        )
+    )
+    .where(InspectionItem.inspection_id == Inspection.id)
+    .correlate(Inspection)
+    .subquery("baseline_item")
+)
+BASELINE_ITEMS = func.array(select(BASELINE_ITEM.table_valued()).scalar_subquery())
+SELECT_BASELINES = select(
+    *get_schema_columns(Inspection, InspectionBaselineSchema),
+    func.array_to_json(BASELINE_ITEMS).label("items"),
+)
 
 
 def list_inspections(actor: Actor, query: Mapping[str, Any]) -> Page:
@@ -75,17 +84,13 @@ def build_baseline_filter() -> ColumnElement[bool]:
 
 def list_baselines(actor: Actor, query: Mapping[str, Any]) -> Page:
     """List the oldest baselines first, since their properties are the next to be inspected."""
-    statement = select(
-        Inspection.id, Inspection.property_id, Inspection.type, Inspection.inspected_date
-    ).where(build_baseline_filter(), build_manager_filter(actor, Inspection.property_id))
+    statement = SELECT_BASELINES.where(
+        build_baseline_filter(), build_manager_filter(actor, Inspection.property_id)
+    )
     if "property_id" in query:
         statement = statement.where(Inspection.property_id == query["property_id"])
     sort_key = [Inspection.created_at, Inspection.id]
-    page = fetch_page(statement, query, sort_key, is_descending=False)
-    items = fetch_child_rows(SELECT_BASELINE_ITEMS, [baseline["id"] for baseline in page["items"]])
-    for baseline in page["items"]:
-        baseline["items"] = items[baseline["id"]]
-    return page
+    return fetch_page(statement, query, sort_key, is_descending=False)
 
 
 def get_items(inspection_id: UUID) -> Sequence[InspectionItem]:

@@ -9,6 +9,7 @@ from fanlight.core.schemas import (
     CalendarDate,
     Choice,
     PageQuerySchema,
+    PrebuiltNested,
     RecordSchema,
     Text,
 )
@@ -131,7 +132,7 @@ class InspectionBaselineSchema(ApiSchema):
     property_id = fields.UUID(required=True)
     type = Choice(InspectionType, required=True)
     inspected_date = fields.Date(required=True)
-    items = fields.Nested(InspectionBaselineItemSchema, many=True, required=True)
+    items = PrebuiltNested(InspectionBaselineItemSchema, many=True, required=True)
 
 
 class InspectionItemSchema(InspectionBaselineItemSchema):

@@ -7,10 +7,12 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
+    Text,
     Uuid,
     and_,
     any_,
     bindparam,
+    cast,
     func,
     or_,
     select,
@@ -20,10 +22,11 @@ from sqlalchemy import (
 from fanlight.accounts.models import Agency, Supplier, User
 from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page
+from fanlight.core.pagination import Page, convert_rows, fetch_page
 from fanlight.core.search import build_search_filter, fold_text, split_search_terms
 from fanlight.messaging.members import (
     IS_CLOSED,
+    SELECT_MEMBERSHIPS,
     SELECT_THREAD_PARTIES,
     TENANTS,
     Landlord,
@@ -93,6 +96,8 @@ def select_thread_details() -> Select[Any]:
 
 
 SELECT_THREAD_DETAILS = select_thread_details()
+# Each thread of a page lists all of the agency's staff, and a `UUID` is slow to hash and format.
+SELECT_MEMBERS = SELECT_MEMBERSHIPS.add_columns(cast(User.id, Text).label("user_id_text"))
 
 
 def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, Any]]:
@@ -106,8 +111,8 @@ def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, A
         "contact_ids": actor.contact_ids if actor.role == Role.TENANT else None,
     }
     rows = db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
-    members_by_thread = find_members(rows)
-    return [describe_thread(row._asdict(), members_by_thread[row.id]) for row in rows]
+    members_by_thread = find_members(rows, SELECT_MEMBERS)
+    return [describe_thread(item, members_by_thread[item["id"]]) for item in convert_rows(rows)]
 
 
 def describe_thread(values: dict[str, Any], members: list[Row[Any]]) -> dict[str, Any]:
@@ -115,7 +120,7 @@ def describe_thread(values: dict[str, Any], members: list[Row[Any]]) -> dict[str
         "tenant_names": values["tenant_names"] or [],
         "last_message": values if values["sent_at"] else None,
         "members": members,
-        "member_ids": list(dict.fromkeys(member.user_id for member in members)),
+        "member_ids": list(dict.fromkeys(member.user_id_text for member in members)),
     }
 
 
@@ -149,7 +154,7 @@ def fetch_thread_page(actor: Actor, query: Mapping[str, Any]) -> Page:
         statement = statement.where(has_messages if query["has_messages"] else ~has_messages)
     if "is_unread" in query:
         own_counters = select(UnreadCounter.thread_id).filter_by(membership_id=actor.membership_id)
-        is_unread = Thread.id.in_(own_counters)
+        is_unread = Thread.id == any_(func.array(own_counters.scalar_subquery()))
         statement = statement.where(is_unread if query["is_unread"] else ~is_unread)
     if query.get("search"):
         statement = statement.where(build_thread_search_filter(query["search"]))
