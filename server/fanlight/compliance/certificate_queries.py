@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping
 from datetime import date
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,8 +9,8 @@ from sqlalchemy import ColumnElement, Select, Text, func, literal, or_, select
 
 from fanlight.compliance.certificate_kinds import CERTIFICATES, CertificateDefinition
 from fanlight.compliance.models import CertificateKind
-from fanlight.core.access import Actor, Role
-from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
+from fanlight.core.access import Actor
+from fanlight.core.cached_pages import fetch_page_with_cached_statement
 from fanlight.core.clock import get_today
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, PageStatement, merge_statements
@@ -85,24 +84,16 @@ def describe_certificate(values: dict[str, Any], today: date) -> dict[str, Any]:
 
 def list_certificates(actor: Actor, query: Mapping[str, Any]) -> Page:
     today = get_today()
-    statement = build_certificate_statement(
-        actor.role, query.get("status"), today, has_cursor="cursor" in query
-    )
-    rows = statement.fetch_rows(query, get_actor_parameters(actor))
-    page = statement.build_page(rows, query["limit"])
+    page = fetch_page_with_cached_statement(build_certificate_statement, actor, query)
     page["items"] = [describe_certificate(item, today) for item in page["items"]]
     return page
 
 
-@lru_cache(maxsize=32)
-def build_certificate_statement(
-    role: Role | None, status: CertificateStatus | None, today: date, *, has_cursor: bool
-) -> PageStatement:
-    """The result is cached, because building the statement takes longer than executing it."""
-    is_managed = build_property_filter(build_placeholder_actor(role))
+def build_certificate_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
+    status, today, has_cursor = query.get("status"), get_today(), "cursor" in query
     statements = [
         select_certificates(kind, status, today).where(
-            is_managed, IS_ACTIVE, build_status_filter(definition, status, today)
+            build_property_filter(actor), IS_ACTIVE, build_status_filter(definition, status, today)
         )
         for kind, definition in CERTIFICATES.items()
     ]

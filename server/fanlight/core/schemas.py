@@ -120,7 +120,7 @@ class Choice(fields.Enum[Any]):
 class PrebuiltNested(fields.Nested):
     """A value that a query has already built in the nested schema's JSON shape."""
 
-    def _serialize(self, nested_obj: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+    def _serialize(self, nested_obj: Any, *_args: Any, **_kwargs: Any) -> Any:  # type: ignore[override]
         return nested_obj
 
 

@@ -9,8 +9,9 @@ from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import User
 from fanlight.core.access import Actor
+from fanlight.core.cached_pages import fetch_page_with_cached_statement
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, fetch_page, get_schema_columns
+from fanlight.core.pagination import Page, PageStatement, fetch_page, get_schema_columns
 from fanlight.core.search import build_search_filter
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.inspections.hazards import calculate_hazard_score, get_hazard_band
@@ -84,13 +85,17 @@ def build_baseline_filter() -> ColumnElement[bool]:
 
 def list_baselines(actor: Actor, query: Mapping[str, Any]) -> Page:
     """List the oldest baselines first, since their properties are the next to be inspected."""
+    return fetch_page_with_cached_statement(build_baseline_statement, actor, query)
+
+
+def build_baseline_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
     statement = SELECT_BASELINES.where(
         build_baseline_filter(), build_manager_filter(actor, Inspection.property_id)
     )
     if "property_id" in query:
         statement = statement.where(Inspection.property_id == query["property_id"])
     sort_key = [Inspection.created_at, Inspection.id]
-    return fetch_page(statement, query, sort_key, is_descending=False)
+    return PageStatement(statement, sort_key, has_cursor="cursor" in query, is_descending=False)
 
 
 def get_items(inspection_id: UUID) -> Sequence[InspectionItem]:

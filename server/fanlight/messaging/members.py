@@ -1,17 +1,28 @@
 """Derives the current members of threads."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, case, func, or_, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    Text,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Contact, Membership, User
 from fanlight.accounts.sessions import IS_ENABLED
-from fanlight.core.access import Role
+from fanlight.core.access import AGENT_ROLES, Role
 from fanlight.core.database import db
 from fanlight.messaging.models import Thread
 from fanlight.properties.models import Property
@@ -31,7 +42,7 @@ TENANTS = (
     .correlate(Thread)
     .lateral("tenants")
 )
-# Each thread with its parties. `find_members` takes these rows.
+# Each thread with its parties. `find_members` takes one of these rows.
 SELECT_THREAD_PARTIES = (
     select(
         Thread.id,
@@ -48,52 +59,50 @@ SELECT_THREAD_PARTIES = (
 )
 CURRENT_TENANT_CONTACT_IDS = case((~IS_CLOSED, TENANTS.c.contact_ids))
 
-PARTY_IDS = bindparam("party_ids", type_=ARRAY(Uuid))
-SELECT_MEMBERSHIPS = (
-    select(
-        Membership.id,
-        Membership.user_id,
-        Membership.role,
-        User.name,
-        func.coalesce(Membership.agency_id, Membership.supplier_id, User.id).label("party_id"),
-    )
-    .join_from(Membership, User)
-    .where(
-        IS_ENABLED,
-        or_(
-            Membership.agency_id == any_(PARTY_IDS),
-            Membership.supplier_id == any_(PARTY_IDS),
-            Membership.user_id == any_(PARTY_IDS),
-        ),
-    )
-)
+PARTY_NAMES = ("agency_id", "supplier_id", "landlord_user_id", "current_tenant_user_ids")
 
 
-def get_parties(thread: Row[Any]) -> list[tuple[UUID, Role]]:
-    """Return each agency, supplier or user of `thread`, with a role that makes a member."""
-    parties = [
-        (thread.agency_id, Role.AGENT_ADMIN),
-        (thread.agency_id, Role.AGENT_STAFF),
-        (thread.supplier_id, Role.SUPPLIER),
-        (thread.landlord_user_id, Role.LANDLORD),
-        *((user_id, Role.TENANT) for user_id in set(thread.current_tenant_user_ids or ())),
+def build_member_filters(parties: Mapping[str, ColumnElement[Any]]) -> list[ColumnElement[bool]]:
+    """Return, for each of a thread's `parties`, the condition that a membership belongs to it."""
+    tenant_user_ids = any_(parties["current_tenant_user_ids"])
+    return [
+        Membership.role.in_(AGENT_ROLES) & (Membership.agency_id == parties["agency_id"]),
+        (Membership.role == Role.SUPPLIER) & (Membership.supplier_id == parties["supplier_id"]),
+        (Membership.role == Role.LANDLORD) & (Membership.user_id == parties["landlord_user_id"]),
+        (Membership.role == Role.TENANT) & (Membership.user_id == tenant_user_ids),
     ]
-    return [(party_id, role) for party_id, role in parties if party_id is not None]
 
 
-def find_members(
-    threads: Sequence[Row[Any]], statement: Select[Any] = SELECT_MEMBERSHIPS
-) -> dict[UUID, list[Row[Any]]]:
-    """Return the memberships of each of `threads` by thread id, in one query.
+PARTY_COLUMNS = {name: SELECT_THREAD_PARTIES.selected_columns[name] for name in PARTY_NAMES}
+PARTY_PARAMETERS = {name: bindparam(name, type_=item.type) for name, item in PARTY_COLUMNS.items()}
+SELECT_ENABLED_MEMBERSHIPS = (
+    select(Membership.id, Membership.user_id, Membership.role, User.name)
+    .join_from(Membership, User)
+    .where(IS_ENABLED)
+)
+SELECT_MEMBERS = SELECT_ENABLED_MEMBERSHIPS.where(
+    or_(*build_member_filters(PARTY_PARAMETERS))
+).order_by(Membership.role, User.name)
 
-    `statement` is `SELECT_MEMBERSHIPS`, optionally with more columns.
+
+def find_members(thread: Row[Any], statement: Select[Any] = SELECT_MEMBERS) -> Sequence[Row[Any]]:
+    """Return the memberships of `thread`. `statement` may add columns to `SELECT_MEMBERS`."""
+    parties = {name: getattr(thread, name) for name in PARTY_NAMES}
+    return db.session.execute(statement, parties).all()
+
+
+def add_member_ids(statement: Select[Any]) -> Select[Any]:
+    """Add `member_ids` to `SELECT_THREAD_PARTIES`. A user appears once for each membership.
+
+    The ids are text, because a page has hundreds and a `UUID` is slow to load and to format.
     """
-    parties_by_thread = {thread.id: get_parties(thread) for thread in threads}
-    party_ids = {party_id for parties in parties_by_thread.values() for party_id, _ in parties}
-    memberships_by_party = defaultdict(list)
-    for membership in db.session.execute(statement, {"party_ids": list(party_ids)}):
-        memberships_by_party[membership.party_id, membership.role].append(membership)
-    return {
-        thread_id: [member for party in parties for member in memberships_by_party[party]]
-        for thread_id, parties in parties_by_thread.items()
-    }
+    select_ids = SELECT_ENABLED_MEMBERSHIPS.with_only_columns(
+        func.array_agg(cast(User.id, Text)).label("user_ids")
+    ).correlate_except(Membership, User)
+    member_ids: ColumnElement[Any] = array([], type_=Text)
+    for member_filter in build_member_filters(PARTY_COLUMNS):
+        # Unlike a scalar subquery, a lateral one can be evaluated once for each agency.
+        party = select_ids.where(member_filter).lateral()
+        statement = statement.join(party, true())
+        member_ids = func.array_cat(member_ids, party.c.user_ids)
+    return statement.add_columns(member_ids.label("member_ids"))

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -7,12 +7,10 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
-    Text,
     Uuid,
     and_,
     any_,
     bindparam,
-    cast,
     func,
     or_,
     select,
@@ -21,15 +19,16 @@ from sqlalchemy import (
 
 from fanlight.accounts.models import Agency, Supplier, User
 from fanlight.core.access import Actor, Role
+from fanlight.core.cached_pages import fetch_page_with_cached_statement
 from fanlight.core.database import db
-from fanlight.core.pagination import Page, convert_rows, fetch_page
+from fanlight.core.pagination import Page, PageStatement, SortKey, convert_rows, fetch_page
 from fanlight.core.search import build_search_filter, fold_text, split_search_terms
 from fanlight.messaging.members import (
     IS_CLOSED,
-    SELECT_MEMBERSHIPS,
     SELECT_THREAD_PARTIES,
     TENANTS,
     Landlord,
+    add_member_ids,
     find_members,
 )
 from fanlight.messaging.models import Message, Thread, UnreadCounter
@@ -77,7 +76,8 @@ def select_thread_details() -> Select[Any]:
     agency_name = select(Agency.name).where(Agency.id == Property.agency_id)
     supplier_name = select(Supplier.name).where(Supplier.id == Thread.supplier_id)
     return (
-        SELECT_THREAD_PARTIES.add_columns(
+        add_member_ids(SELECT_THREAD_PARTIES)
+        .add_columns(
             Thread.context_type,
             Thread.property_id,
             Thread.subject,
@@ -96,11 +96,9 @@ def select_thread_details() -> Select[Any]:
 
 
 SELECT_THREAD_DETAILS = select_thread_details()
-# Each thread of a page lists all of the agency's staff, and a `UUID` is slow to hash and format.
-SELECT_MEMBERS = SELECT_MEMBERSHIPS.add_columns(cast(User.id, Text).label("user_id_text"))
 
 
-def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, Any]]:
+def fetch_thread_rows(actor: Actor, thread_ids: list[UUID]) -> Sequence[Row[Any]]:
     """Return the visible threads `thread_ids`, most recently active first."""
     if not thread_ids:
         return []
@@ -110,17 +108,14 @@ def get_thread_details(actor: Actor, thread_ids: list[UUID]) -> list[dict[str, A
         "manager_id": get_manager_id(actor),
         "contact_ids": actor.contact_ids if actor.role == Role.TENANT else None,
     }
-    rows = db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
-    members_by_thread = find_members(rows, SELECT_MEMBERS)
-    return [describe_thread(item, members_by_thread[item["id"]]) for item in convert_rows(rows)]
+    return db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
 
 
-def describe_thread(values: dict[str, Any], members: list[Row[Any]]) -> dict[str, Any]:
+def describe_thread(values: dict[str, Any]) -> dict[str, Any]:
     return values | {
         "tenant_names": values["tenant_names"] or [],
         "last_message": values if values["sent_at"] else None,
-        "members": members,
-        "member_ids": list(dict.fromkeys(member.user_id_text for member in members)),
+        "member_ids": list(dict.fromkeys(values["member_ids"])),
     }
 
 
@@ -145,25 +140,41 @@ def build_order_term_filter(term: str) -> ColumnElement[bool]:
 
 def fetch_thread_page(actor: Actor, query: Mapping[str, Any]) -> Page:
     """Select the page's ids first, so that details are computed for those rows only."""
+    page = fetch_page_with_cached_statement(build_thread_id_statement, actor, query)
+    threads = convert_rows(fetch_thread_rows(actor, page["items"]))
+    return {**page, "items": [describe_thread(thread) for thread in threads]}
+
+
+def build_thread_id_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
     statement = select(Thread.id).where(build_thread_filter(actor))
+    sort_key: SortKey = [Thread.last_activity_at, Thread.id]
     for name in ("property_id", "context_type"):
         if name in query:
             statement = statement.where(getattr(Thread, name) == query[name])
     if "has_messages" in query:
         has_messages = Thread.message_count > 0
         statement = statement.where(has_messages if query["has_messages"] else ~has_messages)
-    if "is_unread" in query:
-        own_counters = select(UnreadCounter.thread_id).filter_by(membership_id=actor.membership_id)
-        is_unread = Thread.id == any_(func.array(own_counters.scalar_subquery()))
-        statement = statement.where(is_unread if query["is_unread"] else ~is_unread)
     if query.get("search"):
         statement = statement.where(build_thread_search_filter(query["search"]))
-    page = fetch_page(statement, query, [Thread.last_activity_at, Thread.id])
-    return {**page, "items": get_thread_details(actor, page["items"])}
+    unread_ids = select(UnreadCounter.thread_id).filter_by(membership_id=actor.membership_id)
+    if query.get("is_unread"):
+        # These are sorted first, so that visibility is checked only until the page is full.
+        unread_threads = (
+            select(*sort_key)
+            .where(Thread.id == any_(func.array(unread_ids.scalar_subquery())))
+            .order_by(*(column.desc() for column in sort_key))
+            .subquery()
+        )
+        statement = statement.join(unread_threads, unread_threads.c.id == Thread.id)
+        sort_key = list(unread_threads.c)
+    elif "is_unread" in query:
+        statement = statement.where(Thread.id.not_in(unread_ids))
+    return PageStatement(statement, sort_key, has_cursor="cursor" in query, is_descending=True)
 
 
 def get_thread_detail(actor: Actor, thread: Thread) -> dict[str, Any]:
-    return get_thread_details(actor, [thread.id])[0]
+    row = fetch_thread_rows(actor, [thread.id])[0]
+    return describe_thread(row._asdict()) | {"members": find_members(row)}
 
 
 def fetch_message_page(actor: Actor, thread: Thread, query: Mapping[str, Any]) -> Page:

@@ -14,7 +14,7 @@ from fanlight.core.records import RecordType, get_visible_row
 from fanlight.files.attachments import attach_files, authorize_files
 from fanlight.messaging.members import (
     CURRENT_TENANT_CONTACT_IDS,
-    SELECT_MEMBERSHIPS,
+    SELECT_MEMBERS,
     SELECT_THREAD_PARTIES,
     find_members,
 )
@@ -37,7 +37,7 @@ EMAIL_DELAY = timedelta(minutes=10)
 SELECT_AUDIENCE = SELECT_THREAD_PARTIES.add_columns(
     Thread.property_id, Thread.message_count, CURRENT_TENANT_CONTACT_IDS.label("tenant_contact_ids")
 ).with_for_update(of=Thread, key_share=True)
-SELECT_RECIPIENTS = add_preference_columns(SELECT_MEMBERSHIPS, NotificationCategory.MESSAGES)
+SELECT_RECIPIENTS = add_preference_columns(SELECT_MEMBERS, NotificationCategory.MESSAGES)
 
 
 def lock_thread_with_audience(actor: Actor, thread_id: UUID) -> Row[Any]:
@@ -58,7 +58,7 @@ def send_message(
     files = authorize_files(actor, file_ids)
     if actor.role == Role.TENANT and not thread.tenant_contact_ids:
         raise ConflictError("threadClosed", f"The tenancy of thread {thread.id} has ended")
-    members = find_members([thread], SELECT_RECIPIENTS)[thread.id]
+    members = find_members(thread, SELECT_RECIPIENTS)
 
     message = defer_insert(
         Message(

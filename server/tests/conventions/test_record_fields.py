@@ -101,6 +101,23 @@ def test_tenancy_search_matches_the_address_or_a_tenant(house, client, search):
     assert get_item_ids(client.get(f"/tenancies?search={search}")) == [str(tenancy.id)]
 
 
+@pytest.mark.parametrize("search", ["mill lane", "zak"])
+@pytest.mark.parametrize("path", ["/agreements", "/rent-notices"])
+def test_search_of_a_tenancys_records_matches_the_address_or_a_tenant(house, client, path, search):
+    home = create_property(house.admin, address1="4 Mill Lane")
+    if path == "/agreements":
+        tenancy = create_draft_tenancy(home, house.tenant)
+        create_draft_agreement(client, tenancy)
+    else:
+        tenancy = create_tenancy(home, house.tenant, allows_email_service=True)
+        create_notice(house.admin, tenancy)
+    tenancy.tenants[0].name = "Łukasz Żak"
+
+    items = client.get(f"{path}?search={search}").json["items"]
+
+    assert [item["tenancyId"] for item in items] == [str(tenancy.id)]
+
+
 def test_search_that_matches_nothing_gives_empty_lists(house, client):
     create_listed_records(house)
     create_draft_agreement(client, create_draft_tenancy(create_property(house.admin)))
