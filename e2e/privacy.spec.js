@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, openApp, pressButton, test } from './support/app';
-import { createProperty, registerLandlord } from './support/factories';
+import { createProperty, registerAgent, registerLandlord } from './support/factories';
 
 test('the privacy notice opens before sign-in', async ({ page }) => {
   await openApp(page, null);
@@ -51,4 +51,14 @@ test('a manager erases a tenant who has no account', async ({ page }) => {
   await pressButton(page, 'Erase their details');
 
   await expect(page.getByRole('button', { name: /^Former tenant/ })).toBeVisible();
+});
+
+test('an agent erases an owner who has no account', async ({ page }) => {
+  const agent = await registerAgent();
+  await openApp(page, agent, `/properties/${(await createProperty(agent)).id}`);
+  await pressButton(page, /^Olive Grant/);
+  await pressButton(page, /Erase their personal data/);
+  await pressButton(page, 'Erase their details');
+
+  await expect(page.getByRole('button', { name: /^Former landlord.*details were erased/ })).toBeVisible();
 });

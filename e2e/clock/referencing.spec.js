@@ -43,3 +43,17 @@ test('the report arrives live and by email, and opens in the viewer', async ({ p
   await expect(getPdfText(page, 'This is a sample report')).toBeVisible();
   expect((await readMail(landlord.email))[0].subject).toBe('Your reference report is ready');
 });
+
+test('an erased applicant’s name leaves the open list', async ({ page }) => {
+  const landlord = await registerLandlord();
+  await createPaidReference(landlord);
+  await runJobs();
+  await runJobsAfterHours(1);
+  await openApp(page, landlord, '/services?segment=referencing');
+
+  await pressButton(page, /^Sam Reed/);
+  await pressButton(page, 'Erase this applicant');
+  await pressButton(page, 'Erase their details');
+
+  await expect(page.getByRole('button', { name: /^Former applicant/ })).toBeVisible();
+});

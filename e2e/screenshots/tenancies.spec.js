@@ -22,7 +22,6 @@ test('wizard for a new tenancy', async ({ page }) => {
   await createProperty(landlord);
   await openApp(page, landlord, '/tenancies/wizard');
   await capture(page, 'tenancy-wizard-property', 'Which home');
-  await pressButton(page, 'Choose a property');
   await pressButton(page, /12 Albion Street/);
   await capture(page, 'tenancy-wizard-tenants', 'Who are the tenants?');
   await fillTenant(page, { name: 'Noor Rahman', email: createEmail('noor') });
@@ -32,8 +31,8 @@ test('wizard for a new tenancy', async ({ page }) => {
   await pressButton(page, 'Use the maximum');
   await capture(page, 'tenancy-wizard-terms');
   await pressButton(page, 'Save and continue');
-  await capture(page, 'tenancy-wizard-agreement', 'Set up tenancy');
-  await pressButton(page, 'Continue');
+  await capture(page, 'tenancy-wizard-agreement', 'Create the agreement');
+  await pressButton(page, 'Do this later');
   await capture(page, 'tenancy-wizard-invite', 'Invite your tenants');
   await pressButton(page, 'Not now');
   await capture(page, 'tenancy-detail-draft', 'Continue setting up');
@@ -118,7 +117,7 @@ test('a change of sharer', async ({ page }) => {
   await fillTenant(page, { name: 'Ellis Grant', email: createEmail('ellis') });
   await chooseDate(page, 'New tenancy starts', '2027-03-01');
   await pressButton(page, 'Draft the new tenancy');
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Do this later');
   await pressButton(page, 'Not now');
   await capture(page, 'tenancy-detail-successor', 'takes over its deposit');
   await pressButton(page, 'Cancel tenancy');

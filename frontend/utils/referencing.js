@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { emailSchema, nameSchema } from './fieldSchemas';
 
 export const ORDER_STEP_NAMES = ['Report', 'Applicant', 'Payment'];
@@ -36,7 +38,11 @@ const STATUS_BADGES = {
   failed: { label: 'Refund available', tone: 'warning' },
 };
 
-export const applicantShape = { applicantName: nameSchema, applicantEmail: emailSchema };
+export const applicantShape = {
+  applicantName: nameSchema,
+  applicantEmail: emailSchema,
+  propertyId: z.string().nullable(),
+};
 
 export function getReferenceProduct({ product }) {
   return REFERENCE_PRODUCTS[product] ?? EXTERNAL_PRODUCT;

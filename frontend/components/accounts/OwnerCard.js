@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAuth } from '../../contexts/AuthContext';
 import { useEndAppointment, useRemoveOwnerAccess } from '../../hooks/useAppointments';
+import { useContactLinks } from '../../hooks/useContactLinks';
 import { useCreateInvite } from '../../hooks/useInvites';
 import { useRunAction } from '../../hooks/useRunAction';
 import { formatContactDetails } from '../../utils/text';
@@ -25,8 +26,22 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
   const endAppointment = useEndAppointment();
   const removeOwnerAccess = useRemoveOwnerAccess();
   const inviteActions = useInviteActions(ownerInvite);
+  const { getContactActions } = useContactLinks();
   const eraseAction = useEraseContactAction(owner);
   if (!owner) return <AppText>No owner has been chosen yet.</AppText>;
+  if (owner.erasedAt) {
+    const openOwnerChoice = () =>
+      navigation.navigate('PropertyEdit', { propertyId: property.id, section: 'owner' });
+    return (
+      <ListCard
+        icon="person-outline"
+        tone="neutral"
+        title={owner.name}
+        subtitle="Their details were erased. A new agreement needs a new owner."
+        onPress={property.status === 'active' ? openOwnerChoice : undefined}
+      />
+    );
+  }
 
   const openOwnerForm = (params) => navigation.navigate('OwnerForm', { propertyId: property.id, ...params });
 
@@ -80,6 +95,7 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
     { icon: 'exit-outline', title: 'End the appointment', isDestructive: true, onPress: confirmEnding },
   ];
   const actions = [
+    ...getContactActions(owner),
     { icon: 'create-outline', title: 'Edit their details', onPress: () => openOwnerForm() },
     ...inviteActions,
     ...(owner.userId && user.role === 'agentAdmin' ? accessActions : []),

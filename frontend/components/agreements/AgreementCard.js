@@ -2,7 +2,7 @@ import { describeAgreement, getPendingSigners, isSignable } from '../../utils/ag
 import { AppText, Badge, Card, Icon, IconBox, ProgressBar, Row, Stack } from '../ui';
 
 /** The state of `agreement`, with its progress while it is out for signature. Other props go to Card. */
-export default function AgreementCard({ agreement, title = 'Tenancy agreement', ...cardProps }) {
+export default function AgreementCard({ agreement, title = 'Tenancy agreement', subtitle, ...cardProps }) {
   const { label, tone, message } = describeAgreement(agreement);
   const signerCount = agreement.signers.length;
   const signedCount = signerCount - getPendingSigners(agreement).length;
@@ -17,6 +17,7 @@ export default function AgreementCard({ agreement, title = 'Tenancy agreement', 
         />
         <Stack gap="xs" flex={1}>
           <AppText variant="cardTitle">{title}</AppText>
+          {Boolean(subtitle) && <AppText numberOfLines={2}>{subtitle}</AppText>}
           <Row>
             <Badge label={label} tone={tone} />
           </Row>

@@ -4,20 +4,38 @@ import { useUpdateMoveInChecklist } from '../../hooks/useCompliance';
 import { DEPOSIT_SCHEME_NAMES } from '../../utils/compliance';
 import { formatDate, getToday } from '../../utils/dates';
 import { createChoiceSchema, createOptionalTextSchema } from '../../utils/fieldSchemas';
+import { formatHomeName } from '../../utils/tenancies';
 import { DateField, FormScreen, SelectField, TextField, useZodForm } from '../forms';
 import { Callout } from '../ui';
 
-const SCHEME_OPTIONS = Object.entries(DEPOSIT_SCHEME_NAMES).map(([value, label]) => ({ value, label }));
+const SCHEMES_BY_NATION = {
+  england: ['dps', 'mydeposits', 'tds'],
+  wales: ['dps', 'mydeposits', 'tds'],
+  scotland: ['lpsScotland', 'mydeposits', 'safeDepositsScotland'],
+  northernIreland: ['mydeposits', 'tds'],
+};
 
-const depositSchema = z.object({
-  depositReceivedDate: createChoiceSchema('Choose the date that the deposit arrived.'),
-  depositScheme: z.string().nullable(),
-  depositReference: createOptionalTextSchema(60),
-  depositProtectedDate: z.string().nullable(),
-  prescribedInformationDate: z.string().nullable(),
-});
+/** Return the schemes of `nation`, or all while it is unknown. `savedScheme` is always among them. */
+function getSchemeOptions(nation, savedScheme) {
+  return Object.entries(DEPOSIT_SCHEME_NAMES)
+    .filter(([value]) => !nation || SCHEMES_BY_NATION[nation].includes(value) || value === savedScheme)
+    .map(([value, label]) => ({ value, label }));
+}
 
-export default function DepositProtectionForm({ checklist: { tenancyId, items, record } }) {
+const depositSchema = z
+  .object({
+    depositReceivedDate: createChoiceSchema('Choose the date that the deposit arrived.'),
+    depositScheme: z.string().nullable(),
+    depositReference: createOptionalTextSchema(60),
+    depositProtectedDate: z.string().nullable(),
+    prescribedInformationDate: z.string().nullable(),
+  })
+  .refine((values) => !values.depositReference || values.depositProtectedDate, {
+    path: ['depositProtectedDate'],
+    message: 'Choose the date on the scheme’s certificate.',
+  });
+
+export default function DepositProtectionForm({ checklist: { tenancyId, items, record }, tenancy }) {
   const updateChecklist = useUpdateMoveInChecklist(tenancyId);
   const form = useZodForm(depositSchema, { ...record, depositReference: record.depositReference ?? '' });
   const { dueDate, isOverdue } = items.find(({ key }) => key === 'depositProtected') ?? {};
@@ -28,6 +46,7 @@ export default function DepositProtectionForm({ checklist: { tenancyId, items, r
     <FormScreen
       form={form}
       title="Deposit protection"
+      subtitle={tenancy && formatHomeName(tenancy)}
       submitLabel="Save"
       onSubmit={updateChecklist.mutateAsync}
     >
@@ -38,7 +57,12 @@ export default function DepositProtectionForm({ checklist: { tenancyId, items, r
         message="In England, protect the deposit and give the prescribed information within 30 days of receiving it. Other nations have their own deadlines."
       />
       <DateField control={control} name="depositReceivedDate" label="Date received" maximumDate={today} />
-      <SelectField control={control} name="depositScheme" label="Scheme" options={SCHEME_OPTIONS} />
+      <SelectField
+        control={control}
+        name="depositScheme"
+        label="Scheme"
+        options={getSchemeOptions(tenancy?.nation, record.depositScheme)}
+      />
       <TextField
         control={control}
         name="depositReference"
@@ -50,6 +74,7 @@ export default function DepositProtectionForm({ checklist: { tenancyId, items, r
         control={control}
         name="depositProtectedDate"
         label="Date protected"
+        hint="If it isn’t protected yet, save just the date received."
         maximumDate={today}
         isOptional
       />
@@ -57,6 +82,7 @@ export default function DepositProtectionForm({ checklist: { tenancyId, items, r
         control={control}
         name="prescribedInformationDate"
         label="Prescribed information given"
+        hint="The scheme’s form and leaflet, which tell tenants how their deposit is held."
         maximumDate={today}
         isOptional
       />

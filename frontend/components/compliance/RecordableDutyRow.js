@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { useUpdateMoveInChecklist } from '../../hooks/useCompliance';
@@ -15,6 +16,7 @@ const dutySchema = z.record(z.string(), z.string().nullable());
 export default function RecordableDutyRow({ tenancy, item, record }) {
   const { dateField, dateLabel, guidance, certificateKind } = MOVE_IN_DUTIES[item.key];
   const hasFollowUp = item.key === 'rightToRent';
+  const navigation = useNavigation();
   const sheet = useDisclosure();
   const updateChecklist = useUpdateMoveInChecklist(tenancy.id);
   const form = useZodForm(dutySchema, {});
@@ -27,9 +29,14 @@ export default function RecordableDutyRow({ tenancy, item, record }) {
     sheet.open();
   }
 
+  function openUpload() {
+    sheet.close();
+    navigation.navigate('CertificateUpload', { propertyId: tenancy.propertyId, kind: certificateKind });
+  }
+
   return (
     <>
-      <MoveInDutyRow item={item} onPress={openSheet} />
+      <MoveInDutyRow tenancy={tenancy} item={item} onPress={openSheet} />
       <FormSheet
         {...sheet.sheetProps}
         form={form}
@@ -39,7 +46,12 @@ export default function RecordableDutyRow({ tenancy, item, record }) {
       >
         <AppText>{guidance}</AppText>
         {Boolean(certificateKind) && (
-          <SendCertificateButton tenancy={tenancy} kind={certificateKind} onSent={sheet.close} />
+          <SendCertificateButton
+            tenancy={tenancy}
+            kind={certificateKind}
+            onSent={sheet.close}
+            onUpload={openUpload}
+          />
         )}
         <DateField
           control={form.control}

@@ -3,14 +3,19 @@ import { usePropertyCertificates, useSendCertificate } from '../../hooks/useComp
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { Button } from '../ui';
 
-/** Renders nothing unless the property has a copy of the certificate `kind` on file. */
-export default function SendCertificateButton({ tenancy, kind, onSent }) {
+/** Sends the property's copy of the certificate `kind`, or offers `onUpload` if it has none. */
+export default function SendCertificateButton({ tenancy, kind, onSent, onUpload }) {
   const { showToast } = useToast();
   const showError = useErrorToast();
   const { data } = usePropertyCertificates(tenancy.propertyId);
   const sendCertificate = useSendCertificate(tenancy.id);
 
-  if (!data?.items.some((item) => item.kind === kind && item.fileId)) return null;
+  if (!data) return null;
+  if (!data.items.some((item) => item.kind === kind && item.fileId)) {
+    return (
+      <Button title="Upload a copy to send" icon="cloud-upload-outline" variant="tinted" onPress={onUpload} />
+    );
+  }
 
   function sendCopy() {
     sendCertificate.mutate(kind, {

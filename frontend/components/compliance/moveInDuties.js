@@ -32,6 +32,6 @@ export const MOVE_IN_DUTIES = {
     dateField: 'prescribedInformationDate',
     dateLabel: 'Date given',
     guidance:
-      'Your deposit scheme supplies this. In England, give it within 30 days of receiving the deposit.',
+      'This is your deposit scheme’s form and leaflet, which tell tenants how their deposit is held. In England, give it within 30 days of receiving the deposit.',
   },
 };

@@ -23,7 +23,7 @@ export const getTaskKey = (task) => `${task.kind}:${task.refId}`;
 
 export default function TaskRow({ task, isCard }) {
   const openPath = useOpenPath();
-  const { icon, title, getPath, dateLabel } = TASK_KINDS[task.kind] ?? UNKNOWN_KIND;
+  const { icon, title, getPath, dateLabel, badgeLabel } = TASK_KINDS[task.kind] ?? UNKNOWN_KIND;
   const { tone, label } = PRIORITY_APPEARANCES[task.priority];
   const Container = isCard ? ListCard : ListRow;
 
@@ -33,7 +33,7 @@ export default function TaskRow({ task, isCard }) {
       tone={tone}
       title={typeof title === 'function' ? title(task) : title}
       subtitle={task.propertyAddress}
-      badge={label && { label, tone }}
+      badge={label && { label: badgeLabel ?? label, tone }}
       caption={dateLabel && `${dateLabel} ${formatDate(task.dueDate)}`}
       onPress={() => openPath(getPath(task))}
     />

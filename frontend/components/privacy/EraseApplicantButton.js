@@ -4,13 +4,14 @@ import { useEraseApplicant } from '../../hooks/usePrivacy';
 import { useRunAction } from '../../hooks/useRunAction';
 import { Button } from '../ui';
 
-const ERASED_EMAIL = '[erased]';
+export const isApplicantErased = ({ applicantEmail }) => applicantEmail === '[erased]';
 
 export default function EraseApplicantButton({ reference }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const eraseApplicant = useEraseApplicant();
-  if (reference.applicantEmail === ERASED_EMAIL) return null;
+  // An unpaid reference is removed instead.
+  if (!reference.paymentId) return null;
 
   async function confirmErasure() {
     const hasStarted = await runAction(() => eraseApplicant.mutateAsync(reference.id), {

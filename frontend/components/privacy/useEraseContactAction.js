@@ -13,7 +13,7 @@ export default function useEraseContactAction(contact) {
         icon: 'trash-outline',
         title: `Erase ${name}?`,
         message:
-          'Their name and contact details are replaced in your records, agreements and notices, and other PDFs that name them are removed. No tenancy ends. Save any papers you need first: this can’t be undone.',
+          'Their name and contact details are replaced at every one of your properties, in records, agreements and notices, and other PDFs that name them are removed. No tenancy ends. Save any papers you need first: this can’t be undone.',
         confirmLabel: 'Erase their details',
         isDestructive: true,
       },

@@ -8,7 +8,13 @@ import { useDisclosure } from '../modals';
 import PropertyPickerSheet from './PropertyPickerSheet';
 
 /** The value is the id of an active property, or null. */
-export default function PropertyField({ control, name = 'propertyId', label = 'Property', hint }) {
+export default function PropertyField({
+  control,
+  name = 'propertyId',
+  label = 'Property',
+  hint,
+  isOptional,
+}) {
   const {
     field: { ref, ...field },
     fieldState,
@@ -26,13 +32,14 @@ export default function PropertyField({ control, name = 'propertyId', label = 'P
   }
 
   return (
-    <FieldFrame ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} hint={hint} isOptional={isOptional} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         text={property && formatAddress(property)}
         placeholder={field.value ? 'Selected property' : 'Choose a property'}
         hasError={fieldState.invalid}
         onPress={sheet.open}
+        onClear={isOptional && (() => field.onChange(null))}
       />
       <PropertyPickerSheet {...sheet.sheetProps} onSelect={selectProperty} />
     </FieldFrame>

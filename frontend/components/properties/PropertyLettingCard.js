@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useTenancies } from '../../hooks/useTenancies';
 import { formatPence, formatRent } from '../../utils/money';
 import { isLet } from '../../utils/properties';
+import { isClosed } from '../../utils/tenancies';
 import { formatCount, formatList } from '../../utils/text';
 import { AppText, Avatar, Button, Card, Divider, Heading, Icon, Row, Stack } from '../ui';
 
@@ -9,10 +11,18 @@ import { AppText, Avatar, Button, Card, Divider, Heading, Icon, Row, Stack } fro
 export default function PropertyLettingCard({ property, onShowTenancies }) {
   const navigation = useNavigation();
   const { tenantNames, monthlyRentPence, weeklyRentPence } = property;
+  const openTenancies = useTenancies({ propertyId: property.id }).items.filter(
+    (tenancy) => !isClosed(tenancy),
+  );
+
+  function showTenancy() {
+    if (openTenancies.length === 1) navigation.navigate('TenancyDetail', { tenancyId: openTenancies[0].id });
+    else onShowTenancies();
+  }
 
   if (isLet(property)) {
     return (
-      <Card isMain onPress={onShowTenancies}>
+      <Card isMain onPress={showTenancy}>
         <Stack gap="xs">
           <AppText variant="label">{monthlyRentPence ? 'Monthly rent' : 'Weekly rent'}</AppText>
           <AppText variant="amount">{formatPence(monthlyRentPence || weeklyRentPence)}</AppText>
@@ -41,7 +51,7 @@ export default function PropertyLettingCard({ property, onShowTenancies }) {
           title="A tenancy is on its way"
           message="It’s being set up, or waiting for its start date."
         />
-        <Button title="See tenancy" variant="tinted" onPress={onShowTenancies} />
+        <Button title="See tenancy" variant="tinted" onPress={showTenancy} />
       </Card>
     );
   }

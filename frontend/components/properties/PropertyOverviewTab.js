@@ -41,7 +41,7 @@ export default function PropertyOverviewTab({ property, onRefresh, onShowTenanci
         </RowGroup>
       </Section>
       <PropertyManagementSection property={property} />
-      <OpenThreadButton contextType="property" contextId={property.id} />
+      {Boolean(property.agencyId) && <OpenThreadButton contextType="property" contextId={property.id} />}
     </ScrollContent>
   );
 }

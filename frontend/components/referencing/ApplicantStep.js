@@ -5,11 +5,11 @@ import ApplicantFields from './ApplicantFields';
 
 const MAX_SHARER_COUNT = 20;
 
-export default function ApplicantStep({ control, needsRent }) {
+export default function ApplicantStep({ control, subject, needsRent }) {
   return (
     <>
       <Heading title="Who is applying?" message="The provider uses these details to contact them." />
-      <ApplicantFields control={control} />
+      <ApplicantFields control={control} subject={subject} />
       {needsRent && (
         <>
           <MoneyField control={control} name="rentPence" label="Total rent" isLast />

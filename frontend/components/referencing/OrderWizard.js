@@ -32,6 +32,7 @@ const BLANK_VALUES = {
   product: null,
   applicantName: '',
   applicantEmail: '',
+  propertyId: null,
   rentPence: '',
   rentPeriod: 'monthly',
   sharerCount: 1,
@@ -63,7 +64,7 @@ export default function OrderWizard({ prices, subject, initialValues }) {
       setProduct(values.product);
       return;
     }
-    const reference = await creation.mutateAsync({ ...subject, ...values });
+    const reference = await creation.mutateAsync({ ...values, ...subject });
     allowLeaving();
     navigation.replace('ReferencePayment', { referenceId: reference.id });
   });
@@ -89,7 +90,7 @@ export default function OrderWizard({ prices, subject, initialValues }) {
       }
     >
       {product ? (
-        <ApplicantStep control={form.control} needsRent={needsRent} />
+        <ApplicantStep control={form.control} subject={subject} needsRent={needsRent} />
       ) : (
         <>
           <Heading title="Which checks do you need?" message="One price per applicant, paid by card." />

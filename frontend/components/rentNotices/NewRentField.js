@@ -24,7 +24,7 @@ export default function NewRentField({ control, name, tenancy: { rentPence, rent
           <KeyValueRow
             label="Change"
             value={formatRentDifference(rentPence, newPence)}
-            tone={newPence > rentPence ? 'success' : 'neutral'}
+            tone={newPence > rentPence ? 'info' : 'neutral'}
           />
         )}
       </RowGroup>

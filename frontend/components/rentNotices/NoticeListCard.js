@@ -5,19 +5,24 @@ import { formatRent } from '../../utils/money';
 import { getNoticeBadge } from '../../utils/rentNotices';
 import { ListCard } from '../ui';
 
-export default function NoticeListCard({ notice }) {
+const isOwnAcceptance = ({ isCaller, response }) => isCaller && response === 'accepted';
+
+export default function NoticeListCard({ notice, children }) {
   const navigation = useNavigation();
-  const badge = getNoticeBadge(notice);
+  const hasAccepted = notice.status === 'served' && notice.recipients?.some(isOwnAcceptance);
+  const badge = hasAccepted ? { label: 'You accepted', tone: 'success' } : getNoticeBadge(notice);
   const startDate = formatDate(notice.newRentStartDate ?? notice.effectiveDate);
 
   return (
     <ListCard
       icon="trending-up-outline"
       tone={badge.tone}
-      title={formatRent(notice.newRentPence ?? notice.proposedRentPence, notice.rentPeriod)}
+      title={`Notice for ${formatRent(notice.newRentPence ?? notice.proposedRentPence, notice.rentPeriod)}`}
       subtitle={`${notice.newRentStartDate ? 'From' : 'Proposed from'} ${startDate}`}
       badge={badge}
       onPress={() => navigation.navigate('RentNoticeDetail', { noticeId: notice.id })}
-    />
+    >
+      {children}
+    </ListCard>
   );
 }

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useOpenRentNotices, useRentNotice } from '../../hooks/useRentNotices';
-import { AppText, Button, ErrorState, QueryState, Section } from '../ui';
+import { formatTribunalDeadline } from '../../utils/rentNotices';
+import { AppText, ErrorState, QueryState, Section } from '../ui';
 import CopyDisclaimer from './CopyDisclaimer';
 import NoticeListCard from './NoticeListCard';
-import NoticeSummaryCard from './NoticeSummaryCard';
 import ResponseButtons from './ResponseButtons';
 
 /** The tenant's open notices. Most tenants have none, so it shows no loading state. */
@@ -24,22 +22,22 @@ export default function TenantRentNoticeSection() {
 }
 
 function TenantNoticeCard({ noticeId }) {
-  const navigation = useNavigation();
   const noticeQuery = useRentNotice(noticeId);
 
   function renderNotice(notice) {
-    const openPdf = () => navigation.navigate('FileViewer', { fileId: notice.pdfFileId, title: 'Form 4A' });
     return (
       <>
-        {notice.actions.includes('respond') ? (
-          <NoticeSummaryCard notice={notice} tone="warning">
-            <AppText color="textPrimary">If you do nothing, the new rent starts on its date.</AppText>
-            <CopyDisclaimer notice={notice} />
-            <Button title="Read the notice" icon="document-text-outline" variant="tinted" onPress={openPdf} />
-          </NoticeSummaryCard>
-        ) : (
-          <NoticeListCard notice={notice} />
-        )}
+        <NoticeListCard notice={notice}>
+          {notice.actions.includes('respond') && (
+            <>
+              <AppText color="textPrimary">
+                If you do nothing, the new rent starts on that date. You can challenge it until{' '}
+                {formatTribunalDeadline(notice)}.
+              </AppText>
+              <CopyDisclaimer notice={notice} />
+            </>
+          )}
+        </NoticeListCard>
         <ResponseButtons notice={notice} />
       </>
     );

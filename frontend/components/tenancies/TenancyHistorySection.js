@@ -8,6 +8,8 @@ const RECORD_ICONS = {
   document: 'document-text-outline',
   inspection: 'clipboard-outline',
   maintenanceRequest: 'construct-outline',
+  order: 'cube-outline',
+  property: 'home-outline',
   reference: 'shield-checkmark-outline',
   rentNotice: 'trending-up-outline',
   tenancy: 'key-outline',

@@ -80,7 +80,7 @@ function describeForManager(tenancy, createAction) {
     ending: tenancy.endDate && {
       tone: 'warning',
       title: `Ends on ${formatDate(tenancy.endDate)}`,
-      message: 'You can set up the next tenancy now, to start any day after that.',
+      message: 'The next tenancy can start on any day after that.',
     },
   }[phase];
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../../contexts/ToastContext';
+import { useContactLinks } from '../../hooks/useContactLinks';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useResendTenantInvite } from '../../hooks/useTenancies';
-import { formatContactDetails } from '../../utils/text';
 import { ActionSheet, useDisclosure } from '../modals';
 import useEraseContactAction from '../privacy/useEraseContactAction';
 import { Avatar, ListRow, RowGroup, Section } from '../ui';
@@ -13,7 +13,8 @@ const INVITE_BADGES = {
   expired: { label: 'Invite expired', tone: 'danger' },
 };
 
-function getAccountBadge({ hasAccount, inviteStatus }) {
+function getAccountBadge({ hasAccount, inviteStatus, erasedAt }) {
+  if (erasedAt) return { label: 'Erased', tone: 'neutral' };
   if (hasAccount) return { label: 'Joined', tone: 'success' };
   return INVITE_BADGES[inviteStatus] ?? { label: 'Not invited', tone: 'neutral' };
 }
@@ -56,6 +57,7 @@ function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
   const showError = useErrorToast();
   const menu = useDisclosure();
   const invitation = useResendTenantInvite(tenancyId);
+  const { getContactActions } = useContactLinks();
   const eraseAction = useEraseContactAction(tenant);
 
   function sendInvite() {
@@ -79,18 +81,17 @@ function ManagedTenantRow({ tenant, tenancyId, isCancelled }) {
       onPress: () => navigation.navigate('TenantCorrection', { tenancyId, contactId: tenant.id }),
     },
   ];
-  const actions = [...(isCancelled ? [] : editActions), !tenant.hasAccount && eraseAction];
+  const actions = [
+    ...getContactActions(tenant),
+    ...(isCancelled ? [] : editActions),
+    !tenant.hasAccount && !tenant.erasedAt && eraseAction,
+  ];
   if (!actions.some(Boolean)) return <TenantRow tenant={tenant} />;
 
   return (
     <>
       <TenantRow tenant={tenant} badge={getAccountBadge(tenant)} onPress={menu.open} />
-      <ActionSheet
-        {...menu.sheetProps}
-        title={tenant.name}
-        subtitle={formatContactDetails(tenant)}
-        actions={actions}
-      />
+      <ActionSheet {...menu.sheetProps} title={tenant.name} actions={actions} />
     </>
   );
 }

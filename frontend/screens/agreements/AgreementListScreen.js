@@ -4,6 +4,7 @@ import AgreementCard from '../../components/agreements/AgreementCard';
 import { ChipRow, PagedList, Screen } from '../../components/ui';
 import { useAgreements } from '../../hooks/useAgreements';
 import { SIGNABLE_STATUSES } from '../../utils/agreements';
+import { formatList } from '../../utils/text';
 
 const FILTERS = [
   {
@@ -27,6 +28,7 @@ export default function AgreementListScreen({ navigation }) {
       <AgreementCard
         agreement={item}
         title={item.premises}
+        subtitle={formatList(item.signers.map(({ name }) => name))}
         onPress={() => navigation.navigate('AgreementDetail', { agreementId: item.id })}
       />
     );
@@ -44,7 +46,12 @@ export default function AgreementListScreen({ navigation }) {
         emptyState={{
           illustration: 'documents',
           title: filter.emptyTitle,
-          message: 'To make an agreement, open a property and add its tenants.',
+          message: 'An agreement is made when you add new tenants to a home.',
+          action: {
+            title: 'Add tenants',
+            icon: 'person-add-outline',
+            onPress: () => navigation.navigate('TenancyWizard'),
+          },
         }}
       />
     </Screen>

@@ -19,7 +19,7 @@ export default function MoveInChecklistScreen({ navigation, route }) {
       return <RecordableDutyRow key={item.key} tenancy={tenancy} item={item} record={record} />;
     }
     const openScreen = () => navigation.navigate(SCREEN_NAMES[item.key], { tenancyId }, { pop: true });
-    return <MoveInDutyRow key={item.key} item={item} onPress={openScreen} />;
+    return <MoveInDutyRow key={item.key} tenancy={tenancy} item={item} onPress={openScreen} />;
   }
 
   return (

@@ -1,3 +1,4 @@
+import AgencySetupSection from '../../components/dashboard/AgencySetupSection';
 import AttentionSection from '../../components/dashboard/AttentionSection';
 import CountTiles from '../../components/dashboard/CountTiles';
 import PortfolioCard from '../../components/dashboard/PortfolioCard';
@@ -12,6 +13,7 @@ import { useDashboard } from '../../hooks/useDashboard';
 export default function DashboardScreen({ navigation }) {
   const { user } = useAuth();
   const dashboardQuery = useDashboard();
+  const isAdmin = user.role === 'agentAdmin';
 
   function renderEmptyPortfolio(dashboard) {
     const hasTasks = dashboard.tasks.length > 0;
@@ -30,9 +32,10 @@ export default function DashboardScreen({ navigation }) {
             title: 'Import a spreadsheet',
             onPress: () => navigation.navigate('ImportUpload'),
           }}
-          isCompact={hasTasks}
+          isCompact={hasTasks || isAdmin}
         />
         {hasTasks && <AttentionSection dashboard={dashboard} />}
+        {isAdmin && <AgencySetupSection isNewAgency />}
       </>
     );
   }
@@ -53,6 +56,7 @@ export default function DashboardScreen({ navigation }) {
               <PortfolioCard dashboard={dashboard} />
               <CountTiles dashboard={dashboard} />
               <AttentionSection dashboard={dashboard} />
+              {isAdmin && <AgencySetupSection />}
               <QuickActions />
             </>
           )

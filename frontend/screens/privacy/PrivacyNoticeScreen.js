@@ -1,20 +1,12 @@
-import * as Linking from 'expo-linking';
-
 import PointsSection from '../../components/privacy/PointsSection';
 import { PRIVACY_NOTICE_SECTIONS } from '../../components/privacy/privacyNoticeSections';
 import { AppText, Heading, ListCard, QueryState, Screen, Section } from '../../components/ui';
-import { useToast } from '../../contexts/ToastContext';
+import { useContactLinks } from '../../hooks/useContactLinks';
 import { usePrivacyContact } from '../../hooks/usePrivacy';
 
 export default function PrivacyNoticeScreen() {
-  const { showToast } = useToast();
+  const { composeEmail } = useContactLinks();
   const contactQuery = usePrivacyContact();
-
-  function composeEmail(email) {
-    Linking.openURL(`mailto:${email}`).catch(() =>
-      showToast(`No email app opened. Write to ${email}.`, 'danger'),
-    );
-  }
 
   return (
     <Screen title="Privacy notice">

@@ -11,7 +11,7 @@ const externalReferenceSchema = z.object({
   ...applicantShape,
   fileId: z.string('Add the reference, and wait for it to upload.'),
 });
-const BLANK_VALUES = { applicantName: '', applicantEmail: '', fileId: null };
+const BLANK_VALUES = { applicantName: '', applicantEmail: '', propertyId: null, fileId: null };
 
 /** Takes the same parameters as ReferenceOrderScreen. */
 export default function ExternalReferenceScreen({ route }) {
@@ -24,13 +24,13 @@ export default function ExternalReferenceScreen({ route }) {
       title="Attach a reference"
       form={form}
       submitLabel="Save reference"
-      onSubmit={(values) => creation.mutateAsync({ ...subject, ...values })}
+      onSubmit={(values) => creation.mutateAsync({ ...values, ...subject })}
     >
       <Heading
         title="Already have one?"
         message="Keep a report or a letter from another provider with your records. Tenants can’t open it."
       />
-      <ApplicantFields control={form.control} />
+      <ApplicantFields control={form.control} subject={subject} />
       <FileField control={form.control} name="fileId" label="Reference" kind="any" />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import EraseApplicantButton from '../../components/privacy/EraseApplicantButton';
+import ApplicantSection from '../../components/referencing/ApplicantSection';
 import ReceiptGroup from '../../components/referencing/ReceiptGroup';
 import ReferenceActions from '../../components/referencing/ReferenceActions';
 import ReferenceDetailsGroup from '../../components/referencing/ReferenceDetailsGroup';
@@ -53,6 +53,7 @@ export default function ReferenceDetailScreen({ navigation, route }) {
 
 function ReferenceDetail({ reference, onRefresh, onDelete }) {
   const isPaid = Boolean(reference.paymentId);
+  const isFinished = ['completed', 'failed'].includes(reference.status);
   const hasAction = !isPaid || reference.isRefundable || Boolean(reference.resultFileId);
 
   return (
@@ -87,7 +88,7 @@ function ReferenceDetail({ reference, onRefresh, onDelete }) {
           <ReceiptGroup reference={reference} />
         </Section>
       )}
-      {isPaid && <EraseApplicantButton reference={reference} />}
+      {isFinished && <ApplicantSection reference={reference} />}
     </Screen>
   );
 }

@@ -86,7 +86,7 @@ export default function RentNoticeDetailScreen({ route, navigation }) {
         {!isTenant && <ManageNoticeSection notice={notice} />}
         <Section title="History">
           <Card>
-            <Timeline items={notice.timeline.map(toTimelineItem)} />
+            <Timeline items={notice.timeline.map(toTimelineItem).reverse()} />
           </Card>
         </Section>
       </Screen>

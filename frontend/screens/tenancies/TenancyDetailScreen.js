@@ -5,6 +5,7 @@ import TenancyComplianceSection from '../../components/compliance/TenancyComplia
 import OpenThreadButton from '../../components/messaging/OpenThreadButton';
 import TenancyReferencesSection from '../../components/referencing/TenancyReferencesSection';
 import TenancyRentSection from '../../components/rentNotices/TenancyRentSection';
+import MoveOutSection from '../../components/tenancies/MoveOutSection';
 import SignedAgreementSection from '../../components/tenancies/SignedAgreementSection';
 import TenancyActionsSection from '../../components/tenancies/TenancyActionsSection';
 import TenancyDetailsSection from '../../components/tenancies/TenancyDetailsSection';
@@ -17,7 +18,7 @@ import { Button, IconButton, ListCard, Screen } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { formatLocality } from '../../utils/addresses';
 import { isManager } from '../../utils/roles';
-import { formatHomeName } from '../../utils/tenancies';
+import { formatHomeName, getTenancyPhase } from '../../utils/tenancies';
 
 export default function TenancyDetailScreen({ navigation }) {
   return (
@@ -32,6 +33,7 @@ function TenancyDetail({ tenancy, navigation }) {
   const isManagerView = isManager(useAuth().user);
   const { id: tenancyId, propertyId } = tenancy;
   const openProperty = () => navigation.navigate('PropertyDetail', { propertyId });
+  const isMovingOut = getTenancyPhase(tenancy) === 'ending' && !tenancy.successorId;
   const canContinueSetup = isManagerView && tenancy.status === 'draft';
 
   return (
@@ -53,6 +55,7 @@ function TenancyDetail({ tenancy, navigation }) {
     >
       <TenancySummaryCard tenancy={tenancy} />
       <TenancyStatusCallout tenancy={tenancy} isManagerView={isManagerView} />
+      {isManagerView && isMovingOut && <MoveOutSection tenancy={tenancy} />}
       <TenantsSection tenancy={tenancy} isManagerView={isManagerView} />
       <OpenThreadButton contextType="tenancy" contextId={tenancyId} />
       {tenancy.isAlreadySigned ? (
@@ -62,9 +65,10 @@ function TenancyDetail({ tenancy, navigation }) {
       )}
       <TenancyRentSection tenancy={tenancy} />
       {isManagerView && tenancy.status !== 'cancelled' && <TenancyComplianceSection tenancy={tenancy} />}
-      {isManagerView && <TenancyReferencesSection tenancy={tenancy} />}
+      {isManagerView && !tenancy.signedAt && <TenancyReferencesSection tenancy={tenancy} />}
       <TenancyDetailsSection tenancy={tenancy} />
       {isManagerView && <TenancyActionsSection tenancy={tenancy} />}
+      {isManagerView && Boolean(tenancy.signedAt) && <TenancyReferencesSection tenancy={tenancy} />}
       {!isManagerView && tenancy.earliestEndDate && (
         <ListCard
           icon="exit-outline"

@@ -1,21 +1,30 @@
-import { useDisclosure } from '../../components/modals';
-import PropertyPickerSheet from '../../components/properties/PropertyPickerSheet';
+import PropertyChoices from '../../components/properties/PropertyChoices';
 import TenancyQueryScreen from '../../components/tenancies/TenancyQueryScreen';
 import NewTenancyWizard from '../../components/tenancies/wizard/NewTenancyWizard';
 import SavedTenancyWizard from '../../components/tenancies/wizard/SavedTenancyWizard';
-import { EmptyState, QueryScreen, Screen } from '../../components/ui';
+import { QueryScreen, Screen } from '../../components/ui';
 import { useProperty } from '../../hooks/useProperties';
 import { useTenancyDraft } from '../../hooks/useTenancyDraft';
 
 const TITLE = 'Add tenants';
 
-/** Takes `tenancyId` and an optional `stepKey` to resume a tenancy, or an optional `propertyId` to begin one. */
+/**
+ * Takes `tenancyId` and an optional `stepKey` to resume a tenancy. To begin one, it takes an optional
+ * `propertyId` and the first `tenant` (`{name, email}`); a stored draft has precedence over `tenant`.
+ */
 export default function TenancyWizardScreen({ route, navigation }) {
-  const { tenancyId, stepKey, propertyId } = route.params ?? {};
+  const { tenancyId, stepKey, propertyId, tenant } = route.params ?? {};
   if (!tenancyId && !propertyId) {
-    return <PropertyChoice onSelect={({ id }) => navigation.setParams({ propertyId: id })} />;
+    return (
+      <Screen title={TITLE} subtitle="Which home are they renting?" isScrollable={false}>
+        <PropertyChoices
+          onAdd={() => navigation.replace('PropertyWizard')}
+          onSelect={({ id }) => navigation.setParams({ propertyId: id })}
+        />
+      </Screen>
+    );
   }
-  if (!tenancyId) return <NewTenancyLoader propertyId={propertyId} />;
+  if (!tenancyId) return <NewTenancyLoader propertyId={propertyId} tenant={tenant} />;
 
   return (
     <TenancyQueryScreen title={TITLE}>
@@ -24,28 +33,15 @@ export default function TenancyWizardScreen({ route, navigation }) {
   );
 }
 
-function NewTenancyLoader({ propertyId }) {
+function NewTenancyLoader({ propertyId, tenant }) {
   const propertyQuery = useProperty(propertyId);
   const { draftQuery, saveDraft } = useTenancyDraft(propertyId);
 
   return (
     <QueryScreen query={draftQuery.isPending ? draftQuery : propertyQuery} title={TITLE}>
-      {(property) => <NewTenancyWizard property={property} draft={draftQuery.data} saveDraft={saveDraft} />}
+      {(property) => (
+        <NewTenancyWizard property={property} tenant={tenant} draft={draftQuery.data} saveDraft={saveDraft} />
+      )}
     </QueryScreen>
-  );
-}
-
-function PropertyChoice({ onSelect }) {
-  const picker = useDisclosure();
-
-  return (
-    <Screen title={TITLE}>
-      <EmptyState
-        illustration="people"
-        title="Which home are they renting?"
-        action={{ title: 'Choose a property', onPress: picker.open }}
-      />
-      <PropertyPickerSheet {...picker.sheetProps} onSelect={onSelect} />
-    </Screen>
   );
 }

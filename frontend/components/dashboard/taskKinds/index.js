@@ -11,8 +11,9 @@ import { tenanciesTaskKinds } from './tenanciesTaskKinds';
 
 /**
  * The wording and destination of each `task.kind`. `dateLabel` precedes the date, which is hidden without one.
+ * `badgeLabel` replaces the priority's word.
  *
- * @type {Record<string, {icon: string, title: string | Function, getPath: Function, dateLabel?: string}>}
+ * @type {Record<string, {icon: string, title: string | Function, getPath: Function, dateLabel?: string, badgeLabel?: string}>}
  */
 export const TASK_KINDS = {
   ...accountsTaskKinds,

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useDialog } from '../../../contexts/DialogContext';
 import { useCreateTenancy } from '../../../hooks/useTenancies';
+import { toTenantValues } from '../../../utils/tenancySchemas';
 import { IconButton } from '../../ui';
 import { toWizardValues } from './steps';
 import useWizardForm from './useWizardForm';
@@ -18,12 +19,12 @@ const DISCARD_DIALOG = {
 };
 
 /** The steps before the server has the tenancy. Each change is stored through `saveDraft`. */
-export default function NewTenancyWizard({ property, draft, saveDraft }) {
+export default function NewTenancyWizard({ property, tenant, draft, saveDraft }) {
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const creation = useCreateTenancy();
   const wizard = useWizardForm({
-    initialValues: { ...BLANK_VALUES, ...draft?.values },
+    initialValues: { ...BLANK_VALUES, tenants: [toTenantValues(tenant)], ...draft?.values },
     initialStepKey: draft?.stepKey ?? 'tenants',
     onSave: createTenancy,
   });
@@ -31,7 +32,7 @@ export default function NewTenancyWizard({ property, draft, saveDraft }) {
   const stepKey = wizard.steps[wizard.stepIndex].key;
 
   const storeInput = useEffectEvent(() => {
-    const hasInput = values.tenants.some((tenant) => tenant.name || tenant.email) || values.rentPence;
+    const hasInput = values.tenants.some(({ name, email }) => name || email) || values.rentPence;
     // A file that is still uploading cannot be resumed.
     const agreementFileId = typeof values.agreementFileId === 'string' ? values.agreementFileId : null;
     if (!creation.isSuccess) saveDraft(hasInput ? { stepKey, values: { ...values, agreementFileId } } : null);
@@ -58,6 +59,7 @@ export default function NewTenancyWizard({ property, draft, saveDraft }) {
     <TenancyStepScreen
       wizard={wizard}
       nation={property.nation}
+      isHmo={property.isHmo}
       title="Add tenants"
       subtitle={property.address1}
       saveLabel={values.isAlreadySigned ? 'Add tenancy' : 'Save and continue'}

@@ -3,9 +3,11 @@ import { Button } from '../../ui';
 import InviteButtons from './InviteButtons';
 
 /** The frame around the current step of `wizard`, which comes from `useWizardForm`. */
-export default function TenancyStepScreen({ wizard, nation, tenancy, saveLabel, ...screenProps }) {
+export default function TenancyStepScreen({ wizard, nation, isHmo, tenancy, saveLabel, ...screenProps }) {
   const { form, steps, stepIndex, isSaveStep } = wizard;
   const { key, name, Body } = steps[stepIndex];
+  const isAgreementUnsent = key === 'agreement' && tenancy.status === 'draft';
+  const continueLabel = isAgreementUnsent ? 'Do this later' : 'Continue';
 
   const footer =
     key === 'invite' ? (
@@ -14,8 +16,8 @@ export default function TenancyStepScreen({ wizard, nation, tenancy, saveLabel, 
       <>
         <FormErrorBanner control={form.control} />
         <Button
-          title={isSaveStep ? saveLabel : 'Continue'}
-          variant={key === 'agreement' && tenancy.status === 'draft' ? 'secondary' : 'primary'}
+          title={isSaveStep ? saveLabel : continueLabel}
+          variant={isAgreementUnsent ? 'secondary' : 'primary'}
           onPress={wizard.submitStep}
         />
       </>
@@ -32,7 +34,7 @@ export default function TenancyStepScreen({ wizard, nation, tenancy, saveLabel, 
       exitLabel="Finish later"
       footer={footer}
     >
-      <Body control={form.control} nation={nation} tenancy={tenancy} />
+      <Body control={form.control} nation={nation} isHmo={isHmo} tenancy={tenancy} />
     </WizardScreen>
   );
 }

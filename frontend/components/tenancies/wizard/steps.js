@@ -12,7 +12,7 @@ import TermsStep from './TermsStep';
 const optionalStringSchema = z.string().nullable();
 
 /**
- * Return the wizard's steps. A step's `Body` gets `control`, `nation` and, once saved, `tenancy`.
+ * Return the wizard's steps. A step's `Body` gets `control`, `nation`, `isHmo` and, once saved, `tenancy`.
  * `shape` declares its fields. The tenancy is saved when the last step that has fields is submitted.
  */
 export function getWizardSteps({ isAlreadySigned }) {

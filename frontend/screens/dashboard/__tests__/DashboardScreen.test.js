@@ -54,3 +54,31 @@ test('a task of an unknown kind is still listed', async () => {
 
   expect(await screen.findByText('14 Albion Terrace')).toBeOnTheScreen();
 });
+
+function renderAdminDashboard(agency, values) {
+  return renderScreen(DashboardScreen, {
+    user: createUser('agentAdmin'),
+    api: { 'GET /dashboard': { ...EMPTY_DASHBOARD, ...values }, 'GET /agency': agency },
+  });
+}
+
+test('the admin of a new agency is offered the team’s invites', async () => {
+  const { navigations } = await renderAdminDashboard({ address: null, logoFileId: null });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Invite your team' }));
+
+  expect(navigations).toMatchObject([{ name: 'AgencySettings' }]);
+});
+
+test('a missing office address is the only setup step once there are properties', async () => {
+  await renderAdminDashboard({ address: null, logoFileId: null }, { propertyCount: 1 });
+
+  expect(await screen.findByText('Add your office address')).toBeOnTheScreen();
+  expect(screen.queryByText('Add your logo')).toBeNull();
+});
+
+test('a new urgent repair is labelled urgent, not overdue', async () => {
+  await renderDashboard({ propertyCount: 1, tasks: [{ ...TASK, kind: 'urgentRepairReported' }] });
+
+  expect(await screen.findByText('Urgent')).toBeOnTheScreen();
+});

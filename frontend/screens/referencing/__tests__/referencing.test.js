@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '../../../../tests/support/actions';
-import { failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
+import { createPage, failWith, failWithNetworkError, getRequests } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import ReferenceDetailScreen from '../ReferenceDetailScreen';
 import ReferenceOrderScreen from '../ReferenceOrderScreen';
@@ -94,4 +94,31 @@ test('a server without adapters shows referencing as unavailable', async () => {
   });
 
   expect(await screen.findByText('Referencing is unavailable')).toBeOnTheScreen();
+});
+
+function renderCompletedReference(tenancies) {
+  const reference = { ...UNPAID_REFERENCE, ...PAID_VALUES, status: 'completed', propertyId: 'property-1' };
+  return renderReferenceScreen(ReferenceDetailScreen, {
+    'GET /references/reference-1': reference,
+    'GET /tenancies': createPage(tenancies),
+  });
+}
+
+test('a completed reference starts a tenancy with its applicant', async () => {
+  const { navigations } = await renderCompletedReference([]);
+
+  await pressButton(/^Set up their tenancy/);
+
+  const tenant = { name: 'Sam Reed', email: 'sam@example.test' };
+  expect(navigations).toMatchObject([
+    { name: 'TenancyWizard', params: { propertyId: 'property-1', tenant } },
+  ]);
+});
+
+test('an applicant who became a tenant has no erase button', async () => {
+  await renderCompletedReference([{ id: 'tenancy-1', status: 'active', tenantNames: ['Sam Reed'] }]);
+
+  await screen.findByText('Open their tenancy');
+
+  expect(screen.queryByText('Erase this applicant')).toBeNull();
 });

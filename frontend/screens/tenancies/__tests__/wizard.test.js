@@ -6,9 +6,9 @@ import { renderScreen } from '../../../../tests/support/render';
 import TenancyWizardScreen from '../TenancyWizardScreen';
 import { createTenancy } from './createTenancy';
 
-function renderNewWizard(api) {
+function renderNewWizard(api, params) {
   return renderScreen(TenancyWizardScreen, {
-    params: { propertyId: 'property-1' },
+    params: { propertyId: 'property-1', ...params },
     api: {
       'GET /properties/property-1': { id: 'property-1', address1: '14 Albion Terrace', nation: 'england' },
       'GET /deposit-cap': { capPence: 150_000 },
@@ -89,4 +89,10 @@ test('an edit is not sent until voiding the signatures is confirmed', async () =
 
   expect(await screen.findByText('Change the agreement?')).toBeOnTheScreen();
   expect(getRequests('PATCH /tenancies/tenancy-1')).toEqual([]);
+});
+
+test('a tenant in the route parameters fills the first step', async () => {
+  await renderNewWizard({}, { tenant: { name: 'Sam Reed', email: 'sam@example.test' } });
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Sam Reed');
 });
