@@ -26,6 +26,24 @@ test('import', async ({ page }) => {
   await capture(page, 'imports-menu', 'Export your portfolio');
 });
 
+test('import without landlords', async ({ page }) => {
+  const agent = await registerAgent();
+  await agent.post('/contacts', { name: 'Olive Grant' });
+  await openApp(page, agent, '/imports');
+  await chooseFiles(
+    page,
+    readSampleSheet('clean.csv', (text) =>
+      text.replace('Landlord name', 'Key').replace('Landlord email', 'Notes'),
+    ),
+  );
+  await capture(page, 'imports-no-landlord', 'For the homes that name no landlord');
+  await pressButton(page, /^Choose an owner/);
+  await page.getByRole('radio', { name: 'Olive Grant' }).click();
+  await capture(page, 'imports-owner');
+  await pressButton(page, 'Use this owner');
+  await capture(page, 'imports-owner-chosen', 'Confirm import');
+});
+
 test('import states', async ({ page }) => {
   const agent = await registerAgent();
   await openApp(page, agent, '/imports');
