@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import RepairList from '../../components/maintenance/RepairList';
-import { Button, ChipRow, Screen, SearchBox } from '../../components/ui';
+import { ChipRow, HeaderButton, Screen, SearchBox } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { useReportableHomes } from '../../hooks/useMaintenance';
 import useSearchText from '../../hooks/useSearchText';
@@ -78,11 +78,10 @@ export default function MaintenanceListScreen({ navigation }) {
 
   const openForm = () => navigation.navigate('MaintenanceForm');
   const reportButton = homes?.length !== 0 && (
-    <Button
+    <HeaderButton
       title={isManager(user) ? 'Log' : 'Report'}
-      aria-label={isManager(user) ? 'Log a repair' : 'Report a repair'}
+      label={isManager(user) ? 'Log a repair' : 'Report a repair'}
       icon="add"
-      isCompact
       onPress={openForm}
     />
   );

@@ -219,7 +219,7 @@ def build_rooms(rooms: Mapping[str, Items], contents: Mapping[UUID, bytes]) -> p
             for item in items
         ]
         photos = [
-            pdf.Photo(contents[file_id], f"Photo {next(photo_numbers)}: {item.item}")
+            pdf.Photo(contents[file_id], f"Photo {next(photo_numbers)}: {item.item}, {room}")
             for item in items
             for file_id in item.photo_file_ids
         ]

@@ -46,7 +46,7 @@ def test_a_tenant_reads_a_shared_report_with_the_footer(house, agent, photo_id, 
 
     pages = read_pages(sign_in(tenant), report)
     assert all("Smith & <Sons> Ltd" in page for page in pages)
-    assert "Sink and taps Poor <b>Drips</b> Photo 1: Sink and taps" in pages[1]
+    assert "Sink and taps Poor <b>Drips</b> Photo 1: Sink and taps, Kitchen" in pages[1]
 
 
 def test_an_unrated_item_is_reported_as_not_inspected(agent, path):
