@@ -40,6 +40,8 @@ from fanlight.properties.models import Property
 from fanlight.properties.recipients import get_manager_membership_ids
 
 register_duplicate_id_code(MaintenanceRequest, "repairAlreadySent")
+# A request and its shares are inserted by one statement, so either key may be violated first.
+register_duplicate_id_code(MaintenanceShare, "repairAlreadySent")
 register_duplicate_id_code(MaintenanceComment, "repairAlreadySent")
 
 

@@ -79,10 +79,12 @@ def test_concurrent_replays_create_one_request(house):
     assert get_item_ids(client.get(PATH)) == [body["id"]]
 
 
-def test_a_used_id_is_refused(house, repair):
+@pytest.mark.parametrize("reporter_name", ["tenant", "housemate"])
+def test_a_used_id_is_refused(house, repair, reporter_name):
+    client = sign_in(getattr(house, reporter_name))
     body = build_report(house.property, id=str(repair.id))
 
-    assert get_error(sign_in(house.housemate).post(PATH, body)) == (409, "repairAlreadySent")
+    assert get_error(client.post(PATH, body)) == (409, "repairAlreadySent")
 
 
 def test_a_manager_report_is_shared_with_the_only_active_tenancy(app):
