@@ -19,7 +19,7 @@ PROPERTY_ADDRESS1 = (
 
 
 def select_documents(actor: Actor) -> Select[Any]:
-    """Select rows for `DocumentSchema`. A tenant learns nothing of other tenancies' shares."""
+    """Select rows for `DocumentSchema`. A tenant's rows omit other tenancies' shares."""
     tenancy_ids = select(DocumentShare.tenancy_id).where(DocumentShare.document_id == Document.id)
     opened_at = select(func.min(DocumentOpening.opened_at)).where(
         DocumentOpening.document_id == Document.id

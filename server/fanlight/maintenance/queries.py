@@ -58,7 +58,7 @@ def select_open_repairs(actor: Actor) -> Select[Any]:
 
 
 def build_term_filter(term: str) -> ColumnElement[bool]:
-    """Match the description or the address. PostgreSQL hashes the subquery if it pays to."""
+    """Match the description or the address. PostgreSQL hashes the subquery if that is cheaper."""
     home = select(Property.id).where(
         Property.id == MaintenanceRequest.property_id,
         build_search_filter(Property.search_text, term),

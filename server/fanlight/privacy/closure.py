@@ -1,4 +1,4 @@
-"""Closes an account at once, and hands on or winds up whatever depended on it."""
+"""Disables an account, and transfers, archives or cancels the records that depend on it."""
 
 from datetime import date
 from uuid import UUID

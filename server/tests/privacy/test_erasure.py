@@ -239,7 +239,6 @@ def test_manager_erases_an_applicant_from_their_own_references_only():
     agent = create_agent()
     applicant = {"applicant_name": NAME, "applicant_email": EMAIL}
     reference = create_reference(agent, is_paid=True, status=ReferenceStatus.COMPLETED, **applicant)
-    unpaid_id = create_reference(agent, **applicant).id
     other_reference = create_reference(create_agent(), **applicant)
 
     assert sign_in(agent).post(f"/references/{reference.id}/erasure").status_code == 201
@@ -247,8 +246,19 @@ def test_manager_erases_an_applicant_from_their_own_references_only():
 
     db.session.expire_all()
     assert reference.applicant_name.startswith("Former applicant")
-    assert sign_in(agent).get(f"/references/{unpaid_id}").status_code == 404
     assert other_reference.applicant_name == NAME
+
+
+def test_erasing_an_applicant_deletes_their_unpaid_reference():
+    agent = create_agent()
+    applicant = {"applicant_name": NAME, "applicant_email": EMAIL}
+    reference = create_reference(agent, is_paid=True, status=ReferenceStatus.COMPLETED, **applicant)
+    unpaid_id = create_reference(agent, **applicant).id
+
+    sign_in(agent).post(f"/references/{reference.id}/erasure")
+    run_jobs()
+
+    assert sign_in(agent).get(f"/references/{unpaid_id}").status_code == 404
 
 
 def test_applicant_is_not_erased_during_their_checks():

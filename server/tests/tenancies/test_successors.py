@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from fanlight.tenancies.models import TenancyStatus
-from fanlight.tenancies.services.lifecycle import lock_tenancy, mark_signed
+from fanlight.tenancies.services.lifecycle import lock_tenancy, mark_tenancy_signed
 from tests.factories.accounts import create_tenant
 from tests.factories.maintenance import create_repair
 from tests.factories.tenancies import create_tenancy
@@ -41,7 +41,7 @@ def read_predecessor(landlord_client, predecessor):
 def sign_successor(response):
     successor = lock_tenancy(response.json["id"])
     successor.status = TenancyStatus.AWAITING_SIGNATURE
-    mark_signed(successor, None, allows_email_service=True)
+    mark_tenancy_signed(successor, None, allows_email_service=True)
     return successor
 
 

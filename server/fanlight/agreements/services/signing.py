@@ -23,7 +23,7 @@ from fanlight.core.signatures import Strokes, render_signature_png
 from fanlight.files.attachments import attach_files
 from fanlight.files.models import PNG_MIME
 from fanlight.files.services import store_generated_file
-from fanlight.tenancies.services.lifecycle import mark_signed
+from fanlight.tenancies.services.lifecycle import mark_tenancy_signed
 
 MAX_USER_AGENT_LENGTH = 300
 
@@ -109,7 +109,9 @@ def complete_agreement(agreement: Agreement, actor: Actor) -> None:
     )
     tenancy = agreement.tenancy
     uses_template = agreement.current_version.terms.options.uploaded_file_id is None
-    mark_signed(tenancy, actor, allows_email_service=uses_template or tenancy.allows_email_service)
+    mark_tenancy_signed(
+        tenancy, actor, allows_email_service=uses_template or tenancy.allows_email_service
+    )
     enqueue_job("agreements.render_completed_pdf", agreement.id)
 
 

@@ -1,4 +1,4 @@
-"""Finalising an inspection, sharing its report, and what follows from it."""
+"""Finalising an inspection, sharing its report, and its comments and repairs."""
 
 from uuid import UUID
 

@@ -55,7 +55,7 @@ def revert_to_draft(tenancy: Tenancy) -> None:
         transition_tenancy(tenancy, TenancyStatus.DRAFT)
 
 
-def mark_signed(tenancy: Tenancy, actor: Actor, *, allows_email_service: bool) -> None:
+def mark_tenancy_signed(tenancy: Tenancy, actor: Actor, *, allows_email_service: bool) -> None:
     """Record that every party has signed, and start the tenancy if its start date has come."""
     if tenancy.predecessor_id is not None:
         _end_predecessor(lock_tenancy(tenancy.predecessor_id), tenancy, actor)
