@@ -20,6 +20,7 @@ from fanlight.core.config import Config
 from fanlight.core.database import build_database_url, db
 from fanlight.core.error_handlers import register_error_handlers
 from fanlight.core.idempotency import replay_idempotent_request
+from fanlight.core.json_provider import JsonProvider
 from fanlight.core.logs import register_request_logging
 from fanlight.core.mail import mail
 from fanlight.core.realtime import init_realtime
@@ -63,7 +64,7 @@ def create_adapter(import_path: str | None) -> Any:
 def create_app(config: Config, adapters: Adapters) -> Flask:
     app = Flask(__name__, static_folder=None, template_folder="core/templates")
     app.config.update(build_flask_settings(config))
-    app.json.sort_keys = False  # type: ignore[attr-defined]
+    app.json = JsonProvider(app)
     app.extensions.update(config=config, **vars(adapters))
 
     feature_modules = import_feature_modules()

@@ -6,6 +6,7 @@ from datetime import date
 from functools import cache, cached_property
 from typing import Any
 
+import orjson
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import Schema, ValidationError, fields, validate
 
@@ -118,10 +119,10 @@ class Choice(fields.Enum[Any]):
 
 
 class PrebuiltNested(fields.Nested):
-    """A value that a query has already built in the nested schema's JSON shape."""
+    """JSON text that a query has built in the nested schema's shape, and that is sent as it is."""
 
     def _serialize(self, nested_obj: Any, *_args: Any, **_kwargs: Any) -> Any:  # type: ignore[override]
-        return nested_obj
+        return orjson.Fragment(nested_obj)
 
 
 class AddressSchema(ApiSchema):

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, Text, and_, cast, func, select, tuple_
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import User
@@ -51,7 +51,7 @@ BASELINE_ITEM = (
 BASELINE_ITEMS = func.array(select(BASELINE_ITEM.table_valued()).scalar_subquery())
 SELECT_BASELINES = select(
     *get_schema_columns(Inspection, InspectionBaselineSchema),
-    func.array_to_json(BASELINE_ITEMS).label("items"),
+    cast(func.array_to_json(BASELINE_ITEMS), Text).label("items"),
 )
 
 
