@@ -1,5 +1,6 @@
 """A page of agreements, selected as columns in two queries."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import Select, any_, case, func, select
@@ -17,7 +18,8 @@ from fanlight.agreements.permissions import (
     is_own_signer,
 )
 from fanlight.core.access import Actor
-from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
+from fanlight.core.cached_pages import fetch_page_with_cached_statement
+from fanlight.core.pagination import PARENT_IDS, Page, PageStatement, fetch_child_rows
 from fanlight.files.models import File
 from fanlight.tenancies.queries import build_tenancy_search_filter
 
@@ -65,7 +67,7 @@ SIGNER_SELECT: Select[Any] = (
 )
 
 
-def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
+def build_agreement_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
     statement = SUMMARY_SELECT.where(
         build_agreement_filter(actor), build_latest_version_filter(actor)
     )
@@ -81,7 +83,12 @@ def fetch_agreement_page(actor: Actor, query: dict[str, Any]) -> Page:
                 Agreement.property_id, Agreement.tenancy_id, query["search"]
             )
         )
-    page = fetch_page(statement, query, [Agreement.created_at, Agreement.id])
+    sort_key = [Agreement.created_at, Agreement.id]
+    return PageStatement(statement, sort_key, has_cursor="cursor" in query, is_descending=True)
+
+
+def fetch_agreement_page(actor: Actor, query: Mapping[str, Any]) -> Page:
+    page = fetch_page_with_cached_statement(build_agreement_statement, actor, query)
     signers = fetch_child_rows(SIGNER_SELECT, [item["version_id"] for item in page["items"]])
     for item in page["items"]:
         item["signers"] = signers[item["version_id"]]

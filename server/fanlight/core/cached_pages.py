@@ -31,7 +31,7 @@ def fetch_page_with_cached_statement(
     return statement.build_page(rows, query["limit"])
 
 
-@lru_cache(maxsize=64)
+@lru_cache(maxsize=128)
 def build_cached_statement(
     build_statement: StatementBuilder,
     role: Role | None,

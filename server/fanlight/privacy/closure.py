@@ -121,10 +121,11 @@ def leave_agency(actor: Actor, membership: Membership) -> None:
     # The lock orders this with other staff changes, so that the agency keeps an admin.
     agency = db.session.get_one(Agency, actor.agency_id, with_for_update={"key_share": True})
     revoke_staff_invites(agency.id, Invite.invited_by == actor.user_id)
-    if not queries.has_colleague(membership):
+    colleagues = queries.get_colleagues(membership)
+    if not colleagues:
         close_agency(actor)
-    elif (successor := queries.find_successor(membership)) is not None:
-        change_staff_role(actor, successor, Role.AGENT_ADMIN)
+    elif (successor := queries.find_successor(colleagues)) is not None:
+        change_staff_role(actor, successor.Membership, Role.AGENT_ADMIN)
         content = NotificationContent(
             category=NotificationCategory.ACCOUNT,
             kind="adminRoleInherited",
@@ -134,7 +135,7 @@ def leave_agency(actor: Actor, membership: Membership) -> None:
             path="/agency",
             is_urgent=True,
         )
-        notify_members([successor.id], content, None)
+        notify_members([successor.Membership.id], content, None)
 
 
 def close_agency(actor: Actor) -> None:

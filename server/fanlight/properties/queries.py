@@ -20,9 +20,10 @@ from sqlalchemy.orm import joinedload
 
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor
+from fanlight.core.cached_pages import fetch_page_with_cached_statement
 from fanlight.core.clock import get_today
 from fanlight.core.database import JsonObject
-from fanlight.core.pagination import PARENT_IDS, Page, fetch_child_rows, fetch_page
+from fanlight.core.pagination import PARENT_IDS, Page, PageStatement, fetch_child_rows
 from fanlight.core.records import get_visible_record
 from fanlight.core.search import build_search_filter
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
@@ -75,12 +76,17 @@ SELECT_OPEN_TENANCIES = (
 )
 
 
+def build_property_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
+    statement = select(*SUMMARY_COLUMNS).where(
+        build_property_filter(actor), *build_list_conditions(query, get_today())
+    )
+    sort_key = [Property.created_at, Property.id]
+    return PageStatement(statement, sort_key, has_cursor="cursor" in query, is_descending=True)
+
+
 def list_properties(actor: Actor, query: Mapping[str, Any]) -> Page:
     today = get_today()
-    statement = select(*SUMMARY_COLUMNS).where(
-        build_property_filter(actor), *build_list_conditions(query, today)
-    )
-    page = fetch_page(statement, query, [Property.created_at, Property.id])
+    page = fetch_page_with_cached_statement(build_property_statement, actor, query)
     tenancies = get_open_tenancies([item["id"] for item in page["items"]])
     page["items"] = [build_summary(item, tenancies[item["id"]], today) for item in page["items"]]
     return page
