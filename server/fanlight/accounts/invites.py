@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from typing import Any
+from uuid import uuid4
 
 from sqlalchemy import ColumnElement, select, update
 
@@ -44,29 +45,47 @@ UNUSABLE_INVITE_CODES = {
 
 def create_invite(actor: Actor | None, email: str, role: Role, **values: Any) -> Invite:
     """Email an invite, which replaces any pending one to the same person for the same purpose."""
-    values.update(email=email, role=role, agency_id=actor.agency_id if actor else None)
-    invited_by = actor.user_id if actor else None
-    replaced_invites = update(Invite).filter_by(status=InviteStatus.PENDING, **values)
-    if values["agency_id"] is None:
-        replaced_invites = replaced_invites.filter_by(invited_by=invited_by)
-    db.session.execute(replaced_invites.values(status=InviteStatus.REVOKED))
-
-    invite = add_record(
-        Invite(invited_by=invited_by, expires_at=get_now() + INVITE_LIFETIME, **values)
+    agency_id = actor.agency_id if actor else None
+    replaced_invites = update(Invite).filter_by(
+        status=InviteStatus.PENDING, email=email, role=role, agency_id=agency_id, **values
     )
+    if agency_id is None:
+        replaced_invites = replaced_invites.filter_by(invited_by=actor.user_id if actor else None)
+    db.session.execute(replaced_invites.values(status=InviteStatus.REVOKED))
+    invite = add_invite(actor, email, role, **values)
+    db.session.flush()
+    return invite
+
+
+def add_invite(actor: Actor | None, email: str, role: Role, **values: Any) -> Invite:
+    """Email an invite. The caller revokes any that it replaces, and flushes."""
+    invite = Invite(
+        id=uuid4(),
+        email=email,
+        role=role,
+        agency_id=actor.agency_id if actor else None,
+        invited_by=actor.user_id if actor else None,
+        expires_at=get_now() + INVITE_LIFETIME,
+        **values,
+    )
+    db.session.add(invite)
     enqueue_job("accounts.send_invite", invite.id)
     return invite
 
 
-def invite_contact(actor: Actor, contact: Contact, email: str, role: Role, **values: Any) -> Invite:
-    """Invite `contact`, who adopts `email` if they have no address and must have it otherwise."""
+def invite_contact(actor: Actor, contact: Contact, email: str, role: Role) -> Invite:
+    adopt_invite_email(contact, email)
+    return create_invite(actor, email, role, contact_id=contact.id)
+
+
+def adopt_invite_email(contact: Contact, email: str) -> None:
+    """The invited `contact` adopts `email` if they have no address, and must have it otherwise."""
     if contact.user_id is not None:
         raise ConflictError("contactAlreadyJoined", f"Contact {contact.id} already has an account")
     if contact.email not in {None, email}:
         message = f"`email` differs from the address of contact {contact.id}"
         raise InvalidInputError("contactEmailMismatch", message, {"field": "email"})
     contact.email = email
-    return create_invite(actor, email, role, contact_id=contact.id, **values)
 
 
 def revoke_invite(invite: Invite) -> None:

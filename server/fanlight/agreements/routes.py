@@ -88,16 +88,18 @@ def update_agreement(body: dict[str, Any], agreement_id: UUID) -> JsonObject:
 @blueprint.response(200, AgreementSchema)
 def send_agreement(agreement_id: UUID) -> JsonObject:
     """Open a draft for signing, and invite the tenants who have no account or invite."""
-    sending.send_agreement(lock_visible_agreement(get_actor(), agreement_id), get_actor())
-    return read_detail(agreement_id)
+    agreement = lock_visible_agreement(get_actor(), agreement_id)
+    sending.send_agreement(agreement, get_actor())
+    return queries.build_detail(get_actor(), agreement)
 
 
 @blueprint.post("/agreements/<uuid:agreement_id>/remind")
 @allow_roles(*MANAGER_ROLES)
 @blueprint.response(200, AgreementSchema)
 def remind_signers(agreement_id: UUID) -> JsonObject:
-    sending.remind_signers(lock_visible_agreement(get_actor(), agreement_id), get_actor())
-    return read_detail(agreement_id)
+    agreement = lock_visible_agreement(get_actor(), agreement_id)
+    sending.remind_signers(agreement, get_actor())
+    return queries.build_detail(get_actor(), agreement)
 
 
 @blueprint.post("/agreements/<uuid:agreement_id>/reassign")
@@ -105,8 +107,9 @@ def remind_signers(agreement_id: UUID) -> JsonObject:
 @blueprint.response(200, AgreementSchema)
 def reassign_landlord_signer(agreement_id: UUID) -> JsonObject:
     """Make the caller the signer for the landlord. The tenants' signatures remain valid."""
-    sending.reassign_landlord_signer(lock_visible_agreement(get_actor(), agreement_id), get_actor())
-    return read_detail(agreement_id)
+    agreement = lock_visible_agreement(get_actor(), agreement_id)
+    sending.reassign_landlord_signer(agreement, get_actor())
+    return queries.build_detail(get_actor(), agreement)
 
 
 @blueprint.post("/agreements/<uuid:agreement_id>/void")
@@ -115,7 +118,7 @@ def reassign_landlord_signer(agreement_id: UUID) -> JsonObject:
 def void_agreement(agreement_id: UUID) -> JsonObject:
     agreement = lock_visible_agreement(get_actor(), agreement_id)
     voiding.void_agreement(agreement, get_actor(), VoidReason.WITHDRAWN)
-    return read_detail(agreement_id)
+    return queries.build_detail(get_actor(), agreement)
 
 
 @blueprint.post("/agreements/<uuid:agreement_id>/sign")
@@ -130,7 +133,7 @@ def sign_agreement(body: dict[str, Any], agreement_id: UUID) -> JsonObject:
         **body, ip_address=request.remote_addr, user_agent=request.user_agent.string
     )
     signing.sign_agreement(agreement, get_own_signer(actor, agreement), actor, submission)
-    return read_detail(agreement_id)
+    return queries.build_detail(actor, agreement)
 
 
 @blueprint.post("/agreements/<uuid:agreement_id>/decline")
@@ -142,4 +145,4 @@ def decline_agreement(body: dict[str, Any], agreement_id: UUID) -> JsonObject:
     actor = get_actor()
     agreement = lock_visible_agreement(actor, agreement_id)
     signing.decline_agreement(agreement, get_own_signer(actor, agreement), actor, body["reason"])
-    return read_detail(agreement_id)
+    return queries.build_detail(actor, agreement)

@@ -1,12 +1,13 @@
 """Storing, reading and deleting files. Callers authorize; see `attachments`."""
 
+from collections.abc import Collection
 from functools import partial
 from hashlib import sha256
 from io import BytesIO
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import delete, exists, select
 
 from fanlight.core.access import Actor
 from fanlight.core.database import db
@@ -63,8 +64,17 @@ def read_file_content(file_id: UUID, size: ImageSize = ImageSize.FULL) -> bytes:
 
 
 def delete_file_if_unattached(file_id: UUID) -> None:
-    """Delete the file unless a record still uses it. Its bytes are removed after the commit."""
-    file = db.session.get_one(File, file_id, with_for_update=True)
-    if not db.session.scalar(select(select(FileAttachment).filter_by(file_id=file_id).exists())):
-        db.session.delete(file)
+    delete_unattached_files([file_id])
+
+
+def delete_unattached_files(file_ids: Collection[UUID]) -> None:
+    """Delete each file unless a record still uses it. Its bytes are removed after the commit."""
+    if not file_ids:
+        return
+    # The DELETE is a later statement, so it sees an attachment that the lock has waited for.
+    is_listed = File.id.in_(file_ids)
+    db.session.execute(select(File.id).where(is_listed).order_by(File.id).with_for_update())
+    is_attached = exists().where(FileAttachment.file_id == File.id)
+    statement = delete(File).where(is_listed, ~is_attached).returning(File.id)
+    for file_id in db.session.scalars(statement).all():
         enqueue_job("files.remove_content", file_id)

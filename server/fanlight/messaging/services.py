@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select, update
+from sqlalchemy import Row, delete, func, select, update
 
 from fanlight.core.access import Actor, Role
 from fanlight.core.database import db
@@ -121,9 +121,6 @@ def increment_unread_counters(thread_id: UUID, membership_ids: Sequence[UUID]) -
 
 def mark_thread_read(actor: Actor, thread: Thread, last_read_message: Message) -> None:
     """Mark the locked `thread` as read up to `last_read_message`. Later messages stay unread."""
-    counter = db.session.get(UnreadCounter, (actor.membership_id, thread.id))
-    if counter is None:
-        return
     later_message_count = db.session.execute(
         select(func.count()).where(
             Message.thread_id == thread.id,
@@ -132,8 +129,12 @@ def mark_thread_read(actor: Actor, thread: Thread, last_read_message: Message) -
             build_audience_filter(actor),
         )
     ).scalar_one()
+    counter_key = {"membership_id": actor.membership_id, "thread_id": thread.id}
     if later_message_count:
-        counter.message_count = min(counter.message_count, later_message_count)
+        unread_count = func.least(UnreadCounter.message_count, later_message_count)
+        defer_write(
+            update(UnreadCounter).filter_by(**counter_key).values(message_count=unread_count)
+        )
     else:
-        db.session.delete(counter)
+        defer_write(delete(UnreadCounter).filter_by(**counter_key))
         mark_record_notifications_read(actor, NOTIFICATION_KIND, thread.id)

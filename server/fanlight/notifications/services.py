@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SelectBase, delete, select, update
+from sqlalchemy import ColumnElement, Row, Select, SelectBase, Update, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from fanlight.accounts.models import Membership, User
@@ -124,17 +124,20 @@ def delete_notifications(membership_ids: Collection[UUID], kind: str, ref_id: UU
     )
 
 
-def mark_notifications_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
-    db.session.execute(
+def build_read_update(actor: Actor) -> Update:
+    return (
         update(Notification)
         .filter_by(user_id=actor.user_id, read_at=None)
-        .where(*conditions)
         .values(read_at=get_now())
     )
 
 
+def mark_notifications_read(actor: Actor, *conditions: ColumnElement[bool]) -> None:
+    db.session.execute(build_read_update(actor).where(*conditions))
+
+
 def mark_record_notifications_read(actor: Actor, kind: str, ref_id: UUID) -> None:
-    mark_notifications_read(actor, Notification.kind == kind, Notification.ref_id == ref_id)
+    defer_write(build_read_update(actor).filter_by(kind=kind, ref_id=ref_id))
 
 
 def update_preference(

@@ -17,7 +17,7 @@ from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.core.errors import ConflictError, RateLimitError
 from fanlight.core.records import check_transition, update_record
-from fanlight.tenancies.services.invites import resend_tenant_invite
+from fanlight.tenancies.services.invites import resend_tenant_invites
 from fanlight.tenancies.services.lifecycle import mark_awaiting_signature
 
 MIN_REMINDER_INTERVAL = timedelta(hours=1)
@@ -54,9 +54,8 @@ def remind_signers(agreement: Agreement, actor: Actor) -> None:
     update_record(agreement, {"reminded_at": now})
     record_agreement_event(agreement, actor, "agreementReminderSent", "Reminder to sign sent")
     request_signatures(agreement, actor, "agreementReminder", "Please sign the tenancy agreement")
-    for tenant in agreement.tenancy.tenants:
-        if tenant.user_id is None:
-            resend_tenant_invite(agreement.tenancy, tenant, actor)
+    unregistered_tenants = [item for item in agreement.tenancy.tenants if item.user_id is None]
+    resend_tenant_invites(agreement.tenancy, unregistered_tenants, actor)
 
 
 def request_signatures(agreement: Agreement, actor: Actor, kind: str, title: str) -> None:

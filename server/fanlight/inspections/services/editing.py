@@ -4,7 +4,8 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import inspect, select
+from sqlalchemy.orm.attributes import flag_modified
 
 from fanlight.core.access import Actor
 from fanlight.core.clock import get_today
@@ -13,7 +14,7 @@ from fanlight.core.errors import ConflictError, InvalidInputError
 from fanlight.core.records import RecordType, add_record
 from fanlight.files.attachments import attach_files, authorize_files, detach_files
 from fanlight.files.models import FileAttachment
-from fanlight.files.services import delete_file_if_unattached
+from fanlight.files.services import delete_unattached_files
 from fanlight.inspections.models import (
     MAX_ITEM_COUNT,
     MAX_PHOTO_COUNT,
@@ -93,12 +94,22 @@ def update_items(
             setattr(items[item_id], name, value)
     for item_id in items.keys() & set(removed_item_ids):
         items[item_id].is_removed = True
+    align_changed_columns([item for item in db.session.dirty if isinstance(item, InspectionItem)])
 
     update_counts(inspection, [item for item in items.values() if not item.is_removed])
     if new_items and inspection.previous_inspection_id:
         copy_previous_results(new_items, get_items(inspection.previous_inspection_id))
     db.session.add_all(new_items)
     db.session.flush()
+
+
+def align_changed_columns(items: Sequence[InspectionItem]) -> None:
+    """Make a flush update `items` in one statement. It groups rows by their changed columns."""
+    attributes = [attribute for item in items for attribute in inspect(item).attrs]
+    changed_names = {attribute.key for attribute in attributes if attribute.history.has_changes()}
+    for item in items:
+        for name in changed_names:
+            flag_modified(item, name)
 
 
 def check_new_item(index: int, change: Change) -> None:
@@ -155,9 +166,9 @@ def delete_unused_photos(inspection: Inspection, items: Sequence[InspectionItem]
     """Detach each photo that none of `items` shows, and delete it unless another record has it."""
     used_file_ids = {file_id for item in items for file_id in item.photo_file_ids}
     unused_file_ids = get_attached_file_ids(inspection) - used_file_ids
-    detach_files(unused_file_ids, RecordType.INSPECTION, inspection.id)
-    for file_id in unused_file_ids:
-        delete_file_if_unattached(file_id)
+    if unused_file_ids:
+        detach_files(unused_file_ids, RecordType.INSPECTION, inspection.id)
+        delete_unattached_files(unused_file_ids)
 
 
 def discard_inspection(inspection: Inspection) -> None:

@@ -5,7 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from fanlight.accounts.invites import get_invite_status, invite_contact
+from fanlight.accounts.invites import (
+    add_invite,
+    adopt_invite_email,
+    get_invite_status,
+)
 from fanlight.accounts.models import Contact, Invite, InviteStatus
 from fanlight.core.access import Actor, Role
 from fanlight.core.addresses import format_address
@@ -29,28 +33,53 @@ def invite_tenants(tenancy: Tenancy, actor: Actor) -> None:
     """Invite each tenant who has an email address, no account and no pending invite."""
     _require_uncancelled_tenancy(tenancy)
     statuses = get_invite_statuses(tenancy)
-    for contact in tenancy.tenants:
-        is_pending = statuses.get(contact.id) is InviteStatus.PENDING
-        if contact.email is not None and contact.user_id is None and not is_pending:
-            resend_tenant_invite(tenancy, contact, actor)
+    contacts = [
+        contact
+        for contact in tenancy.tenants
+        if contact.email is not None
+        and contact.user_id is None
+        and statuses.get(contact.id) is not InviteStatus.PENDING
+    ]
+    resend_tenant_invites(tenancy, contacts, actor)
 
 
 def resend_tenant_invite(tenancy: Tenancy, contact: Contact, actor: Actor) -> None:
-    """Email `contact` an invite, which replaces any earlier one."""
-    if contact.email is None:
-        raise InvalidInputError("tenantEmailMissing", f"Contact {contact.id} has no email address")
-    send_tenant_invite(tenancy, contact, contact.email, actor)
+    resend_tenant_invites(tenancy, [contact], actor)
 
 
 def send_tenant_invite(tenancy: Tenancy, contact: Contact, email: str, actor: Actor) -> Invite:
-    """Invite `contact` to the locked `tenancy`, whose cancellation then revokes the invite."""
     _require_uncancelled_tenancy(tenancy)
-    revoke_tenant_invites(tenancy, [contact])
-    record_tenancy_event(tenancy, actor, "tenantInvited", "Invite emailed to a tenant")
-    address = format_address(tenancy.property.address)
-    return invite_contact(
-        actor, contact, email, Role.TENANT, tenancy_id=tenancy.id, property_address=address
-    )
+    adopt_invite_email(contact, email)
+    return resend_tenant_invites(tenancy, [contact], actor)[0]
+
+
+def resend_tenant_invites(
+    tenancy: Tenancy, contacts: Sequence[Contact], actor: Actor
+) -> list[Invite]:
+    """Email each of `contacts` an invite, which replaces any earlier one.
+
+    The caller locks `tenancy`, so that its cancellation revokes the invites.
+    """
+    if not contacts:
+        return []
+    _require_uncancelled_tenancy(tenancy)
+    revoke_tenant_invites(tenancy, contacts)
+    purpose = {
+        "tenancy_id": tenancy.id,
+        "property_address": format_address(tenancy.property.address),
+    }
+    invites = []
+    for contact in contacts:
+        if contact.email is None:
+            message = f"Contact {contact.id} has no email address"
+            raise InvalidInputError("tenantEmailMissing", message)
+        adopt_invite_email(contact, contact.email)
+        record_tenancy_event(tenancy, actor, "tenantInvited", "Invite emailed to a tenant")
+        invites.append(
+            add_invite(actor, contact.email, Role.TENANT, contact_id=contact.id, **purpose)
+        )
+    db.session.flush()
+    return invites
 
 
 def revoke_tenant_invites(tenancy: Tenancy, contacts: Sequence[Contact]) -> int:

@@ -2,13 +2,14 @@
 
 from collections.abc import Mapping, Sequence
 from typing import Any
+from uuid import uuid4
 
 from sqlalchemy import delete
 
 from fanlight.accounts.models import Contact, ContactKind
 from fanlight.core.access import Actor
 from fanlight.core.database import db
-from fanlight.core.records import add_record, update_record
+from fanlight.core.records import update_record
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyTenant
 from fanlight.tenancies.rules import find_email_violations
@@ -20,7 +21,9 @@ from fanlight.tenancies.services.validation import raise_first_violation
 def create_tenant_contact(home: Property, actor: Actor, values: Mapping[str, Any]) -> Contact:
     """The agency of `home` holds the contact, so that an owner who is replaced cannot reach it."""
     holder = {"agency_id": home.agency_id} if home.agency_id else {"owner_user_id": actor.user_id}
-    return add_record(Contact(kind=ContactKind.TENANT, **holder, **values))
+    contact = Contact(id=uuid4(), kind=ContactKind.TENANT, **holder, **values)
+    db.session.add(contact)
+    return contact
 
 
 def set_tenants(tenancy: Tenancy, contacts: Sequence[Contact]) -> None:
@@ -49,7 +52,8 @@ def replace_tenants(tenancy: Tenancy, actor: Actor, tenants: Sequence[Mapping[st
         if contact is None:
             contact = create_tenant_contact(tenancy.property, actor, values)
         else:
-            update_record(contact, values)
+            for name, value in values.items():
+                setattr(contact, name, value)
         contacts.append(contact)
     revoke_tenant_invites(tenancy, list(unmatched_contacts.values()))
     set_tenants(tenancy, contacts)
