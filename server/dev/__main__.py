@@ -11,7 +11,6 @@ import sys
 import threading
 
 import psycopg
-from flask_migrate import upgrade
 from sqlalchemy import make_url, select
 
 from dev import stand_ins
@@ -21,6 +20,7 @@ from dev.settings import API_PORT, DATABASE_URL, SERVER_DIRECTORY, STATE_DIRECTO
 from fanlight.accounts.models import User
 from fanlight.app import create_app
 from fanlight.core.database import db
+from fanlight.migrations import upgrade_database
 
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
@@ -51,7 +51,7 @@ def create_database(*, should_reset: bool) -> None:
 def prepare_database(*, should_seed: bool) -> None:
     app = create_app(load_dev_config(), stand_ins.adapters)
     with app.app_context():
-        upgrade()
+        upgrade_database()
         is_empty = db.session.scalar(select(User.id).limit(1)) is None
     if should_seed and is_empty:
         print("Adding demo data", flush=True)

@@ -7,8 +7,8 @@ from pathlib import Path
 from types import ModuleType
 from typing import Any
 
+import click
 from flask import Flask
-from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from fanlight.accounts.sessions import login_manager
@@ -69,7 +69,11 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
 
     feature_modules = import_feature_modules()
     db.init_app(app)
-    Migrate(app, db, directory=str(PACKAGE_DIRECTORY.parent / "migrations"))
+    is_command_line = click.get_current_context(silent=True) is not None
+    if is_command_line:
+        from fanlight.migrations import register_migrations
+
+        register_migrations(app)
     login_manager.init_app(app, add_context_processor=False)
     mail.init_app(app)
     init_realtime(app, config)
@@ -110,6 +114,8 @@ def build_flask_settings(config: Config) -> dict[str, object]:
         "SQLALCHEMY_DATABASE_URI": build_database_url(config.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            # A compiled statement takes about 60 kB, and the cache holds up to 1.5 times this many.
+            "query_cache_size": 200,
             # Prepared statements belong to a connection, so reuse the most recent one.
             "pool_use_lifo": True,
             # Parameters hold personal data, which must stay out of logged exceptions.

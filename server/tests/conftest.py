@@ -3,7 +3,6 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from flask_migrate import upgrade
 from hypothesis import HealthCheck, settings
 from sqlalchemy import event, text
 
@@ -14,6 +13,7 @@ from fanlight.core.config import Config
 from fanlight.core.database import db
 from fanlight.core.mail import mail
 from fanlight.core.realtime import socketio
+from fanlight.migrations import upgrade_database
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.referencing_provider import FakeReferencingProvider
 from tests.support.clock import ManualClock
@@ -56,7 +56,7 @@ def migrated_app(config):
     # Tests run jobs from their rows, with `run_jobs`.
     app.extensions["celery"].conf.update(broker_url="memory://", broker_transport="memory")
     with app.app_context():
-        upgrade()
+        upgrade_database()
     yield app
     # python-socketio logs even an intended end of its listener as an error.
     socketio.server.logger.disabled = True

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false
+from sqlalchemy import ColumnElement, and_, false, select
 from sqlalchemy.orm import joinedload
 
+from fanlight.accounts.models import Membership
 from fanlight.appointments.models import Appointment
 from fanlight.core.access import Actor, Role
 from fanlight.core.records import get_visible_record
@@ -16,8 +17,9 @@ LOAD_PROPERTY = joinedload(Appointment.property).joinedload(Property.landlord)
 def build_appointment_filter(actor: Actor) -> ColumnElement[bool]:
     if actor.role == Role.LANDLORD:
         return Appointment.requested_by == actor.user_id
-    if actor.role == Role.AGENT_ADMIN:
-        return Appointment.email == actor.email
+    if actor.is_agent:
+        admin = select(Membership.id).filter_by(id=actor.membership_id, role=Role.AGENT_ADMIN)
+        return and_(Appointment.email == actor.email, admin.correlate(None).exists())
     return false()
 
 

@@ -35,7 +35,7 @@ def get_property_management(actor: Actor, home: Property) -> dict[str, Any]:
 
 @register_task_query
 def select_appointment_tasks(actor: Actor, _today: date) -> list[Select[Any]]:
-    if actor.role != Role.AGENT_ADMIN:
+    if not actor.is_agent:
         return []
     tasks = select_tasks(
         "appointmentRequested",

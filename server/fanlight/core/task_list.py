@@ -27,7 +27,8 @@ def register_task_query(query: TaskQuery) -> TaskQuery:
     """Register `query(actor, today)`, which returns `select_tasks` statements for that manager.
 
     It is called once per role and day, with an actor whose ids are bound parameters. It may
-    therefore branch on the role only, and must not read the clock or the database.
+    therefore branch on the role only, and must not read the clock or the database. Every agent's
+    role is then `agentStaff`, so a task for admins tests the membership in SQL.
     """
     TASK_QUERIES.append(query)
     return query

@@ -9,7 +9,11 @@ from sqlalchemy import Select, func, select
 from fanlight.agreements.task_queries import select_agreements_awaiting_signature
 from fanlight.compliance.certificate_queries import build_noncompliant_filter
 from fanlight.core.access import Actor, Role
-from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
+from fanlight.core.actor_parameters import (
+    build_placeholder_actor,
+    get_actor_parameters,
+    get_statement_role,
+)
 from fanlight.core.clock import get_today
 from fanlight.core.database import count_rows, db
 from fanlight.dashboard.task_queries import fetch_task_page
@@ -24,7 +28,7 @@ DASHBOARD_TASK_COUNT = 5
 
 
 def get_dashboard(actor: Actor) -> dict[str, Any]:
-    statement = select_figures(actor.role, get_today())
+    statement = select_figures(get_statement_role(actor), get_today())
     figures = db.session.execute(statement, get_actor_parameters(actor)).one()._asdict()
     annual_rent_pence = sum(
         calculate_annual_rent(figures.pop(f"{period}_rent_pence"), period) for period in RentPeriod

@@ -8,7 +8,11 @@ from typing import Any
 from sqlalchemy import Row, Select, bindparam, select
 
 from fanlight.core.access import Actor, Role
-from fanlight.core.actor_parameters import build_placeholder_actor, get_actor_parameters
+from fanlight.core.actor_parameters import (
+    build_placeholder_actor,
+    get_actor_parameters,
+    get_statement_role,
+)
 from fanlight.core.clock import get_today
 from fanlight.core.pagination import Page, PageStatement, load_cursor, merge_statements
 from fanlight.core.task_list import TASK_QUERIES, TaskPriority, get_task_priority
@@ -24,9 +28,9 @@ def fetch_task_page(actor: Actor, query: Mapping[str, Any]) -> Page:
         return {"items": [], "next_cursor": None}
 
     def get_statement(priority: TaskPriority, *, has_cursor: bool) -> PageStatement:
-        has_property = "property_id" in query
+        role, has_property = get_statement_role(actor), "property_id" in query
         return build_page_statement(
-            actor.role, get_today(), priority, has_cursor=has_cursor, has_property=has_property
+            role, get_today(), priority, has_cursor=has_cursor, has_property=has_property
         )
 
     # Every statement has the same sort key, so any of them reads and writes the cursor.

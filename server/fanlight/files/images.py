@@ -1,22 +1,31 @@
 """Decoding of uploaded images, and their conversion to upright JPEG or PNG without metadata."""
 
+from functools import cache
 from io import BytesIO
 
 from PIL import Image, ImageOps
-from pillow_heif import register_heif_opener
 
 from fanlight.files.models import JPEG_MIME, PNG_MIME, ImageSize
 
-register_heif_opener()
-
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+PILLOW_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_SIDE_LENGTHS = {ImageSize.FULL: 16_384, ImageSize.PREVIEW: 1000, ImageSize.THUMBNAIL: 400}
 JPEG_QUALITIES = {ImageSize.FULL: 90, ImageSize.PREVIEW: 70, ImageSize.THUMBNAIL: 75}
 
 
+@cache
+def register_heif_plugin() -> None:
+    """The plugin takes 3 MB and few uploads need it, so it is imported on first use."""
+    from pillow_heif import register_heif_opener
+
+    register_heif_opener()
+
+
 def open_image(content: bytes) -> Image.Image:
     """Read the header of `content`. Pixels are decoded on first use."""
-    return Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    is_iso_media_file = content[4:8] == b"ftyp"
+    if is_iso_media_file:
+        register_heif_plugin()
+    return Image.open(BytesIO(content), formats=["HEIF"] if is_iso_media_file else PILLOW_FORMATS)
 
 
 def get_served_mime(image: Image.Image) -> str:

@@ -5,11 +5,13 @@ from io import BytesIO
 from PIL import Image
 from pypdf import PdfWriter
 
+from fanlight.files.images import register_heif_plugin
 from fanlight.files.models import JPEG_MIME, PDF_MIME
 from fanlight.files.services import store_generated_file
 
 
 def encode_image(image, image_format="JPEG", **options):
+    register_heif_plugin()
     output = BytesIO()
     image.save(output, image_format, **options)
     return output.getvalue()
