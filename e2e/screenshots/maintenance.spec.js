@@ -31,7 +31,7 @@ test('maintenance: manager detail and form', async ({ page }) => {
   await captureOffline(page, 'repair-detail-offline');
   await page.getByText('Repair visit booked').evaluate((element) => element.scrollIntoView());
   await capture(page, 'repair-detail-progress');
-  await page.getByRole('button', { name: 'Send comment' }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Comments' }).evaluate((element) => element.scrollIntoView());
   await capture(page, 'repair-detail-comments');
   await pressButton(page, 'Repair options');
   await capture(page, 'repair-menu', 'View property');
@@ -88,9 +88,9 @@ test('maintenance: an emergency reported offline, then refused', async ({ page }
   );
   await page.context().setOffline(false);
   await page.getByText('smell of gas by the meter').click();
-  await capture(page, 'repair-failed', 'Retry');
+  await capture(page, 'repair-failed', 'Send without that file');
   await page.goto('/unsent-items');
-  await capture(page, 'unsent-items', 'Retry');
+  await capture(page, 'unsent-items', 'Send without that file');
 });
 
 test('maintenance: small phone', async ({ page }) => {

@@ -68,10 +68,12 @@ test('a visit', async ({ page }) => {
     .first()
     .click();
   await capture(page, 'marketplace-order-no-access', 'Change date');
-  await page.getByRole('button', { name: 'Cancel order' }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'Progress' }).evaluate((element) => element.scrollIntoView());
   await capture(page, 'marketplace-order-timeline');
   await openApp(page, await signInAsDemo('tenant'), '/home');
-  await page.getByText('EPC assessment').scrollIntoViewIfNeeded();
+  await page
+    .getByRole('heading', { name: 'Upcoming visits' })
+    .evaluate((element) => element.scrollIntoView());
   await capture(page, 'marketplace-tenant-visit');
 });
 

@@ -84,7 +84,7 @@ test('notifications', async ({ page }) => {
 test('notification banner', async ({ page }) => {
   const { landlord, tenant, threadPath } = await createConversation();
   await openApp(page, tenant, '/home');
-  await expect(page.getByText('No messages yet')).toBeVisible();
+  await expect(page.getByText('Start the conversation')).toBeVisible();
   await landlord.post(`${threadPath}/messages`, { body: 'The engineer can come on Friday morning.' });
   await capture(page, 'notifications-banner', getButton(page, 'Dismiss'));
 });

@@ -1,12 +1,13 @@
-import { joinDetails } from '../../utils/text';
 import { AppText, Card, Stack } from '../ui';
 import ServiceSummary from './ServiceSummary';
 
 export default function OfferingCard({ offering, showsAreas, ...cardProps }) {
-  const credentials = joinDetails(
+  const credentials = [
     showsAreas && `Postcodes ${offering.coverageAreas.join(', ')}`,
     offering.registrationNumber && `Reg. ${offering.registrationNumber}`,
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Card {...cardProps}>
@@ -21,7 +22,7 @@ export default function OfferingCard({ offering, showsAreas, ...cardProps }) {
         <Stack gap="xs">
           {Boolean(offering.description) && <AppText color="textPrimary">{offering.description}</AppText>}
           {Boolean(credentials) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            <AppText variant="caption" color="textMuted" numberOfLines={4}>
               {credentials}
             </AppText>
           )}

@@ -37,6 +37,7 @@ function ReportCommentForm({ inspectionId }) {
 export default function ReportCommentsSection({ inspection }) {
   return (
     <Section title="Comments">
+      {inspection.comments.length === 0 && <AppText>No comments yet.</AppText>}
       {inspection.comments.map((comment) => (
         <CommentCard key={comment.id} {...comment} />
       ))}

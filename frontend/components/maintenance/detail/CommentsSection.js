@@ -8,9 +8,12 @@ import CommentForm from './CommentForm';
 export default function CommentsSection({ repair }) {
   const { user } = useAuth();
   const queuedComments = useQueuedComments(repair);
+  // Sharing the repair changes the form's default for `isInternal`.
+  const formKey = `${repair.id}/${repair.tenancies.length}`;
 
   return (
     <Section title="Comments">
+      {repair.comments.length + queuedComments.length === 0 && <AppText>No comments yet.</AppText>}
       {repair.comments.map((comment) => (
         <CommentCard key={comment.id} {...comment} />
       ))}
@@ -20,7 +23,7 @@ export default function CommentsSection({ repair }) {
         </CommentCard>
       ))}
       {repair.canComment ? (
-        <CommentForm key={repair.id} repair={repair} />
+        <CommentForm key={formKey} repair={repair} />
       ) : (
         <AppText>Your tenancy has ended, so you can read this repair but not add to it.</AppText>
       )}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../../tests/support/actions';
-import { createPage, getRequests } from '../../../../tests/support/mockApi';
+import { createPage, getRequests, mockApi } from '../../../../tests/support/mockApi';
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import { chooseSheetAction } from '../../../../tests/support/sheets';
 import MaintenanceDetailScreen from '../MaintenanceDetailScreen';
@@ -74,6 +74,18 @@ test('a manager shares an unshared repair with a tenancy', async () => {
   await pressButton('Share');
 
   await expectBody(`POST ${PATH}/share`, { tenancyId: TENANCY.id });
+});
+
+test('a comment no longer defaults to internal once the repair is shared', async () => {
+  await renderRepair(MaintenanceDetailScreen, 'landlord', { tenancies: [] });
+  await screen.findByRole('button', { name: 'Save note' });
+  await pressButton('Repair options');
+  await chooseSheetAction('Share with tenants');
+  mockApi({ [`GET ${PATH}`]: REPAIR, [`POST ${PATH}/share`]: REPAIR });
+
+  await pressButton('Share');
+
+  expect(await screen.findByRole('button', { name: 'Send comment' })).toBeOnTheScreen();
 });
 
 test('editing arrangements sends only the changed field', async () => {
