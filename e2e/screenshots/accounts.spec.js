@@ -49,7 +49,7 @@ test('invites', async ({ page }) => {
   await page.goto(`/invites/${revokedToken}`);
   await capture(page, 'accounts-invite-revoked', 'no longer works');
   await page.goto('/invites/unknown');
-  await capture(page, 'accounts-invite-unknown', 'Not found');
+  await capture(page, 'accounts-invite-unknown', 'Invite not found');
   await openApp(page, admin, `/invites/${token}`);
   await capture(page, 'accounts-invite-wrong-address', 'another address');
   await (await signIn(email)).post(`/invites/${token}/accept`);

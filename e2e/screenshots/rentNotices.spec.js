@@ -63,7 +63,7 @@ test('rent notices: tenant', async ({ page }) => {
   const { landlord, tenancy, tenant } = await createLet();
   const notice = await serveNotice(landlord, tenancy);
   await openApp(page, tenant, '/home');
-  await page.getByRole('button', { name: 'Challenge' }).waitFor();
+  await page.getByRole('button', { name: 'Challenge', exact: true }).waitFor();
   await scrollToText(page, 'Rent increase');
   await capture(page, 'rent-notice-tenant-home');
   await pressButton(page, 'Challenge');

@@ -7,7 +7,7 @@ import { ListCard } from '../ui';
 
 const isOwnAcceptance = ({ isCaller, response }) => isCaller && response === 'accepted';
 
-export default function NoticeListCard({ notice, children }) {
+export default function NoticeListCard({ notice }) {
   const navigation = useNavigation();
   const hasAccepted = notice.status === 'served' && notice.recipients?.some(isOwnAcceptance);
   const badge = hasAccepted ? { label: 'You accepted', tone: 'success' } : getNoticeBadge(notice);
@@ -21,8 +21,6 @@ export default function NoticeListCard({ notice, children }) {
       subtitle={`${notice.newRentStartDate ? 'From' : 'Proposed from'} ${startDate}`}
       badge={badge}
       onPress={() => navigation.navigate('RentNoticeDetail', { noticeId: notice.id })}
-    >
-      {children}
-    </ListCard>
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useOpenRentNotices, useRentNotice } from '../../hooks/useRentNotices';
-import { formatTribunalDeadline } from '../../utils/rentNotices';
+import { describeNotice } from '../../utils/rentNotices';
 import { AppText, ErrorState, QueryState, Section } from '../ui';
 import CopyDisclaimer from './CopyDisclaimer';
 import NoticeListCard from './NoticeListCard';
@@ -27,17 +27,13 @@ function TenantNoticeCard({ noticeId }) {
   function renderNotice(notice) {
     return (
       <>
-        <NoticeListCard notice={notice}>
-          {notice.actions.includes('respond') && (
-            <>
-              <AppText color="textPrimary">
-                If you do nothing, the new rent starts on that date. You can challenge it until{' '}
-                {formatTribunalDeadline(notice)}.
-              </AppText>
-              <CopyDisclaimer notice={notice} />
-            </>
-          )}
-        </NoticeListCard>
+        <NoticeListCard notice={notice} />
+        {notice.actions.includes('respond') && (
+          <>
+            <AppText color="textPrimary">{describeNotice(notice, true)}</AppText>
+            <CopyDisclaimer notice={notice} />
+          </>
+        )}
         <ResponseButtons notice={notice} />
       </>
     );

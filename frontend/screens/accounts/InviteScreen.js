@@ -4,6 +4,7 @@ import { EmptyState, QueryScreen, Screen } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { usePendingLink } from '../../contexts/PendingLinkContext';
 import { useInvitePreview } from '../../hooks/useInvites';
+import { getErrorMessage } from '../../services/errorMessages';
 
 const TITLE = 'Your invite';
 
@@ -46,14 +47,27 @@ export default function InviteScreen({ navigation, route }) {
       const PendingInvite = user && user.email !== invite.email ? InviteAddressMismatch : InviteAcceptance;
       return <PendingInvite invite={invite} token={token} />;
     }
+    return renderUnusableInvite(describeUnusableInvite(invite));
+  }
+
+  function renderUnusableInvite(emptyStateProps) {
     const action = user
       ? { title: 'Go to Home', onPress: () => navigation.popToTop() }
       : { title: 'Sign in', onPress: openSignIn };
     return (
       <Screen title={TITLE}>
-        <EmptyState {...describeUnusableInvite(invite)} action={action} />
+        <EmptyState {...emptyStateProps} action={action} />
       </Screen>
     );
+  }
+
+  if (inviteQuery.error?.status === 404) {
+    return renderUnusableInvite({
+      illustration: 'search',
+      tone: 'neutral',
+      title: 'Invite not found',
+      message: getErrorMessage(inviteQuery.error),
+    });
   }
 
   return (

@@ -28,7 +28,7 @@ export default function AgreementListScreen({ navigation }) {
       <AgreementCard
         agreement={item}
         title={item.premises}
-        subtitle={formatList(item.signers.map(({ name }) => name))}
+        subtitle={formatList(item.signers.filter((signer) => !signer.isCurrentUser).map(({ name }) => name))}
         onPress={() => navigation.navigate('AgreementDetail', { agreementId: item.id })}
       />
     );

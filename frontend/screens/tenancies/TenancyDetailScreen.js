@@ -18,7 +18,7 @@ import { Button, IconButton, ListCard, Screen } from '../../components/ui';
 import { useAuth } from '../../contexts/AuthContext';
 import { formatLocality } from '../../utils/addresses';
 import { isManager } from '../../utils/roles';
-import { formatHomeName, getTenancyPhase } from '../../utils/tenancies';
+import { formatHomeName, getTenancyPhase, isUnsigned } from '../../utils/tenancies';
 
 export default function TenancyDetailScreen({ navigation }) {
   return (
@@ -65,10 +65,10 @@ function TenancyDetail({ tenancy, navigation }) {
       )}
       <TenancyRentSection tenancy={tenancy} />
       {isManagerView && tenancy.status !== 'cancelled' && <TenancyComplianceSection tenancy={tenancy} />}
-      {isManagerView && !tenancy.signedAt && <TenancyReferencesSection tenancy={tenancy} />}
+      {isManagerView && isUnsigned(tenancy) && <TenancyReferencesSection tenancy={tenancy} />}
       <TenancyDetailsSection tenancy={tenancy} />
       {isManagerView && <TenancyActionsSection tenancy={tenancy} />}
-      {isManagerView && Boolean(tenancy.signedAt) && <TenancyReferencesSection tenancy={tenancy} />}
+      {isManagerView && !isUnsigned(tenancy) && <TenancyReferencesSection tenancy={tenancy} />}
       {!isManagerView && tenancy.earliestEndDate && (
         <ListCard
           icon="exit-outline"

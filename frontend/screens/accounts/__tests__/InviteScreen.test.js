@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { failWith } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import InviteScreen from '../InviteScreen';
 
@@ -23,4 +24,13 @@ test.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Accept invite' })).toBeNull();
+});
+
+test('an unknown invite offers a way to Home', async () => {
+  await renderScreen(InviteScreen, {
+    params: { token: 'abc' },
+    api: { 'GET /invites/abc/preview': failWith(404, 'inviteNotFound') },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();
 });
