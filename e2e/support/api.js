@@ -56,17 +56,24 @@ export async function readMail(email) {
 }
 
 async function findMailMatches(email, pattern) {
-  return (await readMail(email)).map(({ text }) => text.match(pattern)).filter(Boolean);
+  return (await readMail(email)).map(({ text }) => text.match(pattern)?.[1]).filter(Boolean);
 }
 
 /** Run `action`, wait for the mail to `email` that it causes, and return the first group of `pattern`. */
 async function readNextMailMatch(email, pattern, action) {
-  const previousCount = (await findMailMatches(email, pattern)).length;
+  // The inbox lists only its newest messages, so their count stops growing.
+  const previousMatches = await findMailMatches(email, pattern);
   await action();
   await expect
-    .poll(async () => (await findMailMatches(email, pattern)).length, { intervals: [50], timeout: 30_000 })
-    .toBeGreaterThan(previousCount);
-  return (await findMailMatches(email, pattern))[0][1];
+    .poll(
+      async () => {
+        const matches = await findMailMatches(email, pattern);
+        return matches.length > previousMatches.length || matches[0] !== previousMatches[0];
+      },
+      { intervals: [50], timeout: 30_000 },
+    )
+    .toBe(true);
+  return (await findMailMatches(email, pattern))[0];
 }
 
 export const readSignInCode = (email, action) =>
