@@ -21,10 +21,10 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by, array
 from sqlalchemy.orm import aliased
 
 from fanlight.accounts.models import Contact, Membership, User
-from fanlight.accounts.sessions import IS_ENABLED
 from fanlight.core.access import AGENT_ROLES, Role
 from fanlight.core.database import db
 from fanlight.messaging.models import Thread
+from fanlight.notifications.services import SELECT_ENABLED_MEMBERSHIPS
 from fanlight.properties.models import Property
 from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 
@@ -75,14 +75,11 @@ def build_member_filters(parties: Mapping[str, ColumnElement[Any]]) -> list[Colu
 
 PARTY_COLUMNS = {name: SELECT_THREAD_PARTIES.selected_columns[name] for name in PARTY_NAMES}
 PARTY_PARAMETERS = {name: bindparam(name, type_=item.type) for name, item in PARTY_COLUMNS.items()}
-SELECT_ENABLED_MEMBERSHIPS = (
-    select(Membership.id, Membership.user_id, Membership.role, User.name)
-    .join_from(Membership, User)
-    .where(IS_ENABLED)
+SELECT_MEMBERS = (
+    SELECT_ENABLED_MEMBERSHIPS.add_columns(User.name)
+    .where(or_(*build_member_filters(PARTY_PARAMETERS)))
+    .order_by(Membership.role, User.name)
 )
-SELECT_MEMBERS = SELECT_ENABLED_MEMBERSHIPS.where(
-    or_(*build_member_filters(PARTY_PARAMETERS))
-).order_by(Membership.role, User.name)
 
 
 def find_members(thread: Row[Any], statement: Select[Any] = SELECT_MEMBERS) -> Sequence[Row[Any]]:

@@ -53,7 +53,7 @@ def build_tenancy_search_filter(
 ) -> ColumnElement[bool]:
     """Match the address of `property_id`, or the name of a tenant of `tenancy_id`.
 
-    PostgreSQL hashes each subquery if it pays to, and reads the list only until the page is full.
+    PostgreSQL hashes each subquery if that is cheaper, and stops reading once the page is full.
     """
     home = select(Property.id).where(
         Property.id == property_id, build_search_filter(Property.search_text, search)
