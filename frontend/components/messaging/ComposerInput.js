@@ -5,7 +5,7 @@ import { AppText } from '../ui';
 import { textInputProps } from '../ui/textInputProps';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
-const PLACEHOLDER = 'Write a message';
+const PLACEHOLDER = 'Message';
 
 /** A multiline input that grows with `value`. A hidden copy of the text gives it its height. */
 export default function ComposerInput({ value, onChangeText, isInvalid }) {

@@ -85,8 +85,8 @@ def seed_feature(portfolio: DemoPortfolio) -> None:
     )
     engineer.post(f"{path}/accept")
     messages_path = path.replace("/orders/", "/threads/") + "/messages"
-    engineer.post(messages_path, body="Is there a loft ladder, or should I bring my own?")
-    agent.post(messages_path, body="Please bring one. You can park on the street without a permit.")
+    agent.post(messages_path, body="You can park on the street without a permit.")
+    engineer.post(messages_path, body="Thanks. Is there a loft ladder, or should I bring my own?")
 
     path = create_order("queen", ("dev", "eicr"), 5)
     engineer.post(
