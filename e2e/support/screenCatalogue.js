@@ -72,6 +72,7 @@ export const FEATURE_SPEC_ROUTES = [
   'Help',
   'ImportColumns',
   'ImportDetail',
+  'ImportOwner',
   'ImportUpload',
   'InspectionRoom',
   'InspectionStart',
