@@ -1,16 +1,16 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Row,
     Select,
+    Text,
     Uuid,
     and_,
     any_,
     bindparam,
+    cast,
     func,
     or_,
     select,
@@ -25,6 +25,7 @@ from fanlight.core.pagination import Page, PageStatement, SortKey, convert_rows,
 from fanlight.core.search import build_search_filter, fold_text, split_search_terms
 from fanlight.messaging.members import (
     IS_CLOSED,
+    PARTY_COLUMNS,
     SELECT_THREAD_PARTIES,
     TENANTS,
     Landlord,
@@ -49,12 +50,12 @@ from fanlight.tenancies.queries import build_tenancy_search_filter
 
 
 def select_thread_details() -> Select[Any]:
-    """Select `thread_ids` for `membership_id`. `contact_ids` is set only for a tenant."""
+    """Select threads for `get_reader_parameters`. The ids are text, which is faster to dump."""
     contact_ids = bindparam("contact_ids", type_=ARRAY(Uuid))
     last_message = (
         select(
             func.left(Message.body, PREVIEW_LENGTH).label("body"),
-            Message.sender_id,
+            cast(Message.sender_id, Text).label("sender_id"),
             User.name.label("sender_name"),
             Message.created_at.label("sent_at"),
         )
@@ -73,42 +74,47 @@ def select_thread_details() -> Select[Any]:
         UnreadCounter.thread_id == Thread.id,
         UnreadCounter.membership_id == bindparam("membership_id"),
     )
-    agency_name = select(Agency.name).where(Agency.id == Property.agency_id)
-    supplier_name = select(Supplier.name).where(Supplier.id == Thread.supplier_id)
     return (
-        add_member_ids(SELECT_THREAD_PARTIES)
-        .add_columns(
-            Thread.context_type,
-            Thread.property_id,
-            Thread.subject,
-            Tenancy.room_name,
-            IS_CLOSED.label("is_closed"),
-            func.coalesce(agency_name.scalar_subquery(), Landlord.name).label("manager_name"),
-            supplier_name.scalar_subquery().label("supplier_name"),
-            TENANTS.c.names.label("tenant_names"),
-            func.coalesce(unread_count.scalar_subquery(), 0).label("unread_count"),
-            *last_message.c,
+        add_member_ids(
+            SELECT_THREAD_PARTIES.with_only_columns(
+                cast(Thread.id, Text).label("id"),
+                cast(Thread.property_id, Text).label("property_id"),
+                Thread.context_type,
+                Thread.subject,
+                Property.address1,
+                Tenancy.room_name,
+                IS_CLOSED.label("is_closed"),
+                func.coalesce(Agency.name, Landlord.name).label("manager_name"),
+                Supplier.name.label("supplier_name"),
+                TENANTS.c.names.label("tenant_names"),
+                func.coalesce(unread_count.scalar_subquery(), 0).label("unread_count"),
+                *last_message.c,
+            )
         )
+        .outerjoin(Agency, Agency.id == Property.agency_id)
+        .outerjoin(Supplier, Supplier.id == Thread.supplier_id)
         .outerjoin(last_message, true())
-        .where(Thread.id == any_(bindparam("thread_ids", type_=ARRAY(Uuid))))
-        .order_by(Thread.last_activity_at.desc(), Thread.id.desc())
     )
 
 
-SELECT_THREAD_DETAILS = select_thread_details()
+SELECT_THREADS = (
+    select_thread_details()
+    .where(Thread.id == any_(bindparam("thread_ids", type_=ARRAY(Uuid))))
+    .order_by(Thread.last_activity_at.desc(), Thread.id.desc())
+)
+SELECT_THREAD = (
+    select_thread_details()
+    .add_columns(*PARTY_COLUMNS.values())
+    .where(Thread.id == bindparam("thread_id"))
+)
 
 
-def fetch_thread_rows(actor: Actor, thread_ids: list[UUID]) -> Sequence[Row[Any]]:
-    """Return the visible threads `thread_ids`, most recently active first."""
-    if not thread_ids:
-        return []
-    parameters = {
-        "thread_ids": thread_ids,
+def get_reader_parameters(actor: Actor) -> dict[str, Any]:
+    return {
         "membership_id": actor.membership_id,
         "manager_id": get_manager_id(actor),
         "contact_ids": actor.contact_ids if actor.role == Role.TENANT else None,
     }
-    return db.session.execute(SELECT_THREAD_DETAILS, parameters).all()
 
 
 def describe_thread(values: dict[str, Any]) -> dict[str, Any]:
@@ -141,7 +147,10 @@ def build_order_term_filter(term: str) -> ColumnElement[bool]:
 def fetch_thread_page(actor: Actor, query: Mapping[str, Any]) -> Page:
     """Select the page's ids first, so that details are computed for those rows only."""
     page = fetch_page_with_cached_statement(build_thread_id_statement, actor, query)
-    threads = convert_rows(fetch_thread_rows(actor, page["items"]))
+    if not page["items"]:
+        return page
+    parameters = get_reader_parameters(actor) | {"thread_ids": page["items"]}
+    threads = convert_rows(db.session.execute(SELECT_THREADS, parameters).all())
     return {**page, "items": [describe_thread(thread) for thread in threads]}
 
 
@@ -173,7 +182,8 @@ def build_thread_id_statement(actor: Actor, query: Mapping[str, Any]) -> PageSta
 
 
 def get_thread_detail(actor: Actor, thread: Thread) -> dict[str, Any]:
-    row = fetch_thread_rows(actor, [thread.id])[0]
+    parameters = get_reader_parameters(actor) | {"thread_id": thread.id}
+    row = db.session.execute(SELECT_THREAD, parameters).one()
     return describe_thread(row._asdict()) | {"members": find_members(row)}
 
 
