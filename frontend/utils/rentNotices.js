@@ -42,8 +42,14 @@ function getNoticePhase(notice) {
   return isPaperDue(notice) && notice.status === 'served' ? 'toDeliver' : notice.status;
 }
 
+/** A tenant sees their own part in a served notice, in place of the legal term. */
 export function getNoticeBadge(notice) {
-  return PHASE_BADGES[getNoticePhase(notice)];
+  const phase = getNoticePhase(notice);
+  const ownRecipient = notice.recipients?.find(({ isCaller }) => isCaller);
+  if (phase !== 'served' || !ownRecipient) return PHASE_BADGES[phase];
+  return ownRecipient.response === 'accepted'
+    ? { label: 'You accepted', tone: 'success' }
+    : { label: 'For you to answer', tone: 'info' };
 }
 
 /** "Up £100.00 (7.7%)", "Down £50.00 (3.8%)" or "No change". */

@@ -5,12 +5,9 @@ import { formatRent } from '../../utils/money';
 import { getNoticeBadge } from '../../utils/rentNotices';
 import { ListCard } from '../ui';
 
-const isOwnAcceptance = ({ isCaller, response }) => isCaller && response === 'accepted';
-
 export default function NoticeListCard({ notice }) {
   const navigation = useNavigation();
-  const hasAccepted = notice.status === 'served' && notice.recipients?.some(isOwnAcceptance);
-  const badge = hasAccepted ? { label: 'You accepted', tone: 'success' } : getNoticeBadge(notice);
+  const badge = getNoticeBadge(notice);
   const startDate = formatDate(notice.newRentStartDate ?? notice.effectiveDate);
 
   return (
