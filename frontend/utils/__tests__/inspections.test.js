@@ -24,6 +24,41 @@ test('merged edits have the same effect as the edits in order', () => {
   );
 });
 
+describe('photo edits', () => {
+  const ITEM = { id: 'a', room: 'Hall', item: 'Door', kind: 'condition', photoFileIds: ['file-1'] };
+  const QUEUED_PHOTO = { upload: { id: 'upload-1' } };
+  const buildEdit = (change) => ({ items: [{ id: 'a', ...change }] });
+  const getPhotos = (edit) => applyChanges([ITEM], edit)[0].photoFileIds;
+
+  test('an added photo follows the photos that the item has', () => {
+    expect(getPhotos(buildEdit({ addedPhotoFileIds: [QUEUED_PHOTO] }))).toEqual(['file-1', QUEUED_PHOTO]);
+  });
+
+  test('an uploaded photo that the server already lists is shown once', () => {
+    const uploadedPhoto = { upload: { id: 'upload-1', fileId: 'file-1' } };
+
+    expect(getPhotos(buildEdit({ addedPhotoFileIds: [uploadedPhoto] }))).toEqual(['file-1']);
+  });
+
+  test('merged edits keep an earlier removal and a later addition', () => {
+    const edit = mergeChanges(
+      buildEdit({ removedPhotoFileIds: ['file-1'] }),
+      buildEdit({ addedPhotoFileIds: [QUEUED_PHOTO], removedPhotoFileIds: [] }),
+    );
+
+    expect(getPhotos(edit)).toEqual([QUEUED_PHOTO]);
+  });
+
+  test('a photo that is added and then removed leaves the merged edit', () => {
+    const edit = mergeChanges(
+      buildEdit({ addedPhotoFileIds: [QUEUED_PHOTO] }),
+      buildEdit({ removedPhotoFileIds: [QUEUED_PHOTO] }),
+    );
+
+    expect(edit.items).toEqual([{ id: 'a', addedPhotoFileIds: [], removedPhotoFileIds: [] }]);
+  });
+});
+
 test('the HHSRS template has 21 hazards', () => {
   expect(getTemplateSections('hhsrs', {}).flatMap(({ items }) => items)).toHaveLength(21);
 });

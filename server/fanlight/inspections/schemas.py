@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, post_load, validate, validates
+from marshmallow import ValidationError, fields, validate, validates
 
 from fanlight.core.schemas import (
     MAX_NAME_LENGTH,
@@ -68,16 +68,13 @@ class InspectionItemChangeSchema(ApiSchema):
     rating = BoundedInteger(1, 5, allow_none=True)
     note = Text(MAX_TEXT_LENGTH, min_length=0, is_multiline=True, allow_none=True)
     photo_file_ids = fields.List(fields.UUID(), validate=validate.Length(max=MAX_PHOTO_COUNT))
+    # Unlike `photo_file_ids`, these keep a photo that the sender has not seen.
+    added_photo_file_ids = fields.List(fields.UUID(), validate=validate.Length(max=MAX_PHOTO_COUNT))
+    removed_photo_file_ids = fields.List(fields.UUID())
     meter_reading = Text(40, min_length=0, allow_none=True)
     occupier_count = BoundedInteger(0, 200, allow_none=True)
     area_square_metres = fields.Float(validate=validate.Range(0.01, 999.99), allow_none=True)
     hazard = fields.Nested(InspectionHazardSchema, allow_none=True)
-
-    @post_load
-    def remove_repeated_photos(self, change: dict[str, Any], **_: Any) -> dict[str, Any]:
-        if "photo_file_ids" in change:
-            change["photo_file_ids"] = list(dict.fromkeys(change["photo_file_ids"]))
-        return change
 
 
 class InspectionItemsSchema(ApiSchema):

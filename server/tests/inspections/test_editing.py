@@ -82,10 +82,30 @@ def test_the_item_limit_counts_existing_items(agent, path, monkeypatch):
     assert get_error(response) == (422, "tooManyInspectionItems")
 
 
-def test_another_users_photo_is_refused(agent, path):
+def test_added_and_removed_photos_keep_one_that_the_sender_has_not_seen(house, agent, path):
+    seen_id, unseen_id, added_id = (str(create_file(house.admin, JPEG_MIME).id) for _ in range(3))
+    [item] = add_items(agent, path, build_item(photoFileIds=[seen_id, unseen_id]))
+    change = {"id": item["id"], "addedPhotoFileIds": [added_id], "removedPhotoFileIds": [seen_id]}
+
+    [changed_item] = add_items(agent, path, change)
+
+    assert changed_item["photoFileIds"] == [unseen_id, added_id]
+
+
+def test_photo_added_twice_is_listed_once(house, agent, path):
+    photo_id = str(create_file(house.admin, JPEG_MIME).id)
+    [item] = add_items(agent, path, build_item(photoFileIds=[photo_id]))
+
+    [changed_item] = add_items(agent, path, {"id": item["id"], "addedPhotoFileIds": [photo_id]})
+
+    assert changed_item["photoFileIds"] == [photo_id]
+
+
+@pytest.mark.parametrize("field_name", ["photoFileIds", "addedPhotoFileIds"])
+def test_another_users_photo_is_refused(agent, path, field_name):
     photo = create_file(create_agent(), JPEG_MIME)
 
-    response = agent.patch(path, {"items": [build_item(photoFileIds=[str(photo.id)])]})
+    response = agent.patch(path, {"items": [build_item(**{field_name: [str(photo.id)]})]})
 
     assert response.status_code == 403
 

@@ -10,18 +10,16 @@ import NoteInput from './NoteInput';
 /** The note, photos and name of an expanded item. The statutory hazards cannot be renamed or removed. */
 export default function ItemDetails({ item, maxPhotoCount, saveItem, onRemove }) {
   const [isRenaming, setIsRenaming] = useState(false);
-  const references = item.photoFileIds;
-  const toReference = (photo) =>
-    references.find((reference) => toPhoto(reference) === photo) ?? createUploadReference(photo);
+  const photos = item.photoFileIds.map(toPhoto);
+  const savePhotos = (newPhotos) =>
+    saveItem({
+      addedPhotoFileIds: newPhotos.filter((photo) => !photos.includes(photo)).map(createUploadReference),
+      removedPhotoFileIds: item.photoFileIds.filter((reference) => !newPhotos.includes(toPhoto(reference))),
+    });
 
   return (
     <>
-      <PhotosInput
-        label="Photos"
-        photos={references.map(toPhoto)}
-        maxCount={maxPhotoCount}
-        onChange={(photos) => saveItem({ photoFileIds: photos.map(toReference) })}
-      />
+      <PhotosInput label="Photos" photos={photos} maxCount={maxPhotoCount} onChange={savePhotos} />
       <NoteInput item={item} saveItem={saveItem} />
       {item.kind !== 'hazard' && (
         <Row wrap>

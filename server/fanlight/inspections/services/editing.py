@@ -90,8 +90,7 @@ def update_items(
                 photo_file_ids=[],
             )
             new_items.append(items[item_id])
-        for name, value in {**change, "is_removed": False}.items():
-            setattr(items[item_id], name, value)
+        apply_item_change(items[item_id], change)
     for item_id in items.keys() & set(removed_item_ids):
         items[item_id].is_removed = True
     align_changed_columns([item for item in db.session.dirty if isinstance(item, InspectionItem)])
@@ -101,6 +100,15 @@ def update_items(
         copy_previous_results(new_items, get_items(inspection.previous_inspection_id))
     db.session.add_all(new_items)
     db.session.flush()
+
+
+def apply_item_change(item: InspectionItem, change: Change) -> None:
+    values = {"photo_file_ids": item.photo_file_ids, **change, "is_removed": False}
+    file_ids = dict.fromkeys([*values["photo_file_ids"], *values.pop("added_photo_file_ids", ())])
+    removed_file_ids = set(values.pop("removed_photo_file_ids", ()))
+    values["photo_file_ids"] = [file_id for file_id in file_ids if file_id not in removed_file_ids]
+    for name, value in values.items():
+        setattr(item, name, value)
 
 
 def align_changed_columns(items: Sequence[InspectionItem]) -> None:
@@ -155,7 +163,12 @@ def get_attached_file_ids(inspection: Inspection) -> set[UUID]:
 
 
 def attach_new_photos(actor: Actor, inspection: Inspection, changes: Sequence[Change]) -> None:
-    file_ids = {file_id for change in changes for file_id in change.get("photo_file_ids", ())}
+    file_ids = {
+        file_id
+        for change in changes
+        for name in ("photo_file_ids", "added_photo_file_ids")
+        for file_id in change.get(name, ())
+    }
     if file_ids:
         new_file_ids = file_ids - get_attached_file_ids(inspection)
         authorize_files(actor, new_file_ids, mime_prefix="image/")
