@@ -181,9 +181,9 @@ def handle_failed_attempt(job: Job) -> None:
         job.due_at = min(now + delay, job.retry_deadline_at)
         job.lease_expires_at = job.published_at = None
         return
-    failure_handler = JOB_DEFINITIONS[job.name].failure_handler
-    if failure_handler is not None:
-        failure_handler(job.record_id)
+    definition = JOB_DEFINITIONS.get(job.name)
+    if definition is not None and definition.failure_handler is not None:
+        definition.failure_handler(job.record_id)
     finish_job(job, JobStatus.FAILED)
 
 

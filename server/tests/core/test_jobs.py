@@ -72,6 +72,15 @@ def test_jobs_of_a_transaction_share_a_message_that_a_worker_splits(app, handler
     assert (len(messages), handler.call_count) == (4, 3)
 
 
+def test_job_without_a_registered_handler_fails_at_its_deadline(handler, monkeypatch):
+    job_id = create_job(retry_period=timedelta(0))
+    monkeypatch.delitem(JOB_DEFINITIONS, "test")
+
+    run_job(job_id)
+
+    assert db.session.scalar(select(Job.status)) == "failed"
+
+
 def test_rollback_discards_the_job(handler):
     enqueue_job("test", uuid4())
     rollback_transaction()
