@@ -64,7 +64,7 @@ export default function OwnerCard({ property, management: { owner, ownerInvite }
     return runAction(() => removeOwnerAccess.mutateAsync(property.id), {
       confirmation: {
         title: 'Remove this person’s access?',
-        message: `${owner.email} will no longer see any of ${owner.name}’s properties with your agency.`,
+        message: `${owner.email} will no longer see any of ${owner.name}’s properties with your agency. If the address for notices matches the one in their account, you will be asked for it again.`,
         confirmLabel: 'Remove access',
         isDestructive: true,
       },

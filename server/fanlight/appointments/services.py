@@ -104,6 +104,9 @@ def remove_owner_access(actor: Actor, home: Property) -> None:
     if owner.has_appointed_agency:
         raise ConflictError("ownerAppointedAgency", f"Contact {owner.id} appointed the agency")
     disconnect_after_commit(owner.user_id)
+    # The contact follows its account's address, which a notice must not give as the owner's.
+    if owner.address == db.session.get_one(User, owner.user_id).address:
+        owner.address = None
     # An owner without an account is emailed emergencies and signed agreements.
     owner.user_id = owner.email = None
     record_property_event(actor, home, "ownerAccessRemoved", "Owner’s access removed")

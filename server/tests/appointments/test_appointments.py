@@ -162,6 +162,16 @@ def test_an_admin_removes_the_access_of_an_invited_owner(landlord, admin):
     assert sign_in(landlord).get(f"/properties/{home.id}").status_code == 403
 
 
+def test_removing_access_clears_the_address_that_the_account_gave(landlord, admin):
+    home = create_property(admin, landlord)
+    address = {"address1": "9 Mill Lane", "town": "York", "postcode": "YO1 7HH"}
+    sign_in(landlord).patch("/me", {"address": address})
+
+    sign_in(admin).post(f"/properties/{home.id}/remove-owner-access")
+
+    assert sign_in(admin).get(f"/contacts/{home.landlord_id}").json["address"] is None
+
+
 def test_an_appointed_agency_cannot_remove_the_owners_access(landlord, admin, home):
     appoint_agency(home, landlord, admin)
 
