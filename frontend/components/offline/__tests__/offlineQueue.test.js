@@ -7,8 +7,8 @@ import { failWith, getRequests, mockApi } from '../../../../tests/support/mockAp
 import { createUser, renderScreen } from '../../../../tests/support/render';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useConfirmSignOut, useOfflineQueue, useQueueEntries } from '../../../hooks/useOfflineQueue';
-import { FormScreen, TextField, useZodForm } from '../../forms';
-import { Button } from '../../ui';
+import { FormErrorBanner, TextField, useZodForm } from '../../forms';
+import { Button, Screen } from '../../ui';
 import QueueEntryStatus from '../QueueEntryStatus';
 
 const REQUEST = { kind: 'note', recordKey: 'note:1', title: 'Note', method: 'POST', path: '/notes' };
@@ -19,21 +19,20 @@ function NoteScreen() {
   const entries = useQueueEntries({ kind: 'note' });
   const confirmSignOut = useConfirmSignOut();
   useFormDraft('note', form);
+  const submitForm = form.createSubmitHandler(async (body) => {
+    await enqueue({ ...REQUEST, body });
+    form.reset();
+  });
 
   return (
-    <FormScreen
-      form={form}
-      title="Note"
-      submitLabel="Send"
-      onSubmit={(body) => enqueue({ ...REQUEST, body })}
-      onSuccess={() => form.reset()}
-    >
+    <Screen title="Note" footer={<Button title="Send" onPress={submitForm} />}>
+      <FormErrorBanner control={form.control} />
       <TextField control={form.control} name="text" label="Text" />
       {entries.map((entry) => (
         <QueueEntryStatus key={entry.id} entry={entry} />
       ))}
       <Button title="Leave" onPress={confirmSignOut} />
-    </FormScreen>
+    </Screen>
   );
 }
 
