@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 from hypothesis import HealthCheck, settings
-from sqlalchemy import event, text
+from sqlalchemy import event, inspect, text
 
 from dev.databases import create_missing_database, drop_database, replace_database_name
 from dev.settings import DATABASE_URL
@@ -28,6 +28,8 @@ settings.register_profile(
 settings.load_profile("seeded")
 
 START_TIME = datetime(2027, 1, 10, 12, tzinfo=UTC)
+# The rows of these tables come from the migrations.
+SEEDED_TABLE_NAMES = {"alembic_version", "kombu_queue"}
 
 
 @pytest.fixture(scope="session")
@@ -63,8 +65,15 @@ def migrated_app(config):
     socketio.server.manager.stop_listener()
 
 
+@pytest.fixture(scope="session")
+def table_names(migrated_app):
+    """The tables that tests write to, including those without a model, such as the broker's."""
+    with migrated_app.app_context():
+        return set(inspect(db.engine).get_table_names()) - SEEDED_TABLE_NAMES
+
+
 @pytest.fixture
-def app(migrated_app, tmp_path):
+def app(migrated_app, table_names, tmp_path):
     """The application, with empty tables, the clock at `START_TIME` and a context pushed."""
     clock = migrated_app.extensions["clock"]
     clock.move_to(START_TIME)
@@ -75,12 +84,12 @@ def app(migrated_app, tmp_path):
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()
-        delete_all_rows()
+        delete_all_rows(table_names)
 
 
-def delete_all_rows():
+def delete_all_rows(table_names):
     """Empty every table in one statement, which is far quicker than TRUNCATE for a few rows."""
-    names = [name for name in db.metadata.tables if name != "audit_events"]
+    names = sorted(table_names - {"audit_events"})
     deletions = ", ".join(f"deleted_{name} AS (DELETE FROM {name})" for name in names)
     db.session.execute(text(f"WITH {deletions} SELECT 1"))
     db.session.execute(text("TRUNCATE audit_events"))
