@@ -20,7 +20,7 @@ OPERATIONS_WITH_INPUT = [
 
 
 @pytest.fixture(scope="module")
-def deployment(migrated_app, config, tmp_path_factory):
+def deployment(migrated_app, table_names, config, tmp_path_factory):
     """Shares the database and files of `migrated_app`, in which the access cases are built."""
     directory = tmp_path_factory.mktemp("deployment")
     settings = {"FILE_STORAGE_DIRECTORY": str(config.file_storage_directory)}
@@ -31,7 +31,7 @@ def deployment(migrated_app, config, tmp_path_factory):
             wait_until(deployment.web_server.is_healthy)
             yield deployment
         db.session.rollback()
-        delete_all_rows()
+        delete_all_rows(table_names)
 
 
 @pytest.fixture(params=list(OPERATIONS))
