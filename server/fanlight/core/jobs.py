@@ -154,7 +154,6 @@ def run_job(job_id: UUID) -> None:
         rollback_transaction()
         logger.exception("Job failed", extra={"fields": log_fields})
         handle_failed_attempt(db.session.get_one(Job, job_id, with_for_update=True))
-        commit_transaction()
 
 
 def lease_job(job_id: UUID) -> bool:
@@ -175,16 +174,34 @@ def lease_job(job_id: UUID) -> bool:
 
 
 def handle_failed_attempt(job: Job) -> None:
+    """Commit a retry of the locked `job` or, from its deadline, its failure."""
     now = get_now()
     if now < job.retry_deadline_at:
         delay = min(FIRST_RETRY_DELAY * 2 ** min(job.attempt_count - 1, 10), MAX_RETRY_DELAY)
-        job.due_at = min(now + delay, job.retry_deadline_at)
-        job.lease_expires_at = job.published_at = None
-        return
-    definition = JOB_DEFINITIONS.get(job.name)
-    if definition is not None and definition.failure_handler is not None:
-        definition.failure_handler(job.record_id)
-    finish_job(job, JobStatus.FAILED)
+        schedule_retry(job, min(now + delay, job.retry_deadline_at))
+    else:
+        fail_job(job)
+
+
+def fail_job(job: Job) -> None:
+    """If the failure handler raises, the job stays pending, since its record is not yet updated."""
+    job_id, definition = job.id, JOB_DEFINITIONS.get(job.name)
+    try:
+        if definition is not None and definition.failure_handler is not None:
+            definition.failure_handler(job.record_id)
+        finish_job(job, JobStatus.FAILED)
+        commit_transaction()
+    except Exception:
+        rollback_transaction()
+        logger.exception("Job failure handler failed", extra={"fields": {"jobId": str(job_id)}})
+        job = db.session.get_one(Job, job_id, with_for_update=True)
+        schedule_retry(job, get_now() + MAX_RETRY_DELAY)
+
+
+def schedule_retry(job: Job, due_at: datetime) -> None:
+    job.due_at = due_at
+    job.lease_expires_at = job.published_at = None
+    commit_transaction()
 
 
 def finish_job(job: Job, status: JobStatus) -> None:

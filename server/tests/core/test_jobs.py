@@ -23,6 +23,7 @@ class RecordingHandler:
         self.call_count = 0
         self.failure_count = 0
         self.error = None
+        self.failure_error = None
 
     def handle_job(self, _record_id, **_arguments):
         self.call_count += 1
@@ -31,6 +32,8 @@ class RecordingHandler:
 
     def handle_failure(self, _record_id):
         self.failure_count += 1
+        if self.failure_error:
+            raise self.failure_error
 
 
 @pytest.fixture
@@ -112,6 +115,19 @@ def test_failure_handler_runs_once_after_the_retry_deadline(handler, clock):
         run_jobs()
 
     assert handler.failure_count == 1
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_failure_count"), [(14, 1), (15, 2)])
+def test_failure_handler_that_raises_is_retried_after_15_minutes(
+    handler, clock, elapsed_minutes, expected_failure_count
+):
+    handler.error = handler.failure_error = ConnectionError()
+    run_job(create_job(retry_period=timedelta(0)))
+
+    clock.advance(minutes=elapsed_minutes)
+    run_jobs()
+
+    assert handler.failure_count == expected_failure_count
 
 
 def test_leased_job_is_not_run_by_another_worker(handler):
