@@ -3,9 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, any_, func, or_, select, type_coerce
 from sqlalchemy.orm import joinedload
 
+from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor, Role
 from fanlight.core.records import RecordType, get_visible_record, is_record_visible
 from fanlight.files.attachments import register_file_policy
@@ -25,25 +26,26 @@ def build_thread_filter(actor: Actor) -> ColumnElement[bool]:
     return build_manager_filter(actor, Thread.property_id)
 
 
-def build_tenant_audience_filter(
-    contact_ids: list[UUID] | ColumnElement[Any],
-) -> ColumnElement[bool]:
+def build_tenant_audience_filter(contact_ids: ColumnElement[Any]) -> ColumnElement[bool]:
     return Message.tenant_contact_ids.bool_op("&&")(contact_ids)
 
 
 def get_manager_id(actor: Actor) -> UUID:
-    """Return the value by which `Message.manager_ids` names `actor`."""
-    return actor.agency_id or actor.user_id
+    """Return the value by which `Message.manager_ids` names `actor`, which may be a placeholder."""
+    return actor.agency_id if actor.is_agent and actor.agency_id is not None else actor.user_id
 
 
 def build_manager_audience_filter(manager_id: UUID | ColumnElement[Any]) -> ColumnElement[bool]:
-    return or_(Message.manager_ids.is_(None), any_(Message.manager_ids) == manager_id)
+    is_named = type_coerce(manager_id, Uuid) == any_(Message.manager_ids)
+    return or_(Message.manager_ids.is_(None), is_named)
 
 
 def build_audience_filter(actor: Actor) -> ColumnElement[bool]:
     """Return the condition that `actor` may read a `Message` of a visible thread."""
     if actor.role == Role.TENANT:
-        return build_tenant_audience_filter(actor.contact_ids)
+        # A placeholder that the thread filter expands with IN cannot also be bound as an array.
+        contact_ids = select(Contact.id).where(Contact.id.in_(actor.contact_ids)).correlate(None)
+        return build_tenant_audience_filter(func.array(contact_ids.scalar_subquery()))
     return build_manager_audience_filter(get_manager_id(actor))
 
 

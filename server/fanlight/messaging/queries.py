@@ -154,6 +154,14 @@ def fetch_thread_page(actor: Actor, query: Mapping[str, Any]) -> Page:
     return {**page, "items": [describe_thread(thread) for thread in threads]}
 
 
+def build_readable_message_filter(actor: Actor) -> ColumnElement[bool]:
+    """Match a `Thread` with a message that `actor` may read. The count selects a partial index."""
+    messages = select(Message.id).where(
+        Message.thread_id == Thread.id, build_audience_filter(actor)
+    )
+    return and_(Thread.message_count > 0, messages.exists())
+
+
 def build_thread_id_statement(actor: Actor, query: Mapping[str, Any]) -> PageStatement:
     statement = select(Thread.id).where(build_thread_filter(actor))
     sort_key: SortKey = [Thread.last_activity_at, Thread.id]
@@ -161,7 +169,7 @@ def build_thread_id_statement(actor: Actor, query: Mapping[str, Any]) -> PageSta
         if name in query:
             statement = statement.where(getattr(Thread, name) == query[name])
     if "has_messages" in query:
-        has_messages = Thread.message_count > 0
+        has_messages = build_readable_message_filter(actor)
         statement = statement.where(has_messages if query["has_messages"] else ~has_messages)
     if query.get("search"):
         statement = statement.where(build_thread_search_filter(query["search"]))

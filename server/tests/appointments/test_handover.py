@@ -105,6 +105,15 @@ def test_new_manager_cannot_read_the_earlier_managers_conversation(house, replac
 
 
 @for_each_new_manager
+def test_new_manager_has_no_inbox_row_for_hidden_messages(house, replace_manager):
+    create_message(house.landlord, house.property, "I may sell")
+
+    response = replace_manager(house).get("/threads?hasMessages=true")
+
+    assert str(house.property.id) not in get_item_ids(response)
+
+
+@for_each_new_manager
 def test_new_manager_reads_only_the_tenancy_messages_that_tenants_could(house, replace_manager):
     message = create_message(house.admin, house.tenancy)
     end_tenancy(house.tenancy)

@@ -102,15 +102,39 @@ def test_a_former_tenant_cannot_send(tenant, tenancy):
     assert get_error(response) == (409, "threadClosed")
 
 
-def test_a_tenant_added_later_reads_no_earlier_message(agent, tenancy):
-    create_message(agent, tenancy)
+def add_tenant(agent, tenancy):
     newcomer = create_tenant()
     other_tenancy = create_tenancy(create_property(agent), newcomer)
     db.session.add(
         TenancyTenant(tenancy_id=tenancy.id, contact_id=other_tenancy.tenants[0].id, position=1)
     )
+    return newcomer
+
+
+def test_a_tenant_added_later_reads_no_earlier_message(agent, tenancy):
+    create_message(agent, tenancy)
+    newcomer = add_tenant(agent, tenancy)
 
     assert get_item_ids(sign_in(newcomer).get(f"/threads/{tenancy.id}/messages")) == []
+
+
+def test_has_messages_omits_a_thread_whose_messages_predate_the_tenant(agent, tenancy):
+    create_message(agent, tenancy)
+    newcomer = add_tenant(agent, tenancy)
+
+    assert get_item_ids(sign_in(newcomer).get("/threads?hasMessages=true")) == []
+
+
+def test_has_messages_includes_a_thread_with_a_message_to_the_tenant(agent, tenant, tenancy):
+    create_message(agent, tenancy)
+
+    assert get_item_ids(sign_in(tenant).get("/threads?hasMessages=true")) == [str(tenancy.id)]
+
+
+def test_has_messages_false_lists_only_empty_threads(agent, home, tenancy):
+    create_message(agent, home)
+
+    assert get_item_ids(sign_in(agent).get("/threads?hasMessages=false")) == [str(tenancy.id)]
 
 
 def test_a_tenant_reads_a_message_sent_before_they_accepted_the_invite(agent, tenant, home):
