@@ -1,7 +1,7 @@
 import { createEmail, runJobs } from './support/api';
 import { expect, openApp, pressButton, test } from './support/app';
-import { createProperty, registerLandlord } from './support/factories';
-import { chooseFiles, createPdfFile } from './support/files';
+import { createActiveTenancy, createProperty, registerLandlord } from './support/factories';
+import { chooseFiles, createPdfFile, uploadFile } from './support/files';
 import {
   ACCEPTED_CARD_NUMBER,
   chooseProduct,
@@ -83,4 +83,21 @@ test('references added during onboarding appear on the tenancy', async ({ page }
 
   await expect(page.getByRole('button', { name: /Sam Reed.*Open Banking Report/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Ada Cole.*Reference from elsewhere/ })).toBeVisible();
+});
+
+test('a reference opens the tenancy that has its applicant’s email address', async ({ page }) => {
+  const landlord = await registerLandlord();
+  const property = await createProperty(landlord);
+  const { tenancy, tenant } = await createActiveTenancy(landlord, property, { tenantName: 'Samuel Reed' });
+  const reference = await landlord.post('/references/external', {
+    propertyId: property.id,
+    applicantName: 'Sam Reed',
+    applicantEmail: tenant.email,
+    fileId: await uploadFile(landlord, createPdfFile('Reference.pdf')),
+  });
+  await openApp(page, landlord, `/references/${reference.id}`);
+
+  await pressButton(page, 'Open their tenancy');
+
+  await expect(page).toHaveURL(new RegExp(`/tenancies/${tenancy.id}$`));
 });

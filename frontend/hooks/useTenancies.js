@@ -52,7 +52,7 @@ function useTenancyMutation(mutationFn) {
   return useApiMutation({
     mutationFn,
     collection: 'tenancies',
-    invalidates: ['properties', 'agreements', 'documents', 'rentNotices'],
+    invalidates: ['properties', 'agreements', 'documents', 'references', 'rentNotices'],
   });
 }
 

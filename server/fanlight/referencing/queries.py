@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Select, select
 
 from fanlight.accounts.models import Contact
 from fanlight.core.access import Actor
+from fanlight.core.database import db
 from fanlight.core.pagination import Page, fetch_page, get_schema_columns
 from fanlight.core.task_list import TaskPriority, register_task_query, select_tasks
 from fanlight.properties.models import Property
@@ -20,7 +21,7 @@ from fanlight.referencing.models import (
 from fanlight.referencing.permissions import build_reference_filter
 from fanlight.referencing.rules import RESULT_TIMEOUT
 from fanlight.referencing.schemas import ReferenceSummarySchema
-from fanlight.tenancies.models import Tenancy, TenancyTenant
+from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
 
 PROPERTY_ADDRESS = select(Property.address1).where(Property.id == ReferenceRequest.property_id)
 SELECT_SUMMARIES = select(
@@ -51,6 +52,27 @@ def build_tenancy_reference_filter(tenancy_id: UUID) -> ColumnElement[bool]:
     emails = select(Contact.email).join(TenancyTenant).filter_by(tenancy_id=tenancy_id)
     return (ReferenceRequest.property_id == property_id) & (
         (ReferenceRequest.tenancy_id == tenancy_id) | ReferenceRequest.applicant_email.in_(emails)
+    )
+
+
+def find_applicant_tenancy_id(reference: ReferenceRequest) -> UUID | None:
+    """Return the applicant's latest tenancy at the property, other than a cancelled one.
+
+    A tenant who has no email address is matched by name.
+    """
+    if reference.property_id is None:
+        return None
+    is_applicant = (Contact.email == reference.applicant_email) | (
+        Contact.email.is_(None) & (Contact.name == reference.applicant_name)
+    )
+    return db.session.scalar(
+        select(Tenancy.id)
+        .join(TenancyTenant)
+        .join(Contact)
+        .where(Tenancy.property_id == reference.property_id)
+        .where(Tenancy.status != TenancyStatus.CANCELLED, is_applicant)
+        .order_by(Tenancy.start_date.desc())
+        .limit(1)
     )
 
 

@@ -19,7 +19,7 @@ from fanlight.properties.permissions import get_managed_property
 from fanlight.referencing.adapters import is_referencing_available
 from fanlight.referencing.models import ReferenceRequest
 from fanlight.referencing.permissions import get_visible_reference
-from fanlight.referencing.queries import fetch_reference_page
+from fanlight.referencing.queries import fetch_reference_page, find_applicant_tenancy_id
 from fanlight.referencing.rules import get_prices, is_overdue, is_refundable
 from fanlight.referencing.schemas import (
     ExternalReferenceCreateSchema,
@@ -41,6 +41,7 @@ def build_reply(reference: ReferenceRequest) -> dict[str, Any]:
     columns = ReferenceRequest.__table__.columns.keys()
     return {name: getattr(reference, name) for name in columns} | {
         "property_address": reference.property.address1 if reference.property else None,
+        "applicant_tenancy_id": find_applicant_tenancy_id(reference),
         "is_overdue": is_overdue(reference, get_today()),
         "is_refundable": is_refundable(reference, get_today()),
         "timeline": get_timeline(reference.id, get_actor()),

@@ -105,6 +105,11 @@ class ReferenceSummarySchema(RecordSchema):
 
 
 class ReferenceSchema(ReferenceSummarySchema):
+    applicant_tenancy_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The applicant's latest tenancy at the property"},
+    )
     monthly_rent_share_pence = fields.Integer(required=True, allow_none=True)
     paid_date = fields.Date(required=True, allow_none=True)
     is_overdue = fields.Boolean(required=True)

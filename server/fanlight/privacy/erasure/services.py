@@ -19,7 +19,7 @@ from fanlight.privacy.erasure.subjects import Subject, build_id_filter
 from fanlight.privacy.exports import delete_exports
 from fanlight.privacy.models import DataExport, Erasure
 from fanlight.referencing.models import OPEN_STATUSES, ReferenceRequest
-from fanlight.tenancies.models import Tenancy, TenancyStatus, TenancyTenant
+from fanlight.referencing.queries import find_applicant_tenancy_id
 
 ERASE_JOB = "privacy.erase"
 
@@ -34,16 +34,7 @@ def request_applicant_erasure(reference: ReferenceRequest) -> Erasure:
     if reference.status in OPEN_STATUSES:
         message = f"Reference {reference.id} has status {reference.status}"
         raise ConflictError("applicantCheckInProgress", message)
-    tenant = (
-        select(Contact.id)
-        .join(TenancyTenant)
-        .join(Tenancy)
-        .where(Tenancy.property_id == reference.property_id)
-        .where(
-            Contact.email == reference.applicant_email, Tenancy.status != TenancyStatus.CANCELLED
-        )
-    )
-    if db.session.scalar(tenant.limit(1)) is not None:
+    if find_applicant_tenancy_id(reference) is not None:
         message = f"The applicant of reference {reference.id} is a tenant of its property"
         raise ConflictError("applicantIsTenant", message)
     return start_erasure(reference_id=reference.id)
