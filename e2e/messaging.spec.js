@@ -104,6 +104,15 @@ test('the banner of a new message opens its thread and clears the tab badge', as
   await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });
 
+test('a message about the tenancy on screen has a banner', async ({ page }) => {
+  const { landlord, tenant, threadPath, messagesPath } = await createConversation();
+  await openConnectedApp(page, landlord, threadPath.replace('threads', 'tenancies'));
+
+  await tenant.post(messagesPath, { body: 'The bins were missed' });
+
+  await expect(page.getByRole('status').getByText('The bins were missed')).toBeVisible();
+});
+
 test('scrolling back loads older messages', async ({ page }) => {
   const { landlord, threadPath, messagesPath } = await createConversation();
   await landlord.post(messagesPath, { body: 'The first message' });

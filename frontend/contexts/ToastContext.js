@@ -13,3 +13,8 @@ export const ToastOutletContext = createContext(null);
 export function useToast() {
   return useContext(ToastContext);
 }
+
+/** Return whether a sheet, dialog or viewer covers the root view. Each of them registers an outlet. */
+export function useIsModalOpen() {
+  return useContext(ToastOutletContext).activeOutletId !== undefined;
+}

@@ -7,14 +7,22 @@ import { fetchNotifications } from '../services/notificationsService';
 import { useIsAppActive } from './useIsAppActive';
 import { useMarkNotificationRead } from './useNotifications';
 
-/** Return `isRecordOnScreen(notification)`: whether the current route has the id in its path. */
+/**
+ * Return `isRecordOnScreen(notification)`: whether the current route has the id in its path. A thread
+ * shares the id of its order, tenancy or property, so only a `threadId` parameter matches a thread.
+ */
 export function useIsRecordOnScreen() {
   const navigation = use(NavigationContainerRefContext);
   const params = useSyncExternalStore(
     (listener) => navigation.addListener('state', listener),
     () => navigation.getCurrentRoute()?.params,
   );
-  return ({ path }) => Object.values(params ?? {}).includes(path.split('/')[2] ?? path);
+  const { threadId, ...recordParams } = params ?? {};
+
+  return ({ path }) => {
+    const [, collection, recordId = path] = path.split('/');
+    return collection === 'threads' ? recordId === threadId : Object.values(recordParams).includes(recordId);
+  };
 }
 
 /** Mark each unread notification as read once its record is on screen, however that was opened. */
@@ -33,7 +41,7 @@ export function useMarkViewedNotificationsRead() {
   useEffect(() => {
     if (!isAppActive) return;
     for (const notification of unreadPage?.items ?? []) {
-      // A thread shares its id with its order or tenancy, and only the chat marks it as read.
+      // The chat marks its notification as read, together with its messages.
       const isMarkable =
         notification.membershipId === user.membershipId && notification.category !== 'messages';
       if (isMarkable && isRecordOnScreen(notification) && !markedIdsRef.current.has(notification.id)) {

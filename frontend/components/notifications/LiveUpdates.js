@@ -1,3 +1,4 @@
+import { useIsModalOpen } from '../../contexts/ToastContext';
 import { useIncomingNotifications } from '../../hooks/useIncomingNotifications';
 import { usePushRegistration } from '../../hooks/usePushToken';
 import { useMarkViewedNotificationsRead } from '../../hooks/useViewedNotifications';
@@ -6,9 +7,11 @@ import NotificationBanner from './NotificationBanner';
 /** Connects the signed-in user's socket and push service, and draws the banner over the navigator. */
 export default function LiveUpdates() {
   const { bannerNotification, dismissBanner, openNotification } = useIncomingNotifications();
+  const isModalOpen = useIsModalOpen();
   usePushRegistration();
   useMarkViewedNotificationsRead();
-  if (!bannerNotification) return null;
+  // Behind a Modal the banner would time out unseen, so it waits for the Modal to close.
+  if (!bannerNotification || isModalOpen) return null;
 
   function openBannerNotification() {
     dismissBanner();

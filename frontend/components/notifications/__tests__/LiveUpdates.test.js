@@ -1,10 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../tests/support/actions';
 import { getLastSocket } from '../../../../tests/support/fakeSocketClient';
 import { createPage, failWith, getRequests, mockApi } from '../../../../tests/support/mockApi';
 import { renderScreen } from '../../../../tests/support/render';
 import { useAuth } from '../../../contexts/AuthContext';
+import { BottomSheet, useDisclosure } from '../../modals';
+import { Button } from '../../ui';
 import LiveUpdates from '../LiveUpdates';
 
 const NOTIFICATION = {
@@ -18,13 +21,26 @@ const NOTIFICATION = {
   readAt: null,
 };
 
+const ORDER_MESSAGE_VALUES = { category: 'messages', path: '/threads/order-1' };
+
 const READ_ROUTE = 'POST /notifications/notification-1/read';
 
 function SignedInLiveUpdates() {
   return useAuth().user && <LiveUpdates />;
 }
 
-function renderLiveUpdates(values, params) {
+function LiveUpdatesWithSheet() {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Button title="Open" onPress={sheet.open} />
+      <BottomSheet {...sheet.sheetProps} title="Options" />
+      <SignedInLiveUpdates />
+    </>
+  );
+}
+
+function renderLiveUpdates(values, params, Component = SignedInLiveUpdates) {
   const notification = { ...NOTIFICATION, ...values };
   const api = {
     'GET /notifications': createPage([notification]),
@@ -32,7 +48,7 @@ function renderLiveUpdates(values, params) {
     [READ_ROUTE]: notification,
     'PATCH /me': {},
   };
-  return renderScreen(SignedInLiveUpdates, { api, params });
+  return renderScreen(Component, { api, params });
 }
 
 const receiveNotification = () =>
@@ -67,6 +83,7 @@ test('a socket event in the background is displayed by the phone', async () => {
 test.each([
   ['its category is switched off', { shouldPush: false }, undefined],
   ['its record is on screen', {}, { requestId: 'request-1' }],
+  ['its chat is on screen', ORDER_MESSAGE_VALUES, { threadId: 'order-1' }],
 ])('a notification has no banner if %s', async (_, values, params) => {
   await renderLiveUpdates(values, params);
 
@@ -74,6 +91,40 @@ test.each([
 
   expect(getRequests('GET /notifications/notification-1')).toHaveLength(1);
   expect(screen.queryByText('New repair')).toBeNull();
+});
+
+test('a message about the order on screen has a banner', async () => {
+  await renderLiveUpdates(ORDER_MESSAGE_VALUES, { orderId: 'order-1' });
+
+  await receiveNotification();
+
+  expect(await screen.findByText('New repair')).toBeOnTheScreen();
+});
+
+test('opening the chat of an order leaves the notification of the order unread', async () => {
+  const { navigationRef } = await renderLiveUpdates({ category: 'orders', path: '/orders/order-1' });
+
+  await act(async () => navigationRef.setParams({ threadId: 'order-1' }));
+
+  expect(getRequests(READ_ROUTE)).toEqual([]);
+});
+
+describe('a notification that arrives while a sheet is open', () => {
+  beforeEach(async () => {
+    await renderLiveUpdates({}, undefined, LiveUpdatesWithSheet);
+    await pressButton('Open');
+    await receiveNotification();
+  });
+
+  test('has no banner behind the sheet', () => {
+    expect(screen.queryByText('New repair', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('has a banner once the sheet is closed', async () => {
+    await pressButton('Close');
+
+    expect(await screen.findByText('New repair')).toBeOnTheScreen();
+  });
 });
 
 test('pressing a push of another role switches to that role', async () => {
