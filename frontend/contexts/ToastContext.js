@@ -8,7 +8,7 @@ export const ToastOutletContext = createContext(null);
 /**
  * `message` ends with a full stop.
  *
- * @returns {{showToast: (message: string, tone?: string) => void}}
+ * @returns {{showToast: (message: string, tone?: string) => void, dismissErrorToast: () => void}}
  */
 export function useToast() {
   return useContext(ToastContext);

@@ -11,7 +11,10 @@ export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [outletIds, setOutletIds] = useState([]);
   const contextValue = useMemo(
-    () => ({ showToast: (message, tone = 'success') => setToast({ message, tone }) }),
+    () => ({
+      showToast: (message, tone = 'success') => setToast({ message, tone }),
+      dismissErrorToast: () => setToast((current) => (current?.tone === 'danger' ? null : current)),
+    }),
     [],
   );
   const registerOutlet = useCallback((outletId) => {
