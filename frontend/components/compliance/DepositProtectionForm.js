@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { useToast } from '../../contexts/ToastContext';
 import { useUpdateMoveInChecklist } from '../../hooks/useCompliance';
 import { DEPOSIT_SCHEME_NAMES } from '../../utils/compliance';
 import { formatDate, getToday } from '../../utils/dates';
@@ -36,11 +37,17 @@ const depositSchema = z
   });
 
 export default function DepositProtectionForm({ checklist: { tenancyId, items, record }, tenancy }) {
+  const { showToast } = useToast();
   const updateChecklist = useUpdateMoveInChecklist(tenancyId);
   const form = useZodForm(depositSchema, { ...record, depositReference: record.depositReference ?? '' });
   const { dueDate, isOverdue } = items.find(({ key }) => key === 'depositProtected') ?? {};
   const { control } = form;
   const today = getToday();
+
+  async function saveDeposit(values) {
+    await updateChecklist.mutateAsync(values);
+    showToast('Deposit details saved.');
+  }
 
   return (
     <FormScreen
@@ -48,7 +55,7 @@ export default function DepositProtectionForm({ checklist: { tenancyId, items, r
       title="Deposit protection"
       subtitle={tenancy && formatHomeName(tenancy)}
       submitLabel="Save"
-      onSubmit={updateChecklist.mutateAsync}
+      onSubmit={saveDeposit}
     >
       <Callout
         tone={isOverdue ? 'danger' : 'info'}
