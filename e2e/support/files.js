@@ -61,3 +61,10 @@ export async function createPhotoGalleryPath(manager, property) {
   });
   return `/maintenance-requests/${request.id}`;
 }
+
+/** Add a PDF called `name` to the form's file field, and wait for its upload. */
+export async function attachPdf(page, name) {
+  await page.getByRole('button', { name: /Add a file/ }).click();
+  await chooseFiles(page, createPdfFile(name));
+  await page.getByText('1 KB').waitFor();
+}

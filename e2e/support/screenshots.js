@@ -20,15 +20,22 @@ export async function capture(page, name, expected) {
   expect.soft(await findAccessibilityViolations(page), `axe violations in ${name}`).toEqual([]);
 }
 
-export const isApiUrl = (url, apiPath) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
+const isApiUrl = (url, apiPath) => url.origin === process.env.E2E_API_URL && url.pathname === apiPath;
 
-/** Hold the requests whose URL passes `isTarget` until `respondWith(status)` fails them and all later ones. */
-export async function interceptRequests(page, isTarget) {
+/**
+ * Hold the requests whose URL passes `isTarget` until `respondWith(status)` fails them and all later ones.
+ * With `methods`, a request with any other method is sent as usual.
+ */
+export async function interceptRequests(page, isTarget, methods) {
   let respondWith;
   const pendingStatus = new Promise((resolve) => {
     respondWith = resolve;
   });
   await page.route(isTarget, (route) => {
+    if (methods && !methods.includes(route.request().method())) {
+      route.fallback();
+      return;
+    }
     pendingStatus.then((status) =>
       route.fulfill({
         status,
